@@ -1,0 +1,5 @@
+export const dams = {
+  id: 'dams',
+  name: {en: 'Dams', ja: 'ダム'},
+  rows: [],
+};

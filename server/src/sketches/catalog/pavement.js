@@ -1,0 +1,5 @@
+export const pavement = {
+  id: 'pavement',
+  name: {en: 'Pavement', ja: '舗装工'},
+  rows: [],
+};

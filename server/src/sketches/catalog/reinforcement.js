@@ -1,0 +1,5 @@
+export const reinforcement = {
+  id: 'reinforcement',
+  name: {en: 'Reinforcement', ja: '鉄筋工'},
+  rows: [],
+};

@@ -1,0 +1,5 @@
+export const slopeProtection = {
+  id: 'slope-protection',
+  name: {en: 'Slope protection', ja: '法面工'},
+  rows: [],
+};

@@ -1,0 +1,5 @@
+export const tunnels = {
+  id: 'tunnels',
+  name: {en: 'Tunnels', ja: 'トンネル'},
+  rows: [],
+};

@@ -1,0 +1,110 @@
+// A mark is {kind: 'stroke' | 'fill' | 'label', points, ...}. Every draw
+// function returns a mark or a nested array of marks. Falsy entries are
+// ignored, so an optional part is written `hasCover && drawCover()`.
+import {clipPolyline} from './clipping.js';
+import {
+  closePolygon,
+  mirrorPoints,
+  rotatePoints,
+  scalePoints,
+  translatePoints,
+} from './geometry.js';
+import {buildCircle} from './shapes.js';
+
+const STROKE_WIDTHS = {thin: 0.9, outline: 1.9, heavy: 3.2};
+
+export function flattenMarks(marks) {
+  return [marks].flat(Infinity).filter(Boolean);
+}
+
+export function drawLine(...points) {
+  return {kind: 'stroke', points, strokeWidth: STROKE_WIDTHS.outline};
+}
+
+export function drawThinLine(...points) {
+  return {kind: 'stroke', points, strokeWidth: STROKE_WIDTHS.thin};
+}
+
+/** Draws a steel plate, a bar or a membrane seen edge-on. */
+export function drawHeavyLine(...points) {
+  return {kind: 'stroke', points, strokeWidth: STROKE_WIDTHS.heavy};
+}
+
+/** Draws a hatch stroke, which composeDrawing erases around labels. */
+export function drawTextureLine(...points) {
+  return {...drawThinLine(...points), isTexture: true};
+}
+
+export function drawOutline(polygon) {
+  return drawLine(...closePolygon(polygon));
+}
+
+export function drawThinOutline(polygon) {
+  return drawThinLine(...closePolygon(polygon));
+}
+
+export function drawSolid(polygon) {
+  return {kind: 'fill', points: polygon};
+}
+
+export function drawDot(center, radius = 2) {
+  return drawSolid(buildCircle(center, radius));
+}
+
+/** Draws text whose vertical centre is at position. */
+export function drawLabel(text, position, anchor = 'middle') {
+  return {kind: 'label', points: [position], text, anchor};
+}
+
+function transformMarks(marks, transformPoints) {
+  return flattenMarks(marks).map(mark => ({
+    ...mark,
+    points: transformPoints(mark.points),
+  }));
+}
+
+export function translateMarks(marks, offset) {
+  return transformMarks(marks, points => translatePoints(points, offset));
+}
+
+export function rotateMarks(marks, angle, pivot) {
+  return transformMarks(marks, points => rotatePoints(points, angle, pivot));
+}
+
+export function scaleMarks(marks, factor, origin) {
+  return transformMarks(marks, points => scalePoints(points, factor, origin));
+}
+
+export function mirrorMarks(marks, axisX) {
+  return transformMarks(marks, points => mirrorPoints(points, axisX));
+}
+
+/** Returns marks together with their mirror image. */
+export function drawBothSides(marks, axisX) {
+  return [marks, mirrorMarks(marks, axisX)];
+}
+
+function clipStrokes(marks, polygon, keepInside) {
+  return flattenMarks(marks).flatMap(mark => {
+    if (mark.kind !== 'stroke') {
+      return [mark];
+    }
+    return clipPolyline(mark.points, [polygon], {keepInside}).map(points => ({
+      ...mark,
+      points,
+    }));
+  });
+}
+
+/** Keeps the parts of strokes inside polygon. Fills and labels are unchanged. */
+export function clipMarks(marks, polygon) {
+  return clipStrokes(marks, polygon, true);
+}
+
+/** Removes the parts of strokes that any of polygons covers. */
+export function maskMarks(marks, ...polygons) {
+  return polygons.reduce(
+    (visibleMarks, polygon) => clipStrokes(visibleMarks, polygon, false),
+    flattenMarks(marks),
+  );
+}
