@@ -1,0 +1,1 @@
+export const UNITS = ['mm', 'cm', 'm', 'm2', 'm3', 'deg', '%'];

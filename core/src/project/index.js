@@ -1,0 +1,14 @@
+export {LIMITS} from './limits.js';
+export {
+  getPointPhotoStatus,
+  groupPhotosByItem,
+  indexPhotosByPointId,
+  isPhotoOutdated,
+} from './pointPhotos.js';
+export {
+  createItem,
+  createPoint,
+  createProject,
+  createWorkType,
+} from './records.js';
+export {projectDataSchema} from './schemas.js';
