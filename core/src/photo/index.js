@@ -1,1 +1,16 @@
-export {};
+export {compositePhoto, planPhotoGeometry} from './compositePhoto.js';
+export {getDeliveryFields} from './deliveryFields.js';
+export {inspectCapture} from './inspectCapture.js';
+export {createPhotoRecord} from './photoRecord.js';
+export {
+  calculateMegapixels,
+  getFrameSize,
+  getResolution,
+  RESOLUTIONS,
+} from './resolutions.js';
+export {
+  readPhotoIdentity,
+  verifyPhoto,
+  verifyPhotoRecord,
+} from './tamperHash.js';
+export {writePhotoMetadata} from './writePhotoMetadata.js';
