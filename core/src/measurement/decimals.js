@@ -1,22 +1,18 @@
 import Big from 'big.js';
 
-export const MAX_DECIMAL_PLACES = 4;
-export const MAX_INTEGER_DIGITS = 13;
-export const MINUS_SIGN = '−';
+const MAX_DECIMAL_PLACES = 4;
+const MAX_INTEGER_DIGITS = 13;
 
-const FULL_WIDTH_ASCII = /[！-～]/g;
+const FULL_WIDTH_ASCII = /[！-～]+/g;
 const MINUS_LIKE_PREFIX = /^[−‐–ー]/;
 const PLAIN_NUMBER = /^([+-]?)\s*(\d*)(?:\.(\d*))?$/;
 const COMMA_GROUPED_NUMBER = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const NUMBER_WITH_COMMA = /^[+-]?[\d.]*,[\d.,]*$/;
 const NUMBER_WITH_EXPONENT = /^[+-]?[\d.,]+e[+-]?\d+$/i;
 
-/** Converts full-width characters only: NFKC of the whole text would read `3²` as 32. */
-export function normalizeNumberText(text) {
-  return text
-    .replace(FULL_WIDTH_ASCII, character => character.normalize('NFKC'))
-    .trim()
-    .replace(MINUS_LIKE_PREFIX, '-');
+/** Converts full-width ASCII only: NFKC of the whole text would read `3²` as 32. */
+export function convertToHalfWidth(text) {
+  return text.replace(FULL_WIDTH_ASCII, match => match.normalize('NFKC'));
 }
 
 function getSyntaxErrorCode(text) {
@@ -34,7 +30,9 @@ function getSyntaxErrorCode(text) {
  * that keeps the typed trailing zeros, or `{errorCode}`.
  */
 export function parseDecimal(text) {
-  const normalizedText = normalizeNumberText(text);
+  const normalizedText = convertToHalfWidth(text)
+    .trim()
+    .replace(MINUS_LIKE_PREFIX, '-');
   const ungroupedText = COMMA_GROUPED_NUMBER.test(normalizedText)
     ? normalizedText.replaceAll(',', '')
     : normalizedText;

@@ -22,3 +22,16 @@ export {
   getUnitPrecision,
   UNITS,
 } from './units.js';
+export {applyKey, createDraft, getDraftValue} from './keypadDraft.js';
+export {
+  DEFAULT_LABEL_PREFIX,
+  generateLabels,
+  suggestNextPoint,
+} from './labelSeries.js';
+export {mergePoints, summarizeMerge} from './mergePoints.js';
+export {getColumnUnit, matchColumns} from './pointTable/matchColumns.js';
+export {
+  MAX_TABLE_LENGTH,
+  parsePointTable,
+} from './pointTable/parsePointTable.js';
+export {decodeTableFile} from './pointTable/tableCells.js';

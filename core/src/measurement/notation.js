@@ -2,7 +2,6 @@ import {
   compareDecimals,
   isNegative,
   isZero,
-  MINUS_SIGN,
   negateDecimal,
   roundDecimal,
 } from './decimals.js';
@@ -12,6 +11,8 @@ import {
   getDifferenceUnit,
   getUnitPrecision,
 } from './units.js';
+
+const MINUS_SIGN = '−';
 
 const STANDARD_TEXTS = {
   en: {

@@ -9,7 +9,7 @@ import {
  * Inserts the new labels of the Set `itemKeys` into `orderedKeys`: each before the next
  * label that both lists share, and there in station order.
  */
-function mergeLabelOrders(orderedKeys, itemKeys) {
+export function mergeLabelOrders(orderedKeys, itemKeys) {
   const indexByKey = new Map(orderedKeys.map((key, index) => [key, index]));
   const mergedKeys = [];
   let index = 0;
