@@ -1,1 +1,1 @@
-export {};
+export {formatMeasurementCsv} from './csv/formatMeasurementCsv.js';
