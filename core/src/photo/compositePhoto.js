@@ -162,6 +162,30 @@ function drawBoard(job, canvas, board, {widthPx, heightPx}) {
   }
 }
 
+function createSurface(job, {widthPx, heightPx}) {
+  'worklet';
+  const surface = job.Skia.Surface.Make(widthPx, heightPx);
+  return trackResource(job, surface, 'Surface.Make');
+}
+
+function encodeJpeg(job, surface) {
+  'worklet';
+  const snapshot = surface.makeImageSnapshot();
+  trackResource(job, snapshot, 'makeImageSnapshot');
+  const bytes = snapshot.encodeToBytes(IMAGE_FORMAT_JPEG, JPEG_QUALITY);
+  if (!bytes) {
+    throw new Error('Skia encodeToBytes returned null');
+  }
+  return {bytes, widthPx: snapshot.width(), heightPx: snapshot.height()};
+}
+
+function disposeResources(job) {
+  'worklet';
+  for (const resource of job.resources.reverse()) {
+    resource.dispose();
+  }
+}
+
 /**
  * Decodes the capture, fits it into `frameSize`, draws the board at output
  * resolution and encodes one JPEG. `board` is null or
@@ -176,30 +200,32 @@ export function compositePhoto(Skia, request) {
     const source = decodeImage(job, captureBytes);
     const sourceSize = {widthPx: source.width(), heightPx: source.height()};
     const geometry = planPhotoGeometry({sourceSize, frameSize, quarterTurns});
-    const {widthPx, heightPx} = geometry;
-    const surface = trackResource(
-      job,
-      Skia.Surface.Make(widthPx, heightPx),
-      'Surface.Make',
-    );
+    const surface = createSurface(job, geometry);
     const canvas = surface.getCanvas();
     drawScene(canvas, source, geometry);
     if (board) {
       drawBoard(job, canvas, board, geometry);
     }
-    const snapshot = trackResource(
-      job,
-      surface.makeImageSnapshot(),
-      'makeImageSnapshot',
-    );
-    const bytes = snapshot.encodeToBytes(IMAGE_FORMAT_JPEG, JPEG_QUALITY);
-    if (!bytes) {
-      throw new Error('Skia encodeToBytes returned null');
-    }
-    return {bytes, widthPx, heightPx};
+    return encodeJpeg(job, surface);
   } finally {
-    for (const resource of job.resources.reverse()) {
-      resource.dispose();
-    }
+    disposeResources(job);
+  }
+}
+
+/** Draws a display list of paths on white as a JPEG. Returns `{bytes, widthPx, heightPx}`. */
+export function renderDisplayList(Skia, {displayList, widthPx}) {
+  'worklet';
+  const aspectRatio = displayList.width / displayList.height;
+  const size = {widthPx, heightPx: Math.round(widthPx / aspectRatio)};
+  const placement = {x: 0, y: 0, width: 1};
+  const job = {Skia, resources: []};
+  try {
+    const surface = createSurface(job, size);
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('#FFFFFF'));
+    drawBoard(job, canvas, {displayList, placement}, size);
+    return encodeJpeg(job, surface);
+  } finally {
+    disposeResources(job);
   }
 }

@@ -1,4 +1,8 @@
-export {compositePhoto, planPhotoGeometry} from './compositePhoto.js';
+export {
+  compositePhoto,
+  planPhotoGeometry,
+  renderDisplayList,
+} from './compositePhoto.js';
 export {getDeliveryFields} from './deliveryFields.js';
 export {inspectCapture} from './inspectCapture.js';
 export {createPhotoRecord} from './photoRecord.js';

@@ -1,6 +1,7 @@
 import {strFromU8} from 'fflate';
 
 import {encodeUtf8} from '../common/utf8.js';
+import {escapeXml} from '../common/xml.js';
 import {getDeliveryFields} from './deliveryFields.js';
 import {buildApp1Segment, findApp1Content} from './jpegSegments.js';
 
@@ -16,15 +17,6 @@ const DELIVERY_NAMESPACES = {
 // An image editor may rewrite an element as an attribute, so both forms match.
 const ID_PATTERN = /sokuten:PhotoId(?:>|=["'])([\w-]{1,80})[<"']/;
 const HASH_PATTERN = /(sokuten:Hash(?:>|=["']))([0-9a-f]{64})[<"']/;
-
-const XML_ENTITIES = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};
-const NON_XML_CHARACTER_PATTERN = /[^\t\n\r\u0020-\ufffd]/g;
-
-function escapeXml(text) {
-  return text
-    .replace(NON_XML_CHARACTER_PATTERN, '')
-    .replace(/[&<>]/g, character => XML_ENTITIES[character]);
-}
 
 /** Renders one element for each entry of `textsByName` that is not null. */
 function renderProperties(textsByName) {
