@@ -1,4 +1,15 @@
 export {
+  alignPlacement,
+  BOARD_CORNERS,
+  dragPlacementCorner,
+  findNearestCorner,
+  getDefaultPlacement,
+  getPlacementLimits,
+  movePlacement,
+  resizePlacement,
+  scalePlacement,
+} from './boardPlacement.js';
+export {
   compositePhoto,
   planPhotoGeometry,
   renderDisplayList,
