@@ -1,0 +1,35 @@
+const FULL_WIDTH_CHARACTER = /[^\u0020-\u04ff\u2212\uff61-\uff9f]/gu;
+// Two lines of the smaller type hold this many times the cell's capacity.
+const LONG_TEXT_RATIO = 2.4;
+
+/** The width of `text` in half-width characters. */
+export function measureTextWidth(text) {
+  return text.replace(FULL_WIDTH_CHARACTER, '  ').length;
+}
+
+/**
+ * Returns `{text, sizeClass}` for a cell that holds `capacity` half-width
+ * characters. A longer text is set smaller and wrapped, never cut.
+ */
+export function fitText(text, capacity) {
+  const width = measureTextWidth(text);
+  if (width <= capacity) {
+    return {text, sizeClass: ''};
+  }
+  return {
+    text,
+    sizeClass: width <= capacity * LONG_TEXT_RATIO ? 'long' : 'very-long',
+  };
+}
+
+/** Keeps the end of a text wider than `capacity`: the labels of a series differ there. */
+export function truncateStart(text, capacity) {
+  if (measureTextWidth(text) <= capacity) {
+    return text;
+  }
+  const characters = Array.from(text);
+  while (measureTextWidth(`…${characters.join('')}`) > capacity) {
+    characters.shift();
+  }
+  return `…${characters.join('')}`;
+}
