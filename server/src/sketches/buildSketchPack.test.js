@@ -11,9 +11,8 @@ const UNITS = ['mm', 'cm', 'm', 'm2', 'm3', 'deg', '%'];
 const {sketches} = buildSketchPack();
 
 function listDuplicateIds(getKey) {
-  return [...Map.groupBy(sketches, getKey).values()]
-    .filter(group => group.length > 1)
-    .map(group => group.map(sketch => sketch.id));
+  const keys = sketches.map(getKey);
+  return listMatchingIds((_, index) => keys.indexOf(keys[index]) !== index);
 }
 
 function listMatchingIds(predicate) {

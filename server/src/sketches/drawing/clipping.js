@@ -2,6 +2,8 @@
 // followed by its holes.
 import {
   closePolygon,
+  doBoundsOverlap,
+  getBounds,
   getDistance,
   interpolatePoint,
   listSegments,
@@ -13,16 +15,17 @@ function listEdges(region) {
   return region.flatMap(polygon => listSegments(closePolygon(polygon)));
 }
 
-export function isInsideRegion([x, y], region) {
-  const crossedEdges = listEdges(region).filter(
-    ([[startX, startY], [endX, endY]]) => {
-      const spansY = y >= Math.min(startY, endY) && y < Math.max(startY, endY);
-      return (
-        spansY &&
-        x < startX + ((y - startY) * (endX - startX)) / (endY - startY)
-      );
-    },
-  );
+export function isInsideRegion(point, region) {
+  return isEnclosedByEdges(point, listEdges(region));
+}
+
+function isEnclosedByEdges([x, y], edges) {
+  const crossedEdges = edges.filter(([[startX, startY], [endX, endY]]) => {
+    const spansY = y >= Math.min(startY, endY) && y < Math.max(startY, endY);
+    return (
+      spansY && x < startX + ((y - startY) * (endX - startX)) / (endY - startY)
+    );
+  });
   return crossedEdges.length % 2 === 1;
 }
 
@@ -69,14 +72,28 @@ export function joinSegments(segments) {
   return polylines;
 }
 
-/** Returns the parts of polyline inside region, or outside it. */
-export function clipPolyline(polyline, region, {keepInside = true} = {}) {
+/** Returns a function from a polyline to its parts inside region, or outside it. */
+export function createClipper(region, {keepInside = true} = {}) {
   const edges = listEdges(region);
-  const keptSegments = listSegments(polyline)
-    .flatMap(segment => splitSegment(segment, edges))
-    .filter(
-      part =>
-        isInsideRegion(interpolatePoint(...part, 0.5), region) === keepInside,
+  const edgeBounds = edges.map(getBounds);
+  const isKept = point => isEnclosedByEdges(point, edges) === keepInside;
+  return polyline => {
+    const bounds = getBounds(polyline);
+    const nearbyEdges = edges.filter((_, index) =>
+      doBoundsOverlap(bounds, edgeBounds[index]),
     );
-  return joinSegments(keptSegments);
+    if (nearbyEdges.length === 0) {
+      return isKept(polyline[0]) ? [polyline] : [];
+    }
+    const parts = listSegments(polyline).flatMap(segment =>
+      splitSegment(segment, nearbyEdges),
+    );
+    return joinSegments(
+      parts.filter(part => isKept(interpolatePoint(...part, 0.5))),
+    );
+  };
+}
+
+export function clipPolyline(polyline, region) {
+  return createClipper(region)(polyline);
 }

@@ -61,12 +61,15 @@ function formatSubpath({kind, points}) {
 }
 
 function mergePaths(marks) {
-  const marksByWidth = Map.groupBy(marks, mark => mark.strokeWidth ?? 0);
-  return [...marksByWidth].map(([strokeWidth, group]) => ({
-    d: group.map(formatSubpath).join(''),
-    strokeWidth,
-    isFilled: group[0].kind === 'fill',
-  }));
+  const strokeWidths = new Set(marks.map(mark => mark.strokeWidth));
+  return [...strokeWidths].map(strokeWidth => {
+    const group = marks.filter(mark => mark.strokeWidth === strokeWidth);
+    return {
+      d: group.map(formatSubpath).join(''),
+      strokeWidth,
+      isFilled: group[0].kind === 'fill',
+    };
+  });
 }
 
 /**

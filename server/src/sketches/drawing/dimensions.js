@@ -7,10 +7,12 @@ import {
   offsetPolyline,
 } from './geometry.js';
 import {getLabelSize} from './labelMetrics.js';
+import {drawArrowhead} from './lines.js';
 import {drawDot, drawLabel, drawThinLine, drawThinOutline} from './marks.js';
 import {buildArc} from './shapes.js';
 
 const TICK_HALF_LENGTH = 3;
+const MAX_ARROWHEAD_LENGTH = 6.5;
 const EXTENSION_GAP = 2.5;
 const LABEL_GAP = 3.8;
 const LEVEL_MARK_SIZE = 9;
@@ -48,6 +50,19 @@ function drawDimensionLine(features, ends) {
       ),
       drawExtensionLine(features[index], end),
     ]),
+  ];
+}
+
+/** End ticks would merge with the outline, so an inner dimension has arrowheads. */
+function drawInnerDimensionLine(start, end) {
+  const headLength = Math.min(
+    MAX_ARROWHEAD_LENGTH,
+    getDistance(start, end) / 3,
+  );
+  return [
+    drawThinLine(start, end),
+    drawArrowhead(start, end, headLength),
+    drawArrowhead(end, start, headLength),
   ];
 }
 
@@ -124,7 +139,9 @@ export function drawLength(
   const labelTurn = {start: 180, end: 0}[side] ?? normalTurn;
   const ratio = {start: 0, end: 1}[side] ?? labelRatio;
   return [
-    drawDimensionLine([start, end], ends),
+    offset === 0
+      ? drawInnerDimensionLine(start, end)
+      : drawDimensionLine([start, end], ends),
     drawAdjacentLabel(
       symbol,
       interpolatePoint(...ends, ratio),

@@ -1,5 +1,5 @@
 import {clipPolyline, isInsideRegion} from './clipping.js';
-import {closePolygon, getBounds} from './geometry.js';
+import {closePolygon, doBoundsOverlap, getBounds} from './geometry.js';
 import {getLabelBox} from './labelMetrics.js';
 
 const FRAME_MARGIN = 2;
@@ -32,12 +32,7 @@ function overlapsPath(label, {d, strokeWidth, isFilled}) {
 function overlapsLabel(firstLabel, secondLabel) {
   const first = getBounds(getLabelBox(firstLabel, 1));
   const second = getBounds(getLabelBox(secondLabel));
-  return (
-    first.left < second.right &&
-    second.left < first.right &&
-    first.top < second.bottom &&
-    second.top < first.bottom
-  );
+  return doBoundsOverlap(first, second);
 }
 
 export function findFrameDefects({drawing}) {

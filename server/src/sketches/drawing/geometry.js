@@ -36,14 +36,28 @@ export function getPointAtY(start, end, y) {
 }
 
 export function getBounds(points) {
-  const xValues = points.map(([x]) => x);
-  const yValues = points.map(([, y]) => y);
-  return {
-    left: Math.min(...xValues),
-    top: Math.min(...yValues),
-    right: Math.max(...xValues),
-    bottom: Math.max(...yValues),
+  const bounds = {
+    left: Infinity,
+    top: Infinity,
+    right: -Infinity,
+    bottom: -Infinity,
   };
+  for (const [x, y] of points) {
+    bounds.left = Math.min(bounds.left, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.right = Math.max(bounds.right, x);
+    bounds.bottom = Math.max(bounds.bottom, y);
+  }
+  return bounds;
+}
+
+export function doBoundsOverlap(first, second) {
+  return (
+    first.left <= second.right &&
+    second.left <= first.right &&
+    first.top <= second.bottom &&
+    second.top <= first.bottom
+  );
 }
 
 /** Returns count evenly spaced numbers that include first and last. */

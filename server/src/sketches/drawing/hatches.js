@@ -1,4 +1,4 @@
-import {clipPolyline} from './clipping.js';
+import {clipPolyline, createClipper} from './clipping.js';
 import {
   closePolygon,
   getBounds,
@@ -21,9 +21,10 @@ function buildParticle(radii) {
   );
 }
 
-const GRAIN = buildParticle([0.3, 0.3, 0.3]);
+const GRAIN = buildParticle([0.4, 0.4, 0.4]);
 const AGGREGATE = buildParticle([1.9, 1.9, 1.9]);
 const PEBBLE = buildParticle([1.6, 1.6, 1.6, 1.6, 1.6, 1.6, 1.6]);
+const COBBLE = buildParticle([2.3, 2.3, 2.3, 2.3, 2.3, 2.3, 2.3, 2.3]);
 const CHIP = buildParticle([2.5, 1.5, 2.3, 1.7]);
 const BOULDER = buildParticle([5, 4.2, 4.8, 4.4, 5, 3.9]);
 const DASH = [
@@ -38,18 +39,20 @@ const PATTERNS = {
     spacing: [9, 8],
     isIrregular: true,
   },
-  gravel: {particles: [PEBBLE], spacing: [10, 6]},
-  crushedStone: {particles: [CHIP], spacing: [9, 6.5], isIrregular: true},
+  gravel: {particles: [PEBBLE], spacing: [12, 7]},
+  crushedStone: {particles: [CHIP], spacing: [10, 7.5], isIrregular: true},
   stone: {
     particles: [BOULDER],
     spacing: [10.5, 9],
     isIrregular: true,
     isClipped: true,
   },
-  sand: {particles: [GRAIN], spacing: [6, 4.5]},
+  porous: {particles: [COBBLE], spacing: [5.6, 5.4]},
+  sand: {particles: [GRAIN], spacing: [7, 5]},
   soil: {particles: [SLASH, GRAIN], spacing: [10, 9]},
   clay: {particles: [DASH], spacing: [12, 6]},
   asphalt: {lineAngles: [-45], lineSpacing: 3.2},
+  binder: {lineAngles: [45], lineSpacing: 4},
   steel: {lineAngles: [45], lineSpacing: 2.4},
   existing: {lineAngles: [45], lineSpacing: 7},
   stabilized: {lineAngles: [45, -45], lineSpacing: 6},
@@ -98,12 +101,10 @@ function buildPattern(region, pattern) {
   }
   const particles = scatterParticles(region[0], pattern);
   if (pattern.isClipped) {
-    return particles.flatMap(particle => clipPolyline(particle, region));
+    return particles.flatMap(createClipper(region));
   }
-  return particles.filter(
-    particle =>
-      clipPolyline(particle, region, {keepInside: false}).length === 0,
-  );
+  const listOutsideParts = createClipper(region, {keepInside: false});
+  return particles.filter(particle => listOutsideParts(particle).length === 0);
 }
 
 /**

@@ -120,16 +120,17 @@ export function drawGrass(polyline, spacing = 10) {
   );
 }
 
-export function drawArrow(tail, tip) {
+export function drawArrowhead(tail, tip, length) {
   const angle = getAngle(tip, tail);
-  return [
-    drawThinLine(tail, tip),
-    drawSolid([
-      tip,
-      getPolarPoint(tip, ARROWHEAD_LENGTH, angle - 22),
-      getPolarPoint(tip, ARROWHEAD_LENGTH, angle + 22),
-    ]),
-  ];
+  return drawSolid([
+    tip,
+    getPolarPoint(tip, length, angle - 22),
+    getPolarPoint(tip, length, angle + 22),
+  ]);
+}
+
+export function drawArrow(tail, tip) {
+  return [drawThinLine(tail, tip), drawArrowhead(tail, tip, ARROWHEAD_LENGTH)];
 }
 
 /** Draws the zigzag line at which a member continues outside the view. */

@@ -1,7 +1,7 @@
 // A mark is {kind: 'stroke' | 'fill' | 'label', points, ...}. Every draw
 // function returns a mark or a nested array of marks. Falsy entries are
 // ignored, so an optional part is written `hasCover && drawCover()`.
-import {clipPolyline} from './clipping.js';
+import {createClipper} from './clipping.js';
 import {
   closePolygon,
   mirrorPoints,
@@ -11,7 +11,7 @@ import {
 } from './geometry.js';
 import {buildCircle} from './shapes.js';
 
-const STROKE_WIDTHS = {thin: 0.9, outline: 1.9, heavy: 3.2};
+const STROKE_WIDTHS = {texture: 0.65, thin: 0.9, outline: 1.9, heavy: 3.2};
 
 export function flattenMarks(marks) {
   return [marks].flat(Infinity).filter(Boolean);
@@ -32,7 +32,12 @@ export function drawHeavyLine(...points) {
 
 /** Draws a hatch stroke, which composeDrawing erases around labels. */
 export function drawTextureLine(...points) {
-  return {...drawThinLine(...points), isTexture: true};
+  return {
+    kind: 'stroke',
+    points,
+    strokeWidth: STROKE_WIDTHS.texture,
+    isTexture: true,
+  };
 }
 
 export function drawOutline(polygon) {
@@ -44,7 +49,7 @@ export function drawThinOutline(polygon) {
 }
 
 export function drawSolid(polygon) {
-  return {kind: 'fill', points: polygon};
+  return {kind: 'fill', points: polygon, strokeWidth: 0};
 }
 
 export function drawDot(center, radius = 2) {
@@ -56,7 +61,7 @@ export function drawLabel(text, position, anchor = 'middle') {
   return {kind: 'label', points: [position], text, anchor};
 }
 
-function transformMarks(marks, transformPoints) {
+export function transformMarks(marks, transformPoints) {
   return flattenMarks(marks).map(mark => ({
     ...mark,
     points: transformPoints(mark.points),
@@ -85,11 +90,12 @@ export function drawBothSides(marks, axisX) {
 }
 
 function clipStrokes(marks, polygon, keepInside) {
+  const clipPoints = createClipper([polygon], {keepInside});
   return flattenMarks(marks).flatMap(mark => {
     if (mark.kind !== 'stroke') {
       return [mark];
     }
-    return clipPolyline(mark.points, [polygon], {keepInside}).map(points => ({
+    return clipPoints(mark.points).map(points => ({
       ...mark,
       points,
     }));
