@@ -1,5 +1,81 @@
+import {
+  drawBenchFlume,
+  drawBottomOutlet,
+  drawEarthChannel,
+  drawFieldDrain,
+  drawGravelRoad,
+  drawLargeFlume,
+  drawPaddyRidge,
+  drawPanelChannel,
+  drawPondEmbankment,
+} from '../families/farmlandAndParks/farmland.js';
+
 export const farmlandAndParks = {
   id: 'farmland-and-parks',
   name: {en: 'Farmland and parks', ja: '農業土木・公園'},
-  rows: [],
+  rows: [
+    {
+      id: 'paddy-ridge',
+      en: 'Paddy ridge',
+      ja: '畦畔',
+      items: ['elevation', 'width', 'height', 'totalLength'],
+      draw: drawPaddyRidge,
+    },
+    {
+      id: 'earth-channel',
+      en: 'Earth channel',
+      ja: '土水路',
+      items: ['elevation', 'width', 'height', 'totalLength'],
+      draw: drawEarthChannel,
+    },
+    {
+      id: 'bench-flume',
+      en: 'Bench flume',
+      ja: 'ベンチフリューム',
+      items: ['elevation', 'width', 'height', 'totalLength'],
+      draw: drawBenchFlume,
+    },
+    {
+      id: 'large-flume',
+      en: 'Large flume',
+      ja: '大型フリューム',
+      items: ['elevation', 'width', 'height', 'totalLength'],
+      draw: drawLargeFlume,
+    },
+    {
+      id: 'panel-channel',
+      en: 'Frame-and-panel channel',
+      ja: '柵渠',
+      items: ['elevation', 'width', 'height', 'totalLength'],
+      draw: drawPanelChannel,
+    },
+    {
+      id: 'field-drain',
+      en: 'Field underdrain',
+      ja: 'ほ場暗渠排水',
+      items: ['elevation', 'width', 'depth', 'totalLength'],
+      draw: drawFieldDrain,
+    },
+    {
+      id: 'pond-embankment',
+      en: 'Irrigation pond embankment',
+      ja: 'ため池堤体',
+      items: ['elevation', 'width', 'height', 'totalLength'],
+      draw: drawPondEmbankment,
+    },
+    {
+      id: 'pond-bottom-outlet',
+      en: 'Irrigation pond bottom outlet',
+      ja: 'ため池底樋',
+      items: ['elevation', 'width', 'height', 'totalLength'],
+      draw: drawBottomOutlet,
+    },
+    {
+      id: 'gravel-road',
+      en: 'Gravel road',
+      ja: '砂利道',
+      items: ['elevation', 'width', 'thickness', 'totalLength'],
+      draw: drawGravelRoad,
+    },
+  ],
 };

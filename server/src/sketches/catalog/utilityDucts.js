@@ -1,5 +1,100 @@
+import {
+  drawAccessBox,
+  drawCastDuct,
+  drawCollarJoint,
+  drawDuctBank,
+  drawDuctMembrane,
+  drawMembraneProtection,
+  drawPrecastDuct,
+  drawServiceHandhole,
+  drawWaterproofingWall,
+} from '../families/utilityDucts/ducts.js';
+import {defineItem} from '../measuredItems.js';
+
 export const utilityDucts = {
   id: 'utility-ducts',
   name: {en: 'Utility ducts', ja: '共同溝・電線共同溝'},
-  rows: [],
+  items: {
+    blockLength: defineItem('L', 'Block length', 'ブロック長', 'm'),
+    outerWidth: defineItem('w2', 'Outer width', '外幅', 'mm'),
+  },
+  rows: [
+    {
+      id: 'cast-utility-tunnel',
+      en: 'Utility tunnel (cast in place)',
+      ja: '共同溝（現場打躯体工）',
+      items: [
+        'elevation',
+        'thickness',
+        'innerWidth',
+        'innerHeight',
+        'blockLength',
+      ],
+      draw: drawCastDuct,
+    },
+    {
+      id: 'precast-utility-tunnel',
+      en: 'Utility tunnel (precast)',
+      ja: '共同溝（プレキャスト躯体工）',
+      items: ['elevation', 'totalLength'],
+      draw: drawPrecastDuct,
+    },
+    {
+      id: 'collar-joint',
+      en: 'Collar joint',
+      ja: 'カラー継手工',
+      items: ['thickness', 'width', 'length'],
+      draw: drawCollarJoint,
+    },
+    {
+      id: 'duct-waterproofing',
+      en: 'Waterproofing membrane',
+      ja: '防水工（防水）',
+      items: ['width'],
+      draw: drawDuctMembrane,
+    },
+    {
+      id: 'duct-waterproofing-protection',
+      en: 'Waterproofing protection layer',
+      ja: '防水工（防水保護工）',
+      items: ['thickness'],
+      draw: drawMembraneProtection,
+    },
+    {
+      id: 'duct-waterproofing-wall',
+      en: 'Waterproofing wall',
+      ja: '防水工（防水壁）',
+      items: ['height', 'width', 'thickness'],
+      draw: drawWaterproofingWall,
+    },
+    {
+      id: 'duct-bank',
+      en: 'Cable duct bank',
+      ja: '電線共同溝（管路部）',
+      items: ['burialDepth', 'totalLength'],
+      draw: drawDuctBank,
+    },
+    {
+      id: 'duct-access-box',
+      en: 'Precast cable access box',
+      ja: '電線共同溝（特殊部プレキャストボックス）',
+      items: ['elevation'],
+      draw: drawAccessBox,
+    },
+    {
+      id: 'duct-handhole',
+      en: 'Cable duct handhole',
+      ja: '電線共同溝（ハンドホール）',
+      items: [
+        'elevation',
+        'wallThickness:t1',
+        'baseSlabThickness:t2',
+        'innerWidth:w1',
+        'outerWidth',
+        'innerHeight:h1',
+        'height:h2',
+      ],
+      draw: drawServiceHandhole,
+    },
+  ],
 };

@@ -120,7 +120,7 @@ export function drawFacedSlope({
     drawThinLine(backEdge, backTop),
     drawThinLine(crest, backTop),
     drawGround(backTop, [backTop[0] + 27, backTop[1]]),
-    hasWater && drawWater(toeX - 30, toeX - 10, toeY - 14),
+    hasWater && drawWater(toeX - 62, toeX + 6, toeY - 16),
     hasLevelMark && drawLevelMark([backTop[0] + 20, crest[1]]),
     drawLength('ℓ', toe, crest, 15),
     symbols.facing &&
