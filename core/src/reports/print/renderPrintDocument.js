@@ -11,7 +11,7 @@ html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-
 .page {
   display: flex; flex-direction: column; break-inside: avoid;
   background: ${colors.surface}; color: ${colors.text};
-  font: 9pt/1.2 'Noto Sans JP', 'Hiragino Sans', 'Noto Sans CJK JP', 'Yu Gothic', sans-serif;
+  font: 9pt/1.2 'Noto Sans JP Variable', 'Hiragino Sans', 'Noto Sans CJK JP', 'Yu Gothic', sans-serif;
   font-variant-numeric: tabular-nums; text-rendering: geometricPrecision;
 }
 .page + .page { break-before: page; }

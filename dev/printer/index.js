@@ -1,0 +1,3 @@
+import {startPrintServer} from './startPrintServer.js';
+
+await startPrintServer();

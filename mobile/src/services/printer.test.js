@@ -1,0 +1,39 @@
+import {printToFileAsync} from 'expo-print';
+
+import {createPrinter} from './printer.js';
+
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => ({
+    uri: 'file:///cache/Print/1.pdf',
+    numberOfPages: 1,
+  })),
+}));
+
+function printPage(orientation) {
+  return createPrinter().printToPdf({html: '<p>No.0</p>', orientation});
+}
+
+test.each([
+  ['portrait', {width: 595, height: 842}],
+  ['landscape', {width: 842, height: 595}],
+])('prints %s on A4', async (orientation, size) => {
+  await printPage(orientation);
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining(size),
+  );
+});
+
+test('ignores the font scale of the phone', async () => {
+  await printPage('portrait');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({textZoom: 100}),
+  );
+});
+
+test('resolves to the URI of the PDF', async () => {
+  expect(await printPage('portrait')).toEqual({
+    uri: 'file:///cache/Print/1.pdf',
+  });
+});
