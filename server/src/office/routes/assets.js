@@ -1,0 +1,36 @@
+import {createRequire} from 'node:module';
+import {dirname, join} from 'node:path';
+
+import {COLOR_TOKENS} from '@sokuten/core';
+import {Router, static as serveDirectory} from 'express';
+
+const require = createRequire(import.meta.url);
+const FONT_DIRECTORY = dirname(
+  require.resolve('@fontsource-variable/noto-sans-jp'),
+);
+const PUBLIC_DIRECTORY = join(import.meta.dirname, '../public');
+
+function formatThemeRule([theme, colors]) {
+  const properties = Object.entries(colors).map(
+    ([name, color]) => `--${name}: ${color};`,
+  );
+  return `[data-theme='${theme}'] { ${properties.join(' ')} }`;
+}
+
+export function createAssetRouter() {
+  const router = Router();
+
+  router.use((request, response, next) => {
+    response.set('Cache-Control', 'public, max-age=3600');
+    next();
+  });
+  router.get('/tokens.css', (request, response) => {
+    response
+      .type('css')
+      .send(Object.entries(COLOR_TOKENS).map(formatThemeRule).join('\n'));
+  });
+  router.use('/fonts', serveDirectory(FONT_DIRECTORY));
+  router.use(serveDirectory(PUBLIC_DIRECTORY, {fallthrough: false}));
+
+  return router;
+}
