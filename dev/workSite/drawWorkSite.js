@@ -15,14 +15,23 @@ const OBJECTS = [
 ];
 
 /** Draws a road under construction on a new canvas. `cameraX` moves the viewpoint sideways, in metres. */
-export function drawWorkSite({widthPx, heightPx, cameraX = -0.6}) {
+export function drawWorkSite({
+  widthPx,
+  heightPx,
+  cameraX = -0.6,
+  zoomRatio = 1,
+}) {
   const canvas = new OffscreenCanvas(widthPx, heightPx);
   const context = canvas.getContext('2d', {
     alpha: false,
     willReadFrequently: true,
   });
   const scale = Math.max(widthPx, heightPx) / LONG_SIDE;
-  context.scale(scale, scale);
+  context.translate(
+    (widthPx * (1 - zoomRatio)) / 2,
+    (heightPx * (1 - zoomRatio)) / 2,
+  );
+  context.scale(scale * zoomRatio, scale * zoomRatio);
   const scene = createSceneTools(context, {
     width: widthPx / scale,
     height: heightPx / scale,

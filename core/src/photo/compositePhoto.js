@@ -26,21 +26,34 @@ function rotateSize({widthPx, heightPx}, quarterTurns) {
     : {widthPx: heightPx, heightPx: widthPx};
 }
 
+/** Discards an estimate that would leave the source lying across the frame. */
+function correctQuarterTurns({sourceSize, frameSize, quarterTurns}) {
+  'worklet';
+  const needsOddTurns = isLandscape(sourceSize) !== isLandscape(frameSize);
+  const hasOddTurns = quarterTurns % 2 === 1;
+  if (hasOddTurns === needsOddTurns) {
+    return quarterTurns % QUARTER_TURNS_PER_TURN;
+  }
+  if (!needsOddTurns) {
+    return 0;
+  }
+  // Assumes the usual landscape grip, with the top of the phone to the left.
+  return isLandscape(frameSize) ? QUARTER_TURNS_PER_TURN - 1 : 1;
+}
+
 /**
  * Fits an upright source into the frame that the user saw, and returns
- * `{widthPx, heightPx, quarterTurns, scale}`. `quarterTurns` is the camera's
- * estimate of the clockwise rotation; it is corrected when it would leave the
- * source lying across the frame. A small source shrinks the frame and is never
- * upscaled.
+ * `{widthPx, heightPx, quarterTurns, scale}`. The parameter `quarterTurns` is an
+ * estimate of the clockwise rotation. A small source shrinks the frame and is
+ * never upscaled.
  */
 export function planPhotoGeometry({sourceSize, frameSize, quarterTurns}) {
   'worklet';
-  const isAcrossFrame =
-    isLandscape(rotateSize(sourceSize, quarterTurns)) !==
-    isLandscape(frameSize);
-  // Assumes the usual landscape grip, with the top of the phone to the left.
-  const correction = isLandscape(frameSize) ? QUARTER_TURNS_PER_TURN - 1 : 1;
-  const correctedTurns = quarterTurns + (isAcrossFrame ? correction : 0);
+  const correctedTurns = correctQuarterTurns({
+    sourceSize,
+    frameSize,
+    quarterTurns,
+  });
   const rotatedSize = rotateSize(sourceSize, correctedTurns);
   const coverScale = Math.max(
     frameSize.widthPx / rotatedSize.widthPx,
@@ -50,7 +63,7 @@ export function planPhotoGeometry({sourceSize, frameSize, quarterTurns}) {
   return {
     widthPx: Math.round(frameSize.widthPx / frameDivisor),
     heightPx: Math.round(frameSize.heightPx / frameDivisor),
-    quarterTurns: correctedTurns % QUARTER_TURNS_PER_TURN,
+    quarterTurns: correctedTurns,
     scale: Math.min(coverScale, 1),
   };
 }

@@ -1,0 +1,69 @@
+import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {useWindowDimensions} from 'react-native';
+
+import {drawWorkSite, encodeCanvas} from '../workSite/drawWorkSite.js';
+
+const SENSOR_SIDES_PX = [4032, 3024];
+const LIVE_IMAGE_SIDES_PX = [1280, 960];
+const ZOOM_RATIOS = [1, 2, 4];
+
+export const PREVIEW_DEVICE_INFO = {
+  make: 'Sokuten',
+  model: 'Browser preview',
+  software: 'Sokuten preview',
+};
+
+function drawFrame([longSidePx, shortSidePx], {isLandscape, zoomLevel}) {
+  return drawWorkSite({
+    widthPx: isLandscape ? longSidePx : shortSidePx,
+    heightPx: isLandscape ? shortSidePx : longSidePx,
+    zoomRatio: ZOOM_RATIOS[zoomLevel],
+  });
+}
+
+/** Shows and captures a drawing. `?camera=denied` refuses permission, and `?camera=broken` fails to start. */
+export function createPreviewCamera({fileSystem, parameters}) {
+  const state = parameters.get('camera');
+
+  function Viewfinder({ref, zoomLevel, onReady, onError}) {
+    const {width, height} = useWindowDimensions();
+    const isLandscape = width > height;
+    const canvasRef = useRef(null);
+    const reportStart = useEffectEvent(() =>
+      state === 'broken' ? onError(new Error('Camera is in use')) : onReady(),
+    );
+
+    useEffect(() => {
+      const frame = drawFrame(LIVE_IMAGE_SIDES_PX, {isLandscape, zoomLevel});
+      Object.assign(canvasRef.current, {
+        width: frame.width,
+        height: frame.height,
+      });
+      canvasRef.current.getContext('2d').drawImage(frame, 0, 0);
+      reportStart();
+    }, [isLandscape, zoomLevel]);
+
+    useImperativeHandle(ref, () => ({
+      async takePicture() {
+        const uri = fileSystem.getTemporaryUri(`${crypto.randomUUID()}.jpg`);
+        const frame = drawFrame(SENSOR_SIDES_PX, {isLandscape, zoomLevel});
+        await fileSystem.writeFile(uri, await encodeCanvas(frame));
+        return {uri, deviceQuarterTurns: null};
+      },
+    }));
+
+    return (
+      <canvas
+        ref={canvasRef}
+        style={{position: 'absolute', width: '100%', height: '100%'}}
+      />
+    );
+  }
+
+  return {
+    Viewfinder,
+    deviceInfo: PREVIEW_DEVICE_INFO,
+    hasPermission: async () => state !== 'denied',
+    requestPermission: async () => state !== 'denied',
+  };
+}

@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../hooks/useServices.js';
+import {IconButton} from './IconButton.js';
+import {Screen} from './Screen.js';
+import {StateView} from './StateView.js';
+
+/** A whole screen that explains `session.problem` and offers the way out of it. */
+export function CameraProblem({session, onClose}) {
+  const {t} = useTranslation('camera');
+  const {device} = useServices();
+  const actions = {
+    denied: {title: t('openSettings'), onPress: () => device.openSettings()},
+    failed: {title: t('retry'), onPress: session.restart},
+  };
+  return (
+    <Screen isScrollable>
+      <IconButton
+        isFilled
+        icon="close"
+        label={t('closeCamera')}
+        onPress={onClose}
+      />
+      <StateView
+        icon="camera-outline"
+        tone={session.problem === 'denied' ? 'info' : 'warning'}
+        title={t(`problems.${session.problem}.title`)}
+        message={t(`problems.${session.problem}.message`)}
+        action={actions[session.problem]}
+      />
+    </Screen>
+  );
+}
