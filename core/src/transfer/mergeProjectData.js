@@ -110,21 +110,6 @@ function relinkPhotos(item, backupPhotosById) {
   return hasChanged ? {...item, photos} : item;
 }
 
-function assertItemWithinLimits(item) {
-  const pointCount = item.points.length;
-  const storedLength = JSON.stringify(item).length;
-  if (
-    pointCount > LIMITS.pointsPerItem ||
-    storedLength > LIMITS.storedValueLength
-  ) {
-    throw new AppError(
-      'restoreItemTooLarge',
-      `Item ${item.id} would have ${pointCount} points and ${storedLength} characters`,
-      {itemName: item.name},
-    );
-  }
-}
-
 function mergeItems(local, backup, workTypes) {
   // A photo can move to another item, so it is looked up in the whole project.
   const localPhotosById = indexById(listPhotos(local));
@@ -143,13 +128,9 @@ function mergeItems(local, backup, workTypes) {
     (localItemsById.get(item.id) ?? item).workTypeId;
   const localGroups = groupBy(localItems, getWorkTypeId);
   const backupGroups = groupBy(backupItems, getWorkTypeId);
-  const items = workTypes.flatMap(({id}) =>
+  return workTypes.flatMap(({id}) =>
     insertAbsentRecords(localGroups.get(id) ?? [], backupGroups.get(id) ?? []),
   );
-  items
-    .filter(item => item !== localItemsById.get(item.id))
-    .forEach(assertItemWithinLimits);
-  return items;
 }
 
 /**

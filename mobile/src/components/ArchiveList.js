@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+
+import {useFormatters} from '../hooks/useFormatters.js';
+import {ListCard} from './ListCard.js';
+import {ListRow} from './ListRow.js';
+import {Text} from './Text.js';
+
+/** Finished files, each of which opens the share sheet. `sharing` comes from `useArchiveSharing`. */
+export function ArchiveList({sharing: {archives, isShared, shareArchive}}) {
+  const {t} = useTranslation('exports');
+  const {formatByteCount} = useFormatters();
+
+  function renderArchive(archive) {
+    const photoCountText = t('photoCount', {count: archive.photoCount});
+    const wasShared = isShared(archive);
+    return (
+      <ListRow
+        key={archive.uri}
+        label={t('archives.shareFile', {fileName: archive.fileName})}
+        icon={wasShared ? 'checkmark-circle' : 'document-outline'}
+        iconColor={wasShared ? 'success' : 'link'}
+        title={archive.fileName}
+        subtitle={`${photoCountText} · ${formatByteCount(archive.byteCount)}`}
+        trailing={
+          <Text isBold size="small" color="link">
+            {t(wasShared ? 'archives.shareAgain' : 'archives.share')}
+          </Text>
+        }
+        onPress={() => shareArchive(archive)}
+      />
+    );
+  }
+
+  return <ListCard>{archives.map(renderArchive)}</ListCard>;
+}

@@ -1,0 +1,159 @@
+export default {
+  tabs: {csv: 'CSV', transfer: 'PCへ送る', history: '履歴'},
+  rowCount_other: '{{count}}行',
+  archives: {
+    share: '共有',
+    shareAgain: '再共有',
+    shareFile: '{{fileName}}を共有',
+    sharePart: '{{partNumber}}個目を共有（全{{partCount}}個）',
+  },
+  csv: {
+    changeProject: '工事を切り替える',
+    selectAll: 'すべて選択',
+    selectAllOf: '{{name}}をすべて選択',
+    clear: '解除',
+    clearOf: '{{name}}の選択を解除',
+    allItems: 'すべての測定項目',
+    nothingSelected: '測定項目を1つ以上選んでください。',
+    export: 'CSVを出力',
+    emptyTitle: '出力する測点がありません',
+    emptyMessage:
+      '1測点が1行になり、表計算ソフトにそのまま貼り付けられます。先に測点を追加してください。',
+    emptyAction: '測定へ',
+  },
+  contents: {
+    photos: '写真',
+    points: '測点',
+    size: '容量',
+    altered_other: '改ざんを検知した写真が{{count}}枚あります',
+    alteredMessage: '警告を付けたまま出力します。',
+    missing_other: 'ファイルのない写真が{{count}}枚あります',
+    missingMessage: '黒板の記載内容だけを出力します。',
+  },
+  progress: {
+    preparing: '準備中…',
+    verifying: '写真を確認中…',
+    packing: '写真をまとめています…',
+    uploading: '送信中…',
+    restoring: '復元中…',
+    keepOpen: '終わるまでSokutenを開いたままにしてください。',
+    keepOpenForPart:
+      '{{partCount}}個中{{partNumber}}個目のファイルです。終わるまでSokutenを開いたままにしてください。',
+  },
+  transfer: {
+    title: '共有・PCへ出力',
+    lockedMessage:
+      'ライセンスキーがあれば、写真・測定値・黒板情報を工種別にPCの写真台帳へ送れます。',
+    contents: '送る内容',
+    destination: '送り方',
+    office: 'Sokuten Office',
+    officeHint: 'PCの写真台帳へ直接届きます。通信が必要です。',
+    share: '共有メニュー',
+    shareHint: 'zipファイルをクラウドやメールで渡します。',
+    upload: 'Sokuten Officeへ送信',
+    signIn: 'ログインして送信',
+    createZip: 'zipファイルを作成',
+    readyTitle: '共有の準備ができました',
+    readyMessage_other:
+      'PCのSokuten Officeで取り込めます（全{{count}}ファイル）。',
+    sentTitle: 'Sokuten Officeへ送信しました',
+    sentMessage: 'PCで次のアドレスを開き、ログインしてください。',
+  },
+  uploadNotice: {
+    title: '送信した内容を見られる人',
+    message:
+      'あなたと、同じライセンスキーを登録したすべてのアカウントが、Sokuten Officeで写真・測定値・位置情報を見られます。削除できるのはあなただけです。',
+    confirm: '送信',
+  },
+  otherExports: {
+    title: 'その他の出力',
+    album: '工事写真帳',
+    albumHint: '工種ごとのPDF（1ページ3枚）',
+    delivery: '電子納品',
+    deliveryHint: '発注者に提出するPHOTOフォルダ',
+  },
+  history: {
+    emptyTitle: '出力の履歴はありません',
+    emptyMessage:
+      'CSVの出力とPCへの送信がここに並びます。失敗したものは再試行できます。',
+    csv: 'CSV',
+    office: 'Sokuten Office',
+    share: 'zipファイル',
+    pending: '処理中',
+    done: '完了',
+    failed: '失敗',
+    canceled: '途中でキャンセルしました。',
+    retryJob: '{{title}}を再試行',
+  },
+  backup: {
+    title: '工事をバックアップ',
+    never: 'バックアップはまだありません',
+    last: '最終バックアップ {{date}}',
+    neverMessage: '端末を紛失・故障すると、写真と測定値も失われます。',
+    outdatedMessage: 'その後に変更があります。',
+    currentMessage: 'その後、測定値と写真に変更はありません。',
+    contents: '保存する内容',
+    explanation:
+      '測定値・写真・略図・黒板をすべてzipファイルにまとめます。クラウドやPCなど、この端末の外に保存してください。アカウントもライセンスも不要です。',
+    create: 'バックアップを作成',
+    readyTitle_other: '{{count}}個のファイルを端末の外に保存してください',
+    readyMessage: '元に戻すときは、工事一覧の「工事を復元」を使います。',
+    files: 'バックアップファイル',
+    confirmHint:
+      '保存できたかどうかはアプリから分かりません。保存先を確かめてください。',
+    confirm: '保存を確認しました',
+    confirmed: 'バックアップを記録しました',
+  },
+  restore: {
+    title: '工事を復元',
+    introTitle: 'バックアップから戻す',
+    introMessage:
+      'zipファイルを選んでください（複数選択できます）。この端末にないものだけを追加し、上書きはしません。',
+    choose: 'バックアップを選ぶ',
+    chooseMore: 'ほかのファイルを選ぶ',
+    open: '工事を開く',
+    restored: '復元しました',
+    partlyRestored: '一部を復元しました',
+    unchanged: 'すべてこの端末にありました',
+    addedItems: '測定項目',
+    addedPoints: '測点',
+    addedPhotos: '写真',
+    missingParts_other:
+      '全{{partCount}}個のうち{{partNumbers}}個目が選ばれていません',
+    missingPartsMessage:
+      '写真は各ファイルに分かれています。どの順番でも復元できます。',
+    failedFile: '{{fileName}}は復元できませんでした',
+    differences_other: 'バックアップと異なる値が{{count}}件あります',
+    differencesMessage: 'この端末の値を残しました。',
+    phone: '端末',
+    backup: 'バックアップ',
+    fields: {
+      designValue: '設計値',
+      actualValue: '実測値',
+      standardMin: '規格値の下限',
+      standardMax: '規格値の上限',
+    },
+  },
+  errors: {
+    exportInterrupted: '出力が途中で止まりました。',
+    exportSelectionDeleted:
+      '出力の対象は削除されています。新しく出力してください。',
+    freeSpaceInsufficient:
+      '空き容量が足りません。あと{{missingMegabytes}} MB空けてください。Sokutenを再起動すると、以前の出力ファイルは消去されます。',
+    packageDamaged:
+      'ファイルが壊れているか、途中で切れています。もう一度コピーまたはダウンロードしてください。',
+    packageForeign:
+      'Sokutenのファイルではありません。Sokutenで作成したzipを、展開せずに選んでください。',
+    packageTooLarge: 'ファイルがSokutenで扱える大きさを超えています。',
+    packageVersionUnsupported:
+      '新しいバージョンのSokutenで作成されたファイルです。更新してからお試しください。',
+    restoreUnitConflict:
+      '「{{itemName}}」の単位がバックアップと異なります。単位を戻すか測定項目を削除してから、もう一度お試しください。',
+    storageQuotaExceeded:
+      'Sokuten Officeの保存容量がいっぱいです。古い受信データを削除してから再試行してください。',
+    transferConflict:
+      'Sokuten Officeにこれより新しいデータがあります。端末の日時を確認してください。',
+    transferIncomplete:
+      '先に送ったファイルがSokuten Officeにありません。再試行するとすべて送り直します。',
+  },
+};
