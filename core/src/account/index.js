@@ -1,0 +1,8 @@
+export {
+  MINIMUM_PASSWORD_LENGTH,
+  passwordConfirmationSchema,
+  registrationSchema,
+  signInSchema,
+} from './credentials.js';
+export {licenseKeySchema, normalizeLicenseKey} from './licenseKeys.js';
+export {parseInput} from './parseInput.js';

@@ -1,0 +1,31 @@
+import {createHash} from 'node:crypto';
+import {gzipSync} from 'node:zlib';
+
+import {Router} from 'express';
+
+import {requireSession} from '../middleware/sessions.js';
+
+export function createSketchesRouter(dependencies) {
+  const router = Router();
+  const json = Buffer.from(JSON.stringify(dependencies.sketchPack));
+  const compressedJson = gzipSync(json);
+  // The tag is weak because both encodings share it.
+  const etag = `W/"${createHash('sha256').update(json).digest('base64url')}"`;
+
+  router.get('/pack', requireSession(dependencies), (request, response) => {
+    response.type('json').vary('Accept-Encoding');
+    response.set({
+      ETag: etag,
+      // Clients see only decompressed bytes, so Content-Length cannot give them progress.
+      'X-Uncompressed-Length': json.length,
+    });
+    // `send` answers 304 when If-None-Match has the ETag.
+    if (request.acceptsEncodings('gzip')) {
+      response.set('Content-Encoding', 'gzip').send(compressedJson);
+    } else {
+      response.send(json);
+    }
+  });
+
+  return router;
+}
