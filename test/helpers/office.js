@@ -1,0 +1,58 @@
+import {
+  buildPhotographedProject,
+  buildTransferParts,
+} from './transferPackages.js';
+
+/** Requests office pages of a test `server` as the browser of `account` does. Without an account it is signed out. */
+export function createOfficeClient(server, account) {
+  const headers = account ? {Cookie: `sokuten_session=${account.token}`} : {};
+  return {
+    get: path => server.request.get(`/office${path}`).set(headers),
+    post: path =>
+      server.request
+        .post(`/office${path}`)
+        .set({...headers, Origin: server.url}),
+  };
+}
+
+/** Uploads `parts` as the phone of `account` does, and resolves to the transfer's path under `/office`. */
+export async function sendParts(server, account, parts) {
+  let transferId;
+  for (const part of parts) {
+    const response = await server.request
+      .post('/exports')
+      .auth(account.token, {type: 'bearer'})
+      .type('application/zip')
+      .send(Buffer.from(part))
+      .expect(201);
+    transferId = response.body.id;
+  }
+  return `/transfers/${transferId}`;
+}
+
+/** Sends `project`, a result of `buildPhotographedProject`, from a new account under a new license. */
+export async function sendProject(server, project) {
+  const {projectData, bytesByFileUri} =
+    project ?? (await buildPhotographedProject());
+  const license = await server.createLicense();
+  const sender = await server.createAccount({license});
+  const parts = await buildTransferParts({projectData, bytesByFileUri});
+  const path = await sendParts(server, sender, parts);
+  return {
+    license,
+    sender,
+    office: createOfficeClient(server, sender),
+    path,
+    parts,
+    projectData,
+    bytesByFileUri,
+  };
+}
+
+/** Returns the text of an HTML response, without tags and with single spaces. */
+export function extractText(response) {
+  return response.text
+    .replace(/<[^>]*>/g, ' ')
+    .replaceAll('&#x2F;', '/')
+    .replace(/\s+/g, ' ');
+}
