@@ -12,3 +12,4 @@ export {buildBlackboardSnapshot, listManualFields} from './snapshot.js';
 export {BLACKBOARD_TEMPLATES, findBuiltInTemplate} from './templates/index.js';
 export {MAX_STATION_ROW_COUNT} from './templates/tableTemplates.js';
 export {getBlackboardTerm, getFieldLabel, getTemplateName} from './terms.js';
+export {listBoardItems, listStationEntries} from './stationEntries.js';
