@@ -85,6 +85,9 @@ export default {
   },
   order: {
     title: 'Reorder points',
+    hint: 'Hold a row and drag it, or use the arrows.',
+    moveUp: 'Move {{name}} up',
+    moveDown: 'Move {{name}} down',
     sort: 'Sort by station order',
     sorted: 'Sorted by station order',
     deleteUnused: 'Delete unmeasured points',
@@ -147,9 +150,6 @@ export default {
     measuredCount: '{{measuredCount}} of {{total}} measured',
     blackboard: 'Blackboard',
     change: 'Change',
-    boardItems: 'Items on the blackboard',
-    boardItemsHint:
-      'The board holds {{limit}} items. A photo counts for the items that it shows.',
     boardItemCount: 'The board shows {{shownCount}} of {{total}} items.',
     chooseItems: 'Choose',
     noItemsTitle: 'Add a measurement item first',

@@ -81,6 +81,9 @@ export default {
   },
   order: {
     title: '測点の並べ替え',
+    hint: '長押ししてドラッグするか、矢印で動かします。',
+    moveUp: '{{name}} を上へ',
+    moveDown: '{{name}} を下へ',
     sort: '測点順に並べる',
     sorted: '測点順に並べました',
     deleteUnused: '未測定の測点を削除',
@@ -139,9 +142,6 @@ export default {
     measuredCount: '{{measuredCount}} / {{total}} 測定済み',
     blackboard: '黒板',
     change: '変更',
-    boardItems: '黒板に載せる測定項目',
-    boardItemsHint:
-      '黒板には{{limit}}項目まで載ります。載せた項目が撮影済みになります。',
     boardItemCount: '{{total}}項目のうち{{shownCount}}項目が黒板に載ります。',
     chooseItems: '選ぶ',
     noItemsTitle: '先に測定項目を追加します',
