@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {encodeUtf8} from '../common/index.js';
 
-export const MINIMUM_PASSWORD_LENGTH = 8;
+const MINIMUM_PASSWORD_LENGTH = 8;
 // bcrypt ignores every byte after the 72nd.
 const MAXIMUM_PASSWORD_BYTE_COUNT = 72;
 const MAXIMUM_EMAIL_LENGTH = 254;

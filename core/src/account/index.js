@@ -1,5 +1,4 @@
 export {
-  MINIMUM_PASSWORD_LENGTH,
   passwordConfirmationSchema,
   registrationSchema,
   signInSchema,

@@ -1,0 +1,9 @@
+const TOKEN_KEY = 'sessionToken';
+
+export function createPreviewTokenStore() {
+  return {
+    getToken: async () => localStorage.getItem(TOKEN_KEY),
+    setToken: async token => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  };
+}

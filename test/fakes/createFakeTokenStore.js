@@ -1,0 +1,12 @@
+export function createFakeTokenStore() {
+  let storedToken = null;
+  return {
+    getToken: async () => storedToken,
+    async setToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
