@@ -30,13 +30,15 @@ export function listDeliverySketches(entries) {
 /**
  * Names the files of `entries` and fills media in that order. Every medium also
  * holds PHOTO.XML, its DTD and all sketches. `byteCountsById` maps each photo
- * and sketch id to its file size.
+ * and sketch id to its file size. A sketch without a file is left out.
  */
 export function planDelivery({entries, byteCountsById, capacityByteCount}) {
   const getStoredByteCount = ({id}) =>
     byteCountsById.get(id) + OVERHEAD_BYTES_PER_FILE;
+  const hasFile = sketch => byteCountsById.has(sketch.id);
 
-  const sketchFiles = listDeliverySketches(entries).map((sketch, index) => ({
+  const sketches = listDeliverySketches(entries).filter(hasFile);
+  const sketchFiles = sketches.map((sketch, index) => ({
     sketch,
     fileName: formatFileName('D', index + 1),
   }));
@@ -59,7 +61,9 @@ export function planDelivery({entries, byteCountsById, capacityByteCount}) {
     }
     const serialNumber = index + 1;
     medium.photoFiles.push({
-      ...entry,
+      photo: entry.photo,
+      fields: entry.fields,
+      references: entry.references.filter(({sketch}) => hasFile(sketch)),
       serialNumber,
       fileName: formatFileName('P', serialNumber),
     });

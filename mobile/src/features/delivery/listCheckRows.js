@@ -1,0 +1,90 @@
+import {DELIVERY_PROBLEMS, summarizeForbiddenCharacters} from '@sokuten/core';
+
+// A longer list is folded, so that it does not hide the problems below it.
+const FOLDED_PHOTO_COUNT = 3;
+
+function listCharacterRows(entries) {
+  return summarizeForbiddenCharacters(entries).map(summary => ({
+    type: 'character',
+    id: summary.character,
+    summary,
+  }));
+}
+
+function listPhotoRows({problem, entries, coveredPointIds, isUnfolded}) {
+  const shownEntries = isUnfolded
+    ? entries
+    : entries.slice(0, FOLDED_PHOTO_COUNT);
+  const rows = shownEntries.map(({photo}) => ({
+    type: 'photo',
+    id: photo.id,
+    problem,
+    photo,
+    hasSubstitute:
+      photo.pointId !== null &&
+      photo.pointIds.every(id => coveredPointIds.has(id)),
+  }));
+  if (shownEntries.length < entries.length) {
+    rows.push({
+      type: 'unfold',
+      id: 'unfold',
+      problem,
+      photoCount: entries.length,
+    });
+  }
+  return rows;
+}
+
+/** Marks `rows` as the segments of one card. */
+function createCard(cardId, rows) {
+  return rows.map((row, index) => ({
+    ...row,
+    key: `${cardId}/${row.id}`,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+  }));
+}
+
+/** The rows of the delivery check: a card for each problem found, then one of the replacements in use. */
+export function listCheckRows({entries, replacements, unfoldedProblems}) {
+  const coveredPointIds = new Set(
+    entries
+      .filter(entry => entry.problems.length === 0)
+      .flatMap(entry => entry.photo.pointIds),
+  );
+
+  const problemRows = DELIVERY_PROBLEMS.flatMap(problem => {
+    const problemEntries = entries.filter(entry =>
+      entry.problems.includes(problem),
+    );
+    if (problemEntries.length === 0) {
+      return [];
+    }
+    const heading = {
+      type: 'problem',
+      id: 'heading',
+      problem,
+      photoCount: problemEntries.length,
+    };
+    const rows =
+      problem === 'forbiddenCharacters'
+        ? listCharacterRows(problemEntries)
+        : listPhotoRows({
+            problem,
+            entries: problemEntries,
+            coveredPointIds,
+            isUnfolded: unfoldedProblems.includes(problem),
+          });
+    return createCard(problem, [heading, ...rows]);
+  });
+
+  const replacementRows = Object.entries(replacements).map(
+    ([character, replacement]) => ({
+      type: 'replacement',
+      id: character,
+      character,
+      replacement,
+    }),
+  );
+  return [...problemRows, ...createCard('replacements', replacementRows)];
+}

@@ -1,0 +1,3 @@
+import {DeliveryScreen} from './DeliveryScreen.js';
+
+export const deliveryRoutes = [{name: 'Delivery', component: DeliveryScreen}];

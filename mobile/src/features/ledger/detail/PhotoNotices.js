@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+
+import {Notice} from '../../../components/Notice.js';
+import {useRetake} from '../../../hooks/useRetake.js';
+import {PHOTO_WARNINGS} from '../photoWarnings.js';
+
+/** What is wrong with a ledger entry's photo, each with the action that mends it. */
+export function PhotoNotices({
+  entry: {photo, warning, isOutdated},
+  onReimport,
+}) {
+  const {t} = useTranslation('ledger');
+  const retakePhoto = useRetake();
+
+  if (photo.originalPhotoId) {
+    return (
+      <Notice
+        tone="warning"
+        title={t('notices.editedCopy.title')}
+        message={t('notices.editedCopy.message')}
+      />
+    );
+  }
+  return (
+    <>
+      {warning && warning !== 'outdated' && (
+        <Notice
+          {...PHOTO_WARNINGS[warning]}
+          title={t(`notices.${warning}.title`)}
+          message={t(`notices.${warning}.message`)}
+          action={{title: t('notices.repair'), onPress: onReimport}}
+        />
+      )}
+      {isOutdated && (
+        <Notice
+          {...PHOTO_WARNINGS.outdated}
+          title={t('notices.outdated.title')}
+          message={t('notices.outdated.message')}
+          action={{
+            title: t('notices.retake'),
+            onPress: () => retakePhoto(photo),
+          }}
+        />
+      )}
+    </>
+  );
+}

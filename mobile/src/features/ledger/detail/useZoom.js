@@ -1,0 +1,76 @@
+import {useRef, useState} from 'react';
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 8;
+export const ZOOM_FACTOR = 2;
+// An animation or a pinch ends near a limit, not exactly on it.
+const ZOOM_TOLERANCE = 0.02;
+const PAN_STEP_FRACTION = 0.5;
+
+function clampValue(value, minimum, maximum) {
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+/** The distance of one step along an axis, in screen points, shortened to stop at the photo's edge. */
+function calculatePanDistance({
+  direction,
+  offset,
+  zoomLevel,
+  contentLength,
+  viewportLength,
+}) {
+  const limit = Math.max(0, (contentLength * zoomLevel - viewportLength) / 2);
+  const position = offset * zoomLevel;
+  const target = position - direction * viewportLength * PAN_STEP_FRACTION;
+  // The library ignores a move that passes the edge, even by a rounding error.
+  return Math.trunc(position - clampValue(target, -limit, limit));
+}
+
+/** Drives a ReactNativeZoomableView from buttons. Both sizes are `{width, height}`. */
+export function useZoom({viewportSize, contentSize}) {
+  const viewRef = useRef(null);
+  const transformRef = useRef({zoomLevel: MIN_ZOOM, offsetX: 0, offsetY: 0});
+  const [isZoomedIn, setIsZoomedIn] = useState(false);
+  const [canZoomIn, setCanZoomIn] = useState(true);
+
+  function handleTransform(transform) {
+    transformRef.current = transform;
+    setIsZoomedIn(transform.zoomLevel > MIN_ZOOM + ZOOM_TOLERANCE);
+    setCanZoomIn(transform.zoomLevel < MAX_ZOOM - ZOOM_TOLERANCE);
+  }
+
+  function multiplyZoom(factor) {
+    const {zoomLevel} = transformRef.current;
+    viewRef.current.zoomTo(clampValue(zoomLevel * factor, MIN_ZOOM, MAX_ZOOM), {
+      x: viewportSize.width / 2,
+      y: viewportSize.height / 2,
+    });
+  }
+
+  /** `x` and `y` are −1, 0 or 1: the side of the photo to bring into view. */
+  function panToward({x, y}) {
+    const {zoomLevel, offsetX, offsetY} = transformRef.current;
+    const calculateDistance = (direction, offset, dimension) =>
+      calculatePanDistance({
+        direction,
+        offset,
+        zoomLevel,
+        contentLength: contentSize[dimension],
+        viewportLength: viewportSize[dimension],
+      });
+    viewRef.current.moveBy(
+      calculateDistance(x, offsetX, 'width'),
+      calculateDistance(y, offsetY, 'height'),
+    );
+  }
+
+  return {
+    viewRef,
+    isZoomedIn,
+    canZoomIn,
+    handleTransform,
+    panToward,
+    zoomIn: () => multiplyZoom(ZOOM_FACTOR),
+    zoomOut: () => multiplyZoom(1 / ZOOM_FACTOR),
+  };
+}
