@@ -35,3 +35,4 @@ export {
   parsePointTable,
 } from './pointTable/parsePointTable.js';
 export {decodeTableFile} from './pointTable/tableCells.js';
+export {listColumnRows} from './pointTable/listColumnRows.js';

@@ -49,6 +49,11 @@ export default {
     overviewPhoto: 'Take overview photo',
     overviewPhotoHint: 'The whole item, without a point’s values',
     blackboard: 'Change blackboard',
+    editPoints: 'Add or reorder points',
+    deleteUnused: 'Delete unmeasured points',
+    deleteUnusedTitle_one: 'Delete {{count}} unmeasured point?',
+    deleteUnusedTitle_other: 'Delete {{count}} unmeasured points?',
+    deleteUnusedMessage: 'Points with an actual value or a photo stay.',
     editItem: 'Edit item and standard',
   },
   point: {
@@ -72,8 +77,8 @@ export default {
     deleteMessage:
       'Its values are removed from “{{itemName}}”. This cannot be undone.',
   },
+  example: {elevation: 'Elevation', width: 'Width'},
   add: {
-    title: 'Add points',
     one: 'Add point',
     oneHint: 'Continues from the last point',
     generate: 'Generate points',
@@ -90,10 +95,6 @@ export default {
     moveDown: 'Move {{name}} down',
     sort: 'Sort by station order',
     sorted: 'Sorted by station order',
-    deleteUnused: 'Delete unmeasured points',
-    deleteUnusedTitle_one: 'Delete {{count}} unmeasured point?',
-    deleteUnusedTitle_other: 'Delete {{count}} unmeasured points?',
-    deleteUnusedMessage: 'Points with an actual value or a photo stay.',
   },
   generate: {
     prefix: 'Prefix',
@@ -117,7 +118,6 @@ export default {
     emptyTitle: 'No need to retype',
     emptyMessage:
       'Copy a column of point names and a column of design values for each item. You check them before anything changes.',
-    exampleColumns: ['Point', 'Elevation', 'Width'],
     paste: 'Paste cells',
     openFile: 'Open CSV file',
     startOver: 'Choose another table',

@@ -49,6 +49,10 @@ export default {
     overviewPhoto: '全景を撮影',
     overviewPhotoHint: '測点の値を入れずに全体を写します',
     blackboard: '黒板を変更',
+    editPoints: '測点の追加・並べ替え',
+    deleteUnused: '未測定の測点を削除',
+    deleteUnusedTitle_other: '未測定の{{count}}測点を削除しますか？',
+    deleteUnusedMessage: '実測値か写真のある測点は残ります。',
     editItem: '測定項目と規格値を編集',
   },
   point: {
@@ -69,8 +73,8 @@ export default {
     deleteMessage:
       '「{{itemName}}」からこの測点の値がなくなります。元に戻せません。',
   },
+  example: {elevation: '基準高', width: '幅'},
   add: {
-    title: '測点の追加',
     one: '測点を追加',
     oneHint: '最後の測点の続きを1つ追加します',
     generate: '測点を一括作成',
@@ -86,9 +90,6 @@ export default {
     moveDown: '{{name}} を下へ',
     sort: '測点順に並べる',
     sorted: '測点順に並べました',
-    deleteUnused: '未測定の測点を削除',
-    deleteUnusedTitle_other: '未測定の{{count}}測点を削除しますか？',
-    deleteUnusedMessage: '実測値か写真のある測点は残ります。',
   },
   generate: {
     prefix: '記号',
@@ -111,7 +112,6 @@ export default {
     emptyTitle: '打ち直しは不要です',
     emptyMessage:
       '測点名の列と、測定項目ごとの設計値の列をコピーしてください。取り込む前に内容を確認できます。',
-    exampleColumns: ['測点', '基準高', '幅'],
     paste: 'セルを貼り付け',
     openFile: 'CSVを開く',
     startOver: '別の表を選ぶ',

@@ -1,0 +1,146 @@
+import {listColumnRows, matchColumns} from '@sokuten/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionList, StyleSheet, View} from 'react-native';
+
+import {Button} from '../../../components/Button.js';
+import {CardSegment} from '../../../components/CardSegment.js';
+import {Notice} from '../../../components/Notice.js';
+import {Screen} from '../../../components/Screen.js';
+import {SectionLabel} from '../../../components/SectionLabel.js';
+import {StatTiles} from '../../../components/StatTiles.js';
+import {SPACING} from '../../../theme/index.js';
+import {usePointMerge} from '../points/usePointMerge.js';
+import {ColumnMatcher} from './ColumnMatcher.js';
+import {ProblemRow, ValueRow} from './PreviewRows.js';
+
+/** Shows what importing `table` into `items` would change, and imports it on request. */
+export function ImportPreview({header, table, items, defaultItemId}) {
+  const {t} = useTranslation('measurements');
+  const [itemIds, setItemIds] = useState(() =>
+    matchColumns(table.columnNames, items, defaultItemId),
+  );
+  const columns = table.columnNames.map((name, index) => ({
+    index,
+    name: name ?? t('import.unnamedColumn', {number: index + 1}),
+    item: items.find(item => item.id === itemIds[index]),
+    rows: listColumnRows(table, index),
+  }));
+  const matchedColumns = columns.filter(column => column.item);
+  const errors = table.errors.filter(
+    ({columnIndex}) => columnIndex === null || itemIds[columnIndex] !== null,
+  );
+  const {addedCount, changedCount, limitError, applyMerges} =
+    usePointMerge(matchedColumns);
+  const hasChanges = addedCount + changedCount > 0;
+
+  /** An item takes one column, so its previous column is released. */
+  function matchColumn(columnIndex, itemId) {
+    const nextIds = itemIds.map(id => (id === itemId ? null : id));
+    nextIds[columnIndex] = itemId;
+    setItemIds(nextIds);
+  }
+
+  function renderStatus() {
+    if (limitError !== null) {
+      return <Notice tone="danger" message={limitError} />;
+    }
+    if (!hasChanges) {
+      return (
+        <Notice
+          message={t(
+            matchedColumns.length === 0
+              ? 'import.noMatches'
+              : 'import.noChanges',
+          )}
+        />
+      );
+    }
+    return changedCount > 0 && <Notice message={t('import.keepsActuals')} />;
+  }
+
+  function renderRow({item: row, index, section}) {
+    return (
+      <CardSegment
+        isFirst={index === 0}
+        isLast={index === section.data.length - 1}>
+        {section.key === 'errors' ? (
+          <ProblemRow error={row} columnName={columns[row.columnIndex]?.name} />
+        ) : (
+          <ValueRow row={row} columns={matchedColumns} />
+        )}
+      </CardSegment>
+    );
+  }
+
+  const sections = [
+    {
+      key: 'errors',
+      title: t('import.problems', {count: errors.length}),
+      data: errors,
+    },
+    {
+      key: 'rows',
+      title: t('pointCount', {count: table.rows.length}),
+      data: table.rows,
+    },
+  ];
+  const tiles = [
+    {
+      title: t('import.added'),
+      value: addedCount,
+      color: addedCount > 0 ? 'success' : 'text',
+    },
+    {
+      title: t('import.changed'),
+      value: changedCount,
+      color: changedCount > 0 ? 'warning' : 'text',
+    },
+    {
+      title: t('import.skipped'),
+      value: errors.length,
+      color: errors.length > 0 ? 'danger' : 'text',
+    },
+  ];
+  const footer = (
+    <>
+      {renderStatus()}
+      <Button
+        icon="download-outline"
+        title={t(errors.length > 0 ? 'import.submitRest' : 'import.submit')}
+        isDisabled={!hasChanges || limitError !== null}
+        onPress={() => applyMerges(t('import.done'))}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <SectionList
+        sections={sections.filter(section => section.data.length > 0)}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View>
+            <StatTiles tiles={tiles} style={styles.tiles} />
+            <ColumnMatcher
+              columns={columns}
+              items={items}
+              onMatch={matchColumn}
+            />
+          </View>
+        }
+        renderSectionHeader={({section}) => (
+          <SectionLabel title={section.title} style={styles.sectionLabel} />
+        )}
+        renderItem={renderRow}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
+  tiles: {marginBottom: SPACING.sm},
+  sectionLabel: {marginTop: SPACING.sm},
+});

@@ -1,0 +1,170 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {Header} from '../../../components/Header.js';
+import {Screen} from '../../../components/Screen.js';
+import {
+  selectItem,
+  selectWorkType,
+} from '../../../store/projects/projectSelectors.js';
+import {
+  findNextCell,
+  findUnmeasuredCell,
+  getDefaultCell,
+} from '../entry/cells.js';
+import {EntryPanel} from '../entry/EntryPanel.js';
+import {usePointCamera} from '../entry/usePointCamera.js';
+import {useUndo} from '../entry/useUndo.js';
+import {useValueEntry} from '../entry/useValueEntry.js';
+import {AddPointSheet} from '../points/AddPointSheet.js';
+import {NoPointsScreen} from '../points/NoPointsScreen.js';
+import {RenamePointSheet} from '../points/RenamePointSheet.js';
+import {usePointMenu} from '../points/usePointMenu.js';
+import {MeasurementTable} from '../table/MeasurementTable.js';
+import {SheetToolbar} from './SheetToolbar.js';
+import {useSheetMenus} from './useSheetMenus.js';
+
+// Below this height the keypad and the toolbar together leave fewer than three rows.
+const MIN_HEIGHT_FOR_TOOLBAR = 640;
+
+function MeasurementSheet({item, initialPointId}) {
+  const {id: itemId, workTypeId, points} = item;
+  const {t} = useTranslation('measurements');
+  const {height} = useWindowDimensions();
+  const workType = useSelector(state => selectWorkType(state, workTypeId));
+  const entries = useMemo(
+    () => item.points.map(point => ({item, point})),
+    [item],
+  );
+  const [isAddingPoint, setIsAddingPoint] = useState(false);
+  const [renamedPoint, setRenamedPoint] = useState(null);
+  const {offerUndo, undoMenuAction} = useUndo();
+
+  function getInitialCell() {
+    const point = points.find(({id}) => id === initialPointId);
+    return point ? getDefaultCell(point) : findUnmeasuredCell(points);
+  }
+
+  const valueEntry = useValueEntry({mode: 'sheet', getInitialCell, offerUndo});
+  const {activeCell, commitAndRun, selectCell} = valueEntry;
+
+  const openCamera = usePointCamera(({savedPointId}) => {
+    const point = points.find(({id}) => id === savedPointId);
+    if (point) {
+      const cell = {itemId, pointId: point.id, field: 'actualValue'};
+      selectCell(
+        point.actualValue === null ? cell : findNextCell(points, cell),
+      );
+    }
+  });
+
+  const showPointMenu = usePointMenu({
+    offerUndo,
+    listScreenActions: point => [
+      {
+        icon: 'create-outline',
+        title: t('point.rename'),
+        onPress: () => setRenamedPoint(point),
+      },
+    ],
+  });
+
+  const startAddingPoint = () => setIsAddingPoint(true);
+  const {showPointsMenu, showSheetMenu} = useSheetMenus({
+    item,
+    stationLabel: activeCell?.point.label,
+    undoMenuAction,
+    openCamera,
+    onAddPoint: startAddingPoint,
+  });
+
+  function handlePointAdded(point) {
+    setIsAddingPoint(false);
+    selectCell(getDefaultCell(point));
+  }
+
+  const header = (
+    <Header
+      title={item.name}
+      subtitle={workType.name}
+      action={{
+        icon: 'ellipsis-horizontal',
+        label: t('moreActions'),
+        onPress: () => commitAndRun(showSheetMenu),
+      }}
+    />
+  );
+  const hasToolbar = activeCell === null || height >= MIN_HEIGHT_FOR_TOOLBAR;
+
+  return (
+    <>
+      {points.length === 0 ? (
+        <NoPointsScreen
+          header={header}
+          workTypeId={workTypeId}
+          itemId={itemId}
+          onAddPoint={startAddingPoint}
+        />
+      ) : (
+        <Screen header={header}>
+          {hasToolbar && (
+            <SheetToolbar
+              item={item}
+              commitAndRun={commitAndRun}
+              onOpenPointsMenu={showPointsMenu}
+            />
+          )}
+          <MeasurementTable
+            entries={entries}
+            valueEntry={valueEntry}
+            onOpenMenu={showPointMenu}
+          />
+          <EntryPanel
+            valueEntry={valueEntry}
+            onShow={() =>
+              selectCell(
+                findUnmeasuredCell(points) ?? getDefaultCell(points[0]),
+              )
+            }
+            onNext={() => selectCell(findNextCell(points, activeCell))}
+            onPhotograph={() =>
+              openCamera({itemId, pointId: activeCell.pointId})
+            }
+          />
+        </Screen>
+      )}
+      {isAddingPoint && (
+        <AddPointSheet
+          item={item}
+          onAdded={handlePointAdded}
+          onClose={() => setIsAddingPoint(false)}
+        />
+      )}
+      {renamedPoint && (
+        <RenamePointSheet
+          item={item}
+          point={renamedPoint}
+          onClose={() => setRenamedPoint(null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** One item's points. It renders nothing between the item's deletion and the screen's removal. */
+export function SheetScreen({route}) {
+  const {itemId, pointId} = route.params;
+  const item = useSelector(state => selectItem(state, itemId));
+  // The first points remount the sheet, which opens the keypad on them.
+  return (
+    item && (
+      <MeasurementSheet
+        key={item.points.length > 0}
+        item={item}
+        initialPointId={pointId}
+      />
+    )
+  );
+}

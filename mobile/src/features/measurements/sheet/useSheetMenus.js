@@ -1,0 +1,119 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
+
+import {useDialogs} from '../../../hooks/useDialogs.js';
+import {
+  selectItem,
+  selectPhotosByPointId,
+} from '../../../store/projects/projectSelectors.js';
+import {usePointDeletion} from '../points/usePointDeletion.js';
+
+/** The menus behind the sheet's "Points" chip and its header button. */
+export function useSheetMenus({
+  item,
+  stationLabel,
+  undoMenuAction,
+  openCamera,
+  onAddPoint,
+}) {
+  const {id: itemId, workTypeId} = item;
+  const {t} = useTranslation('measurements');
+  const navigation = useNavigation();
+  const store = useStore();
+  const {showMenu} = useDialogs();
+  const confirmDeletion = usePointDeletion();
+
+  function createDeleteUnusedAction() {
+    const photosByPointId = selectPhotosByPointId(store.getState(), workTypeId);
+    const pointIds = selectItem(store.getState(), itemId)
+      .points.filter(
+        point => point.actualValue === null && !photosByPointId.has(point.id),
+      )
+      .map(point => point.id);
+    const title = t('sheet.deleteUnusedTitle', {count: pointIds.length});
+    return (
+      pointIds.length > 0 && {
+        icon: 'trash-outline',
+        title: t('sheet.deleteUnused'),
+        isDestructive: true,
+        onPress: () =>
+          confirmDeletion({
+            title,
+            message: t('sheet.deleteUnusedMessage'),
+            itemId,
+            pointIds,
+          }),
+      }
+    );
+  }
+
+  function showPointsMenu() {
+    showMenu({
+      title: t('sheet.points'),
+      subtitle: item.name,
+      actions: [
+        {
+          icon: 'add-circle-outline',
+          title: t('add.one'),
+          subtitle: t('add.oneHint'),
+          onPress: onAddPoint,
+        },
+        {
+          icon: 'list',
+          title: t('add.generate'),
+          subtitle: t('add.generateHint'),
+          onPress: () =>
+            navigation.navigate('GeneratePoints', {workTypeId, itemId}),
+        },
+        {
+          icon: 'clipboard-outline',
+          title: t('add.import'),
+          subtitle: t('add.importHint'),
+          onPress: () =>
+            navigation.navigate('ImportPoints', {workTypeId, itemId}),
+        },
+        item.points.length > 1 && {
+          icon: 'swap-vertical',
+          title: t('order.title'),
+          onPress: () => navigation.navigate('PointOrder', {itemId}),
+        },
+        createDeleteUnusedAction(),
+      ],
+    });
+  }
+
+  function showSheetMenu() {
+    showMenu({
+      title: item.name,
+      actions: [
+        undoMenuAction,
+        {
+          icon: 'location-outline',
+          title: t('sheet.byStation'),
+          onPress: () =>
+            navigation.replace('Station', {workTypeId, stationLabel}),
+        },
+        {
+          icon: 'camera-outline',
+          title: t('sheet.overviewPhoto'),
+          subtitle: t('sheet.overviewPhotoHint'),
+          onPress: () => openCamera({itemId, pointId: null}),
+        },
+        {icon: 'list', title: t('sheet.editPoints'), onPress: showPointsMenu},
+        {
+          icon: 'easel-outline',
+          title: t('sheet.blackboard'),
+          onPress: () => navigation.navigate('Blackboard', {itemId}),
+        },
+        {
+          icon: 'create-outline',
+          title: t('sheet.editItem'),
+          onPress: () => navigation.navigate('ItemForm', {workTypeId, itemId}),
+        },
+      ],
+    });
+  }
+
+  return {showPointsMenu, showSheetMenu};
+}

@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import {getTemplateName} from '@sokuten/core';
+import {useContext, useDeferredValue} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+
+import {Blackboard} from '../../../components/Blackboard.js';
+import {Notice} from '../../../components/Notice.js';
+import {Text} from '../../../components/Text.js';
+import {Touchable} from '../../../components/Touchable.js';
+import {useBlackboard} from '../../../hooks/useBlackboard.js';
+import {createStyles, SIZES, SPACING} from '../../../theme/index.js';
+import {DraftPointContext} from '../table/MeasurementTable.js';
+
+const BOARD_WIDTH_FRACTION = 0.42;
+
+/** The station's blackboard as the photo will show it, with the value being typed. */
+export function StationBoard({workTypeId, station}) {
+  const {t, i18n} = useTranslation('measurements');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const width =
+    Math.min(useWindowDimensions().width, SIZES.maxContentWidth) *
+    BOARD_WIDTH_FRACTION;
+  const target = {workTypeId, stationLabel: station.label};
+  // Deferred, so that a key shows its digit before the board is laid out again.
+  const draftPoint = useDeferredValue(useContext(DraftPointContext));
+  const {
+    displayList,
+    snapshot,
+    template,
+    hasFontFailed,
+    isCustomTemplateLocked,
+    reloadFont,
+  } = useBlackboard({...target, draftPoint});
+  const counts = {
+    shownCount: snapshot.rows.length,
+    total: station.entries.length,
+  };
+  const openEditor = () => navigation.navigate('Blackboard', target);
+
+  return (
+    <View style={styles.container}>
+      {counts.shownCount < counts.total && (
+        <Notice
+          message={t('station.boardItemCount', counts)}
+          action={{title: t('station.chooseItems'), onPress: openEditor}}
+        />
+      )}
+      <Touchable
+        label={t('sheet.blackboard')}
+        style={styles.row}
+        onPress={openEditor}>
+        {displayList ? (
+          <Blackboard displayList={displayList} width={width} />
+        ) : (
+          <View style={[styles.placeholder, {width}]} />
+        )}
+        <View style={styles.texts}>
+          <Text isBold size="caption" color="textMuted" style={styles.label}>
+            {t('station.blackboard')}
+          </Text>
+          <Text isBold>{getTemplateName(template, i18n.language)}</Text>
+          <Text isBold color="link">
+            {t('station.change')}
+          </Text>
+        </View>
+      </Touchable>
+      {isCustomTemplateLocked && (
+        <Notice tone="warning" message={t('blackboards:lockedNotice')} />
+      )}
+      {hasFontFailed && (
+        <Notice
+          tone="danger"
+          message={t('blackboards:errors.blackboardFontFailed')}
+          action={{title: t('retry'), onPress: reloadFont}}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  container: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+  placeholder: {aspectRatio: 4 / 3, backgroundColor: colors.board},
+  texts: {flex: 1, gap: SPACING.xs},
+  label: {letterSpacing: 1, textTransform: 'uppercase'},
+}));
