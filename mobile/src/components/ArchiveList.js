@@ -5,13 +5,19 @@ import {ListCard} from './ListCard.js';
 import {ListRow} from './ListRow.js';
 import {Text} from './Text.js';
 
-/** Finished files, each of which opens the share sheet. `sharing` comes from `useArchiveSharing`. */
+/**
+ * Finished files, each of which opens the share sheet. `sharing` comes from
+ * `useArchiveSharing`. An archive's `summary` replaces its photo count and size.
+ */
 export function ArchiveList({sharing: {archives, isShared, shareArchive}}) {
   const {t} = useTranslation('exports');
   const {formatByteCount} = useFormatters();
 
+  function formatSummary({photoCount, byteCount}) {
+    return `${t('photoCount', {count: photoCount})} · ${formatByteCount(byteCount)}`;
+  }
+
   function renderArchive(archive) {
-    const photoCountText = t('photoCount', {count: archive.photoCount});
     const wasShared = isShared(archive);
     return (
       <ListRow
@@ -20,7 +26,7 @@ export function ArchiveList({sharing: {archives, isShared, shareArchive}}) {
         icon={wasShared ? 'checkmark-circle' : 'document-outline'}
         iconColor={wasShared ? 'success' : 'link'}
         title={archive.fileName}
-        subtitle={`${photoCountText} · ${formatByteCount(archive.byteCount)}`}
+        subtitle={archive.summary ?? formatSummary(archive)}
         trailing={
           <Text isBold size="small" color="link">
             {t(wasShared ? 'archives.shareAgain' : 'archives.share')}

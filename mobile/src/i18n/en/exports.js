@@ -14,7 +14,7 @@ export default {
     selectAllOf: 'Select all of {{name}}',
     clear: 'Clear',
     clearOf: 'Clear {{name}}',
-    allItems: 'All items',
+    wholeProject: 'Whole project',
     nothingSelected: 'Choose at least one item.',
     export: 'Export CSV',
     emptyTitle: 'Nothing to export yet',
@@ -55,6 +55,8 @@ export default {
     shareHint: 'A zip file for a cloud drive, mail or a nearby PC.',
     upload: 'Upload to Sokuten Office',
     signIn: 'Sign in to upload',
+    linkKey: 'Link the key to your account',
+    failedTitle: 'Not sent. Everything is still on this phone.',
     createZip: 'Create zip file',
     readyTitle: 'Ready to share',
     readyMessage_one: 'Add this file to Sokuten Office on the PC.',
@@ -97,16 +99,17 @@ export default {
     outdatedMessage: 'The project has changed since then.',
     currentMessage: 'No values or photos have changed since then.',
     contents: 'What is saved',
-    explanation:
-      'Every value, photo, sketch and blackboard goes into a zip file. Save it off this phone, to a cloud drive or a PC. It needs no account or license.',
+    steps: {
+      create: 'Create the backup',
+      createHint:
+        'Every value, photo, sketch and blackboard. No account or license is needed.',
+      save: 'Save it off this phone',
+      saveHint:
+        'Share each file to a cloud drive or a PC. “Restore project” on the project list brings it back.',
+      confirm: 'Confirm that it arrived',
+      confirmHint: 'Sokuten cannot see where the file went. Check there first.',
+    },
     create: 'Create backup',
-    readyTitle_one: 'Now save the file off this phone',
-    readyTitle_other: 'Now save all {{count}} files off this phone',
-    readyMessage:
-      'To bring the project back, choose “Restore project” on the project list.',
-    files: 'Backup files',
-    confirmHint:
-      'Sokuten cannot see whether it arrived. Check first, then confirm.',
     confirm: 'I saved the backup',
     confirmed: 'Project backed up',
   },
@@ -120,10 +123,9 @@ export default {
     open: 'Open project',
     restored: 'Restored',
     partlyRestored: 'Partly restored',
-    unchanged: 'Everything was already on this phone',
+    unchanged: 'Nothing was missing',
+    added: 'Added to this phone',
     addedItems: 'Items',
-    addedPoints: 'Points',
-    addedPhotos: 'Photos',
     missingParts_one:
       'Part {{partNumbers}} of {{partCount}} was not among the files',
     missingParts_other:
@@ -134,8 +136,7 @@ export default {
     differences_one: '{{count}} value differs from the backup',
     differences_other: '{{count}} values differ from the backup',
     differencesMessage: 'The values on this phone were kept.',
-    phone: 'Phone',
-    backup: 'Backup',
+    backupValue: 'Backup {{value}}',
     fields: {
       designValue: 'Design',
       actualValue: 'Actual',

@@ -8,12 +8,12 @@ export default {
     sharePart: '{{partNumber}}個目を共有（全{{partCount}}個）',
   },
   csv: {
-    changeProject: '工事を切り替える',
+    changeProject: '工事を変更',
     selectAll: 'すべて選択',
     selectAllOf: '{{name}}をすべて選択',
     clear: '解除',
     clearOf: '{{name}}の選択を解除',
-    allItems: 'すべての測定項目',
+    wholeProject: '工事全体',
     nothingSelected: '測定項目を1つ以上選んでください。',
     export: 'CSVを出力',
     emptyTitle: '出力する測点がありません',
@@ -52,6 +52,8 @@ export default {
     shareHint: 'zipファイルをクラウドやメールで渡します。',
     upload: 'Sokuten Officeへ送信',
     signIn: 'ログインして送信',
+    linkKey: 'キーをアカウントに登録',
+    failedTitle: '送れませんでした。データは端末に残っています。',
     createZip: 'zipファイルを作成',
     readyTitle: '共有の準備ができました',
     readyMessage_other:
@@ -93,14 +95,18 @@ export default {
     outdatedMessage: 'その後に変更があります。',
     currentMessage: 'その後、測定値と写真に変更はありません。',
     contents: '保存する内容',
-    explanation:
-      '測定値・写真・略図・黒板をすべてzipファイルにまとめます。クラウドやPCなど、この端末の外に保存してください。アカウントもライセンスも不要です。',
+    steps: {
+      create: 'バックアップを作る',
+      createHint:
+        '測定値・写真・略図・黒板をすべてまとめます。アカウントもライセンスも不要です。',
+      save: '端末の外に保存する',
+      saveHint:
+        'クラウドやPCへ共有します。工事一覧の「工事を復元」で元に戻せます。',
+      confirm: '届いたことを確かめる',
+      confirmHint:
+        '保存できたかどうかはアプリから分かりません。保存先で確かめてください。',
+    },
     create: 'バックアップを作成',
-    readyTitle_other: '{{count}}個のファイルを端末の外に保存してください',
-    readyMessage: '元に戻すときは、工事一覧の「工事を復元」を使います。',
-    files: 'バックアップファイル',
-    confirmHint:
-      '保存できたかどうかはアプリから分かりません。保存先を確かめてください。',
     confirm: '保存を確認しました',
     confirmed: 'バックアップを記録しました',
   },
@@ -114,10 +120,9 @@ export default {
     open: '工事を開く',
     restored: '復元しました',
     partlyRestored: '一部を復元しました',
-    unchanged: 'すべてこの端末にありました',
+    unchanged: '不足はありませんでした',
+    added: 'この端末に追加',
     addedItems: '測定項目',
-    addedPoints: '測点',
-    addedPhotos: '写真',
     missingParts_other:
       '全{{partCount}}個のうち{{partNumbers}}個目が選ばれていません',
     missingPartsMessage:
@@ -125,8 +130,7 @@ export default {
     failedFile: '{{fileName}}は復元できませんでした',
     differences_other: 'バックアップと異なる値が{{count}}件あります',
     differencesMessage: 'この端末の値を残しました。',
-    phone: '端末',
-    backup: 'バックアップ',
+    backupValue: '保存時 {{value}}',
     fields: {
       designValue: '設計値',
       actualValue: '実測値',

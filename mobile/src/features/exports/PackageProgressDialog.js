@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+
+import {ProgressDialog} from '../../components/ProgressDialog.js';
+import {useFormatters} from '../../hooks/useFormatters.js';
+
+/** Shown while `task` runs. Its progress is `{stage, completedCount, totalCount, partNumber?, partCount?}`. */
+export function PackageProgressDialog({task: {isRunning, progress, cancel}}) {
+  const {t} = useTranslation('exports');
+  const {formatByteCount} = useFormatters();
+  if (!isRunning) {
+    return null;
+  }
+
+  const stage = progress?.stage ?? 'preparing';
+  const formatCount = stage === 'uploading' ? formatByteCount : String;
+  const progressText =
+    progress &&
+    t('progressCount', {
+      completedCount: formatCount(progress.completedCount),
+      totalCount: formatCount(progress.totalCount),
+    });
+  const message =
+    progress?.partCount > 1
+      ? t('progress.keepOpenForPart', progress)
+      : t('progress.keepOpen');
+  return (
+    <ProgressDialog
+      title={t(`progress.${stage}`)}
+      message={message}
+      progress={progress}
+      progressText={progressText}
+      onCancel={cancel}
+    />
+  );
+}

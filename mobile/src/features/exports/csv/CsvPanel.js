@@ -1,0 +1,158 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {Button} from '../../../components/Button.js';
+import {Card} from '../../../components/Card.js';
+import {ChoiceRow} from '../../../components/ChoiceRow.js';
+import {IconCircle} from '../../../components/IconCircle.js';
+import {ListCard} from '../../../components/ListCard.js';
+import {Screen} from '../../../components/Screen.js';
+import {StateView} from '../../../components/StateView.js';
+import {Text} from '../../../components/Text.js';
+import {countPoints} from '../../../store/archives/packageContents.js';
+import {formatCsvFileName} from '../../../store/exportJobs/shareCsv.js';
+import {
+  selectProject,
+  selectProjectSections,
+} from '../../../store/projects/projectSelectors.js';
+import {SPACING} from '../../../theme/index.js';
+import {useExportRunner} from '../useExportRunner.js';
+import {ItemChecklist} from './ItemChecklist.js';
+import {ProjectSwitcher} from './ProjectSwitcher.js';
+
+function listExportableSections(projectSections) {
+  return projectSections
+    .map(({workType, items}) => ({
+      key: workType.id,
+      workType,
+      data: items.filter(item => item.points.length > 0),
+    }))
+    .filter(section => section.data.length > 0);
+}
+
+function FileSummary({project, rowCount}) {
+  const {t} = useTranslation('exports');
+  return (
+    <Card style={styles.summary}>
+      <IconCircle icon="document-text-outline" />
+      <View accessible aria-live="polite" style={styles.fill}>
+        <Text isBold size="title">
+          {t('rowCount', {count: rowCount})}
+        </Text>
+        <Text
+          size="small"
+          color="textMuted"
+          numberOfLines={1}
+          ellipsizeMode="middle">
+          {rowCount > 0 ? formatCsvFileName(project) : t('csv.nothingSelected')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export function CsvPanel({projectId, header}) {
+  const {t} = useTranslation('exports');
+  const navigation = useNavigation();
+  const project = useSelector(state => selectProject(state, projectId));
+  const projectSections = useSelector(state =>
+    selectProjectSections(state, projectId),
+  );
+  const {task, startJob} = useExportRunner();
+  // Exclusions are stored, so that an item that is added later starts out selected.
+  const [excludedIds, setExcludedIds] = useState(new Set());
+
+  const sections = listExportableSections(projectSections);
+  const items = sections.flatMap(section => section.data);
+  const isSelected = item => !excludedIds.has(item.id);
+  const selectedItems = items.filter(isSelected);
+  const areAllSelected = selectedItems.length === items.length;
+
+  function changeSelection(changedItems, shouldSelect) {
+    const ids = new Set(excludedIds);
+    for (const {id} of changedItems) {
+      if (shouldSelect) {
+        ids.delete(id);
+      } else {
+        ids.add(id);
+      }
+    }
+    setExcludedIds(ids);
+  }
+
+  function exportCsv() {
+    const selectedIds = selectedItems.map(item => item.id);
+    startJob({projectId, kind: 'csv', destination: 'share', selectedIds});
+  }
+
+  if (items.length === 0) {
+    return (
+      <Screen isScrollable header={header}>
+        <StateView
+          icon="document-text-outline"
+          title={t('csv.emptyTitle')}
+          message={t('csv.emptyMessage')}
+          action={{
+            title: t('csv.emptyAction'),
+            onPress: () => navigation.navigate('Measure'),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <FileSummary
+        project={project}
+        rowCount={countPoints({items: selectedItems})}
+      />
+      <Button
+        icon="share-outline"
+        title={t('csv.export')}
+        isBusy={task.isRunning}
+        isDisabled={selectedItems.length === 0}
+        onPress={exportCsv}
+      />
+    </>
+  );
+  const projectRow = (
+    <ListCard style={styles.projectCard}>
+      <View style={styles.projectRow}>
+        <ChoiceRow
+          isBold
+          title={t('csv.wholeProject')}
+          isChecked={areAllSelected}
+          style={styles.fill}
+          onPress={() => changeSelection(items, !areAllSelected)}
+        />
+        <ProjectSwitcher projectId={projectId} />
+      </View>
+    </ListCard>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <ItemChecklist
+        header={projectRow}
+        sections={sections}
+        isSelected={isSelected}
+        onChange={changeSelection}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  projectCard: {marginTop: SPACING.md, paddingRight: SPACING.sm},
+  projectRow: {flexDirection: 'row', alignItems: 'center'},
+  fill: {flex: 1},
+});

@@ -1,0 +1,16 @@
+import {writeTransferPackage} from '../archives/writeTransferPackage.js';
+
+/** Resolves to the zip files that hold the whole project. Needs no account and no license. */
+export function createBackup({projectId, language, onProgress, signal}) {
+  return (dispatch, getState, {crypto}) =>
+    dispatch(
+      writeTransferPackage({
+        projectId,
+        transferId: crypto.createUuid(),
+        nameSuffix: 'backup',
+        language,
+        onProgress,
+        signal,
+      }),
+    );
+}

@@ -1,0 +1,185 @@
+import {
+  AppError,
+  createCancellationCheck,
+  listPhotos,
+  listValueDifferences,
+  mergeProjectData,
+  readTransferPart,
+  readZipEntry,
+  verifyPhotoRecord,
+} from '@sokuten/core';
+
+import {assertFreeSpace} from '../archives/assertFreeSpace.js';
+import {countPoints} from '../archives/packageContents.js';
+import {flushStore} from '../persistence/flushStore.js';
+import {photosUpdated} from '../projects/itemsSlice.js';
+import {projectDataStored} from '../projects/projectActions.js';
+import {selectProjectData} from '../projects/projectSelectors.js';
+import {recoverProject} from '../recovery/recoveryThunks.js';
+
+async function listAbsentFiles(fileSystem, entriesByFileUri, signal) {
+  const checkCancellation = createCancellationCheck(signal);
+  const files = [];
+  for (const [fileUri, entry] of entriesByFileUri) {
+    await checkCancellation();
+    if (!(await fileSystem.exists(fileSystem.getDocumentUri(fileUri)))) {
+      files.push({fileUri, entry});
+    }
+  }
+  return files;
+}
+
+/**
+ * Unpacks the files that the phone lacks into `stagingDirectory`. Resolves to
+ * `{manifest, stagedFiles: [{fileUri, stagedUri, tamperState}]}`.
+ */
+async function stagePart(
+  {crypto, fileSystem},
+  {reader, stagingDirectory, onProgress, signal},
+) {
+  const {manifest, entriesByFileUri} = await readTransferPart(reader);
+  const files = await listAbsentFiles(fileSystem, entriesByFileUri, signal);
+  await assertFreeSpace(
+    fileSystem,
+    files.reduce((sum, {entry}) => sum + entry.byteCount, 0),
+  );
+
+  const photosByFileUri = new Map(
+    listPhotos(manifest.projectData).map(photo => [photo.fileUri, photo]),
+  );
+  const checkCancellation = createCancellationCheck(signal);
+  const stagedFiles = [];
+  for (const {fileUri, entry} of files) {
+    await checkCancellation();
+    const bytes = await readZipEntry(reader, entry);
+    const stagedUri = fileSystem.getTemporaryUri(
+      `${stagingDirectory}/${stagedFiles.length}`,
+    );
+    await fileSystem.writeFile(stagedUri, bytes);
+
+    const photo = photosByFileUri.get(fileUri);
+    const tamperState =
+      photo && (await verifyPhotoRecord(bytes, photo, crypto.computeSha256));
+    stagedFiles.push({fileUri, stagedUri, tamperState});
+    onProgress?.({
+      completedCount: stagedFiles.length,
+      totalCount: files.length,
+    });
+  }
+  return {manifest, stagedFiles};
+}
+
+/** Storing a record whose id belongs to another project would overwrite that project's record. */
+function assertNoForeignIds(state, {project, workTypes, items}) {
+  const storedWorkTypes = [
+    ...workTypes.map(({id}) => state.workTypes[id]),
+    ...items.map(({id}) => state.workTypes[state.items[id]?.workTypeId]),
+  ].filter(Boolean);
+  if (storedWorkTypes.some(workType => workType.projectId !== project.id)) {
+    throw new AppError(
+      'packageDamaged',
+      `Project ${project.id} uses an id of another project`,
+    );
+  }
+}
+
+function storeAbsentRecords(backup) {
+  return (dispatch, getState) => {
+    const state = getState();
+    assertNoForeignIds(state, backup);
+    const local = selectProjectData(state, backup.project.id);
+    const merged = local.project ? mergeProjectData(local, backup) : backup;
+    dispatch(
+      projectDataStored({
+        ...merged,
+        // Other projects share these two tables, and may have newer versions.
+        sketches: merged.sketches.filter(({id}) => !state.sketches[id]),
+        customBlackboards: merged.customBlackboards.filter(
+          ({id}) => !state.customBlackboards[id],
+        ),
+      }),
+    );
+    return {
+      isProjectAdded: !local.project,
+      addedWorkTypeCount: merged.workTypes.length - local.workTypes.length,
+      addedItemCount: merged.items.length - local.items.length,
+      addedPointCount: countPoints(merged) - countPoints(local),
+      differences: listValueDifferences(local, backup),
+    };
+  };
+}
+
+/** Updates each record that calls a restored file missing, or has another tamper state for it. */
+function updateRestoredPhotos(projectId, stagedFiles) {
+  return (dispatch, getState) => {
+    const tamperStatesByFileUri = new Map(
+      stagedFiles.map(file => [file.fileUri, file.tamperState]),
+    );
+    const updates = [];
+    for (const photo of listPhotos(selectProjectData(getState(), projectId))) {
+      const tamperState = tamperStatesByFileUri.get(photo.fileUri);
+      if (
+        tamperState &&
+        (photo.isFileMissing || photo.tamperState !== tamperState)
+      ) {
+        const changes = {tamperState, isFileMissing: false};
+        updates.push({itemId: photo.itemId, id: photo.id, changes});
+      }
+    }
+    dispatch(photosUpdated(updates));
+  };
+}
+
+/**
+ * Adds what the phone lacks from the part at `uri`. Nothing changes until all of
+ * it has been unpacked and checked. Resolves to the part's identity, the counts of
+ * what was added, and the `differences` of `listValueDifferences`.
+ */
+export function restorePart({uri, onProgress, signal}) {
+  return async (dispatch, getState, services) => {
+    const {crypto, fileSystem} = services;
+    const stagingDirectory = `restore/${crypto.createUuid()}`;
+    const reader = await fileSystem.openReader(uri);
+    try {
+      const {manifest, stagedFiles} = await stagePart(services, {
+        reader,
+        stagingDirectory,
+        onProgress,
+        signal,
+      });
+      const {projectData, transferId, partNumber, partCount} = manifest;
+      const projectId = projectData.project.id;
+
+      // A recovery file may be newer than the backup, and would be overwritten by it.
+      await dispatch(recoverProject(projectId));
+      // Records come before files because the store may refuse them. After a crash
+      // between the two, the photos show as missing and a second restore repairs them.
+      const changes = dispatch(storeAbsentRecords(projectData));
+      for (const {fileUri, stagedUri} of stagedFiles) {
+        await fileSystem.moveFile(
+          stagedUri,
+          fileSystem.getDocumentUri(fileUri),
+        );
+      }
+      dispatch(updateRestoredPhotos(projectId, stagedFiles));
+      await dispatch(flushStore());
+
+      const addedPhotoCount = stagedFiles.filter(
+        file => file.tamperState,
+      ).length;
+      return {
+        projectId,
+        transferId,
+        partNumber,
+        partCount,
+        addedPhotoCount,
+        ...changes,
+      };
+    } finally {
+      await reader.close();
+      await fileSystem.deleteDirectory(
+        fileSystem.getTemporaryUri(stagingDirectory),
+      );
+    }
+  };
+}
