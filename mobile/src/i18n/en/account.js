@@ -26,7 +26,6 @@ export default {
     paste: 'Paste',
     activate: 'Activate',
     activated: 'License active',
-    noKey: 'No license key',
     statuses: {
       none: 'None',
       active: 'Active',
@@ -47,14 +46,10 @@ export default {
       expired:
         'Ask for a renewal and check again, or enter a new key. Your data is kept.',
     },
-    refusals: {
-      invalid: 'This key is not valid. Check it for typing mistakes.',
-      expired: 'This key has expired. Ask for a renewal.',
-    },
-    currentKeyKept: 'Your current key still works.',
     validUntil: 'Valid until',
     lastChecked: 'Last checked',
     checkNow: 'Check now',
+    checkResult: 'Key checked: {{status}}',
     owners: {account: 'On your account', phone: 'On this phone only'},
     features: {
       title: 'With a license',
@@ -66,6 +61,7 @@ export default {
       deliveryDetail: 'Photo information and PHOTO.XML',
     },
     link: {
+      reason: 'Link this key to your account to send to the office.',
       action: 'Link',
       title: 'Link this phone’s key to your account?',
       message:
@@ -111,6 +107,8 @@ export default {
     licenseKeyRequired: 'Enter your license key.',
     licenseKeyMalformed:
       'A key has 16 letters and digits. Check what you typed.',
+    licenseKeyInvalid: 'This key is not valid. Check it for typing mistakes.',
+    licenseKeyExpired: 'This key has expired. Ask for a renewal.',
     licenseRequired:
       'This needs an active license key on your account. Enter or link one in Settings.',
   },

@@ -26,7 +26,6 @@ export default {
     paste: '貼り付け',
     activate: '認証する',
     activated: 'ライセンスは有効です',
-    noKey: 'ライセンスキーなし',
     statuses: {
       none: '未登録',
       active: '有効',
@@ -47,14 +46,10 @@ export default {
       expired:
         '更新を依頼して再確認するか、新しいキーを入力してください。データは残っています。',
     },
-    refusals: {
-      invalid: 'このキーは無効です。入力内容を確認してください。',
-      expired: 'このキーは期限切れです。更新を依頼してください。',
-    },
-    currentKeyKept: '現在のキーはそのまま使えます。',
     validUntil: '有効期限',
     lastChecked: '最終確認',
     checkNow: '今すぐ確認',
+    checkResult: 'キーを確認しました：{{status}}',
     owners: {account: 'アカウントに登録済み', phone: 'この端末のみ'},
     features: {
       title: 'ライセンスで使える機能',
@@ -66,6 +61,7 @@ export default {
       deliveryDetail: '写真情報の記録とPHOTO.XMLの出力',
     },
     link: {
+      reason: '事務所へ送信するには、キーをアカウントに紐付けてください。',
       action: '紐付け',
       title: 'この端末のキーをアカウントに紐付けますか？',
       message:
@@ -112,6 +108,8 @@ export default {
     passwordIncorrect: 'パスワードが違います。',
     licenseKeyRequired: 'ライセンスキーを入力してください。',
     licenseKeyMalformed: 'キーは英数字16文字です。入力内容を確認してください。',
+    licenseKeyInvalid: 'このキーは無効です。入力内容を確認してください。',
+    licenseKeyExpired: 'このキーは期限切れです。更新を依頼してください。',
     licenseRequired:
       'アカウントに有効なライセンスキーが必要です。設定でキーを入力するか紐付けてください。',
   },

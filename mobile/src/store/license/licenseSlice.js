@@ -49,7 +49,10 @@ export const licenseSlice = createSlice({
       synchronizeClock(state, license.checkedAt, meta.timestamp);
     }),
 
-    keysRemoved: () => INITIAL_STATE,
+    /** Payload: 'phone' or 'account'. */
+    keyRemoved(state, {payload: owner}) {
+      state[owner] = null;
+    },
 
     clockObserved: withTimestamp((state, {meta}) => {
       if (state.phone || state.account) {
@@ -82,6 +85,6 @@ export const {
   accountKeyEntered,
   clockObserved,
   keyRechecked,
-  keysRemoved,
+  keyRemoved,
   phoneKeyEntered,
 } = licenseSlice.actions;

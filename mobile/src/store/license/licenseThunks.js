@@ -1,4 +1,4 @@
-import {licenseKeySchema, parseInput} from '@sokuten/core';
+import {AppError, licenseKeySchema, parseInput} from '@sokuten/core';
 
 import {selectUser} from '../account/accountSlice.js';
 import {callWithSession} from '../account/callWithSession.js';
@@ -8,43 +8,66 @@ import {
   accountKeyEntered,
   clockObserved,
   keyRechecked,
-  keysRemoved,
+  keyRemoved,
   phoneKeyEntered,
 } from './licenseSlice.js';
 
-/**
- * Validates `typedKey` and resolves to its status. An active key goes to the
- * signed-in account, or else to this phone. A refused key never replaces a better one.
- */
+const ERROR_CODES_BY_STATUS = {
+  invalid: 'licenseKeyInvalid',
+  expired: 'licenseKeyExpired',
+};
+
+/** A refused key sets the status, but never replaces a key whose status is as good or better. */
+function recordRefusedKey(license) {
+  return (dispatch, getState) => {
+    dispatch(keyRechecked(license));
+    const currentStatus = selectLicense(getState()).status;
+    if (compareLicenseStatuses(license.status, currentStatus) < 0) {
+      dispatch(phoneKeyEntered(license));
+    }
+  };
+}
+
+/** Stores an active `typedKey` on the signed-in account, or else on this phone. Rejects any other key. */
 export function enterLicenseKey(typedKey) {
   return async (dispatch, getState, {api}) => {
     const {key} = parseInput(licenseKeySchema, {key: typedKey});
     const isSignedIn = selectUser(getState()) !== null;
     const validateKey = token => api.license.validate({key, token});
-    const result = await (isSignedIn
-      ? dispatch(callWithSession(validateKey))
-      : validateKey());
+    const result = isSignedIn
+      ? await dispatch(callWithSession(validateKey))
+      : await validateKey();
     const license = {key, ...result};
 
     if (license.status !== 'active') {
-      const currentStatus = selectLicense(getState()).status;
-      if (compareLicenseStatuses(license.status, currentStatus) <= 0) {
-        dispatch(phoneKeyEntered(license));
-      }
-    } else if (isSignedIn) {
+      dispatch(recordRefusedKey(license));
+      throw new AppError(
+        ERROR_CODES_BY_STATUS[license.status],
+        `The key's status is ${license.status}`,
+      );
+    }
+    if (isSignedIn) {
       dispatch(accountKeyEntered(license));
     } else {
-      // This also removes an account's key that an expired session left in force.
-      dispatch(keysRemoved());
+      // An expired session may have left the account's key in force.
+      dispatch(keyRemoved('account'));
       dispatch(phoneKeyEntered(license));
     }
-    return license.status;
   };
 }
 
-/** Updates the status of each stored key. Any failure leaves the last status in force. */
+/** Updates the stored `key` and resolves to its status. It sends no token, so it never links the key. */
+export function recheckKey(key) {
+  return async (dispatch, getState, {api}) => {
+    const result = await api.license.validate({key});
+    dispatch(keyRechecked({key, ...result}));
+    return result.status;
+  };
+}
+
+/** Rechecks each stored key in the background. Any failure leaves the last status in force. */
 export function recheckLicense() {
-  return async (dispatch, getState, {api, crashReporter}) => {
+  return async (dispatch, getState, {crashReporter}) => {
     dispatch(clockObserved());
 
     // An expired key can be renewed, but an invalid one never becomes valid.
@@ -54,9 +77,7 @@ export function recheckLicense() {
     );
     try {
       for (const {key} of licenses) {
-        // No token is sent, so that a recheck never links a key to an account.
-        const result = await api.license.validate({key});
-        dispatch(keyRechecked({key, ...result}));
+        await dispatch(recheckKey(key));
       }
     } catch (error) {
       reportUnexpectedError(crashReporter, error);

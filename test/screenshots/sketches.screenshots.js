@@ -1,0 +1,81 @@
+import {navigateTo, tapButton} from '../helpers/preview.js';
+import {defineScreenshots} from '../helpers/screenshots.js';
+import {buildSketchImage, pickLibraryImage} from '../helpers/sketchImages.js';
+
+const PICKER_ROUTE = ['SketchPicker', {itemId: 'revetment-item'}];
+
+defineScreenshots('sketch pack', async ({page, t, openApp, saveScreenshot}) => {
+  const pendingRoutes = [];
+  await page
+    .context()
+    .route('**/sketches/pack', route => pendingRoutes.push(route));
+  await openApp({sample: '', account: 'unlicensed', route: PICKER_ROUTE});
+  await saveScreenshot('sketches-downloading');
+
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await saveScreenshot('sketches-download-failed');
+
+  await page.context().unroute('**/sketches/pack');
+  await tapButton(page, t('retry'));
+  const searchField = page.getByRole('textbox');
+  await searchField.waitFor();
+  await saveScreenshot('sketches');
+
+  await tapButton(page, t('sketches:showCategories'));
+  await saveScreenshot('sketches-categories');
+  await page.getByRole('button', {name: /Retaining walls|^擁壁工$/}).tap();
+  await saveScreenshot('sketches-category');
+
+  await searchField.fill('zzz');
+  await saveScreenshot('sketches-no-match');
+  await page.getByRole('radio', {name: t('sketches:mine')}).tap();
+  await saveScreenshot('sketches-mine-empty');
+
+  await page.getByRole('radio', {name: t('sketches:all'), exact: true}).tap();
+  await searchField.fill('ぼっくす');
+  await page
+    .getByRole('button', {name: /box culvert|ボックス/i})
+    .first()
+    .tap();
+  await saveScreenshot('sketches-enlarged');
+});
+
+defineScreenshots(
+  'own sketches',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({sample: '', route: PICKER_ROUTE});
+    await saveScreenshot('sketches-locked');
+    await page
+      .getByText(t('sketches:sketchCount', {count: 11}))
+      .scrollIntoViewIfNeeded();
+    await saveScreenshot('sketches-locked-categories');
+
+    await tapButton(page, t('sketches:sketchCamera'));
+    await saveScreenshot('sketches-camera');
+    await tapButton(page, t('back'));
+
+    const buffer = await buildSketchImage().png().toBuffer();
+    await pickLibraryImage(page, t('sketches:fromLibrary'), {
+      name: 'wall.png',
+      buffer,
+    });
+    for (const edge of ['left', 'left', 'right', 'right', 'top']) {
+      await tapButton(
+        page,
+        t('sketches:crop.trim', {edge: t(`sketches:crop.edges.${edge}`)}),
+      );
+    }
+    await tapButton(page, t('sketches:crop.rotate'));
+    await saveScreenshot('sketches-crop');
+
+    await tapButton(page, t('sketches:use'));
+    await page.getByText(t('sketches:crop.title')).waitFor({state: 'detached'});
+    await navigateTo(page, ...PICKER_ROUTE);
+    await page.getByRole('radio', {name: t('sketches:mine')}).tap();
+    await saveScreenshot('sketches-mine');
+    await page.getByRole('button', {name: /\d\d:\d\d$/}).tap();
+    await saveScreenshot('sketches-mine-enlarged');
+    await tapButton(page, t('sketches:rename'));
+    await saveScreenshot('sketches-rename');
+  },
+);
