@@ -23,5 +23,13 @@ export function createPreviewPrinter({fileSystem, parameters}) {
       );
       return {uri};
     },
+
+    /** The browser's PDF viewer stands in for the system's print dialog. */
+    async openPrintDialog({uri}) {
+      const pdf = new Blob([await fileSystem.readBytes(uri)], {
+        type: 'application/pdf',
+      });
+      window.open(URL.createObjectURL(pdf));
+    },
   };
 }

@@ -1,4 +1,4 @@
-import {printToFileAsync} from 'expo-print';
+import {printAsync, printToFileAsync} from 'expo-print';
 
 // In points. expo-print defaults to US Letter.
 const A4_SIZES = {
@@ -19,6 +19,17 @@ export function createPrinter() {
         textZoom: TEXT_ZOOM_PERCENT,
       });
       return {uri};
+    },
+
+    async openPrintDialog({uri, orientation}) {
+      try {
+        await printAsync({uri, orientation});
+      } catch (error) {
+        // iOS rejects when the user closes the dialog without printing.
+        if (error.code !== 'ERR_PRINT_INCOMPLETE') {
+          throw error;
+        }
+      }
     },
   };
 }

@@ -1,8 +1,9 @@
-import {printToFileAsync} from 'expo-print';
+import {printAsync, printToFileAsync} from 'expo-print';
 
 import {createPrinter} from './printer.js';
 
 jest.mock('expo-print', () => ({
+  printAsync: jest.fn(),
   printToFileAsync: jest.fn(async () => ({
     uri: 'file:///cache/Print/1.pdf',
     numberOfPages: 1,
@@ -35,5 +36,27 @@ test('ignores the font scale of the phone', async () => {
 test('resolves to the URI of the PDF', async () => {
   expect(await printPage('portrait')).toEqual({
     uri: 'file:///cache/Print/1.pdf',
+  });
+});
+
+describe('the print dialog', () => {
+  function openDialogFailingWith(code) {
+    printAsync.mockRejectedValueOnce(Object.assign(new Error(code), {code}));
+    return createPrinter().openPrintDialog({
+      uri: 'file:///form.pdf',
+      orientation: 'landscape',
+    });
+  }
+
+  test('resolves when the user closes it', async () => {
+    await expect(
+      openDialogFailingWith('ERR_PRINT_INCOMPLETE'),
+    ).resolves.toBeUndefined();
+  });
+
+  test('rejects when printing fails', async () => {
+    await expect(
+      openDialogFailingWith('ERR_PRINTING_JOB_FAILED'),
+    ).rejects.toThrow();
   });
 });

@@ -70,18 +70,15 @@ function buildRow(item, point) {
   };
 }
 
-/** A bound of zero has no 80% or 50% line: all three would coincide. */
 function listToleranceLines(item) {
-  const bounds = [item.standardMax, item.standardMin]
-    .filter(bound => bound !== null)
-    .map(bound => new Big(convertToDifferenceUnit(item, bound)));
+  const sides = ['standardMax', 'standardMin'].filter(
+    side => item[side] !== null,
+  );
   return TOLERANCE_PERCENTS.flatMap(percent =>
-    bounds
-      .filter(bound => percent === 100 || !bound.eq(0))
-      .map(bound => ({
-        percent,
-        value: bound.times(percent).div(100).toNumber(),
-      })),
+    sides.map(side => {
+      const bound = new Big(convertToDifferenceUnit(item, item[side]));
+      return {side, percent, value: bound.times(percent).div(100).toNumber()};
+    }),
   );
 }
 

@@ -48,13 +48,43 @@ function layoutAxisLabels(axisValues, getY, labelHeight) {
   return labels;
 }
 
+/** The area within 50% of the standard, open on a side without a bound. Null without a standard. */
+function layoutInnerBand(toleranceLines, getY, height) {
+  if (toleranceLines.length === 0) {
+    return null;
+  }
+  const edges = {standardMax: 0, standardMin: height};
+  for (const {side, value} of toleranceLines.filter(
+    line => line.percent === 50,
+  )) {
+    edges[side] = getY(value);
+  }
+  return {y: edges.standardMax, height: edges.standardMin - edges.standardMax};
+}
+
+function hasDifference(column) {
+  return column !== undefined && column.y !== null;
+}
+
+/** No line reaches an isolated marker, so a chart too dense for markers must still draw it. */
+function listMarkers(columns) {
+  return columns
+    .map((column, index) => ({
+      ...column,
+      isIsolated:
+        !hasDifference(columns[index - 1]) &&
+        !hasDifference(columns[index + 1]),
+    }))
+    .filter(hasDifference);
+}
+
 /** The line breaks at an unmeasured point instead of suggesting a value for it. */
 function formatLinePath(columns) {
   const commands = columns.map(({x, y}, index) => {
     if (y === null) {
       return '';
     }
-    const isConnected = index > 0 && columns[index - 1].y !== null;
+    const isConnected = hasDifference(columns[index - 1]);
     return `${isConnected ? 'L' : 'M'}${x} ${y}`;
   });
   return commands.join('');
@@ -86,13 +116,14 @@ export function layoutDifferenceChart({
 
   return {
     columns,
-    markers: columns.filter(column => column.y !== null),
+    markers: listMarkers(columns),
     linePath: formatLinePath(columns),
     zeroY: getY(0),
-    toleranceLines: report.toleranceLines.map(({percent, value}) => ({
-      percent,
-      y: getY(value),
-    })),
+    // The 80% and 50% lines of a bound of zero would cover the bound's own.
+    toleranceLines: report.toleranceLines
+      .filter(({percent, value}) => percent === 100 || value !== 0)
+      .map(({percent, value}) => ({percent, y: getY(value)})),
+    innerBand: layoutInnerBand(report.toleranceLines, getY, height),
     axisLabels: layoutAxisLabels(axisValues, getY, labelHeight),
   };
 }

@@ -60,3 +60,32 @@ test('gives all pages of an item one vertical scale', () => {
 
   expect(first.zeroY).toBe(second.zeroY);
 });
+
+test('draws a bound of zero once', () => {
+  const {toleranceLines} = layoutChart({
+    differences: [5],
+    standardMin: '0',
+    standardMax: null,
+  });
+
+  expect(toleranceLines.map(line => line.percent)).toEqual([100]);
+});
+
+test('leaves the 50% band open on the side without a bound', () => {
+  const {innerBand, markers} = layoutChart({
+    differences: [-20],
+    standardMax: null,
+  });
+
+  expect(innerBand).toEqual({y: 0, height: markers[0].y});
+});
+
+test('flags the markers that no line reaches', () => {
+  const {markers} = layoutChart({differences: [0, 0, null, 0]});
+
+  expect(markers.map(marker => marker.isIsolated)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});

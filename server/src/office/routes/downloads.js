@@ -27,7 +27,7 @@ export function createDownloadRouter({database, exportDirectory}) {
     );
     assertFound(part, 'partNumber');
 
-    const suffix = partCount > 1 ? ` ${part.partNumber}of${partCount}` : '';
+    const suffix = partCount > 1 ? ` (${part.partNumber}-${partCount})` : '';
     response.download(
       getPartPath(exportDirectory, {senderId, partId: part.id}),
       `${sanitizeFileName(project.name)}${suffix}.zip`,

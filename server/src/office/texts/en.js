@@ -1,11 +1,8 @@
-import {
-  MINIMUM_PASSWORD_LENGTH,
-  PACKAGE_LIMITS,
-  REPORT_TEXTS,
-} from '@sokuten/core';
+import {registrationSchema, PACKAGE_LIMITS, REPORT_TEXTS} from '@sokuten/core';
 
 import {formatMegabytes} from '../views/formatters.js';
 
+const minPasswordLength = registrationSchema.shape.password.minLength;
 const partSize = formatMegabytes(PACKAGE_LIMITS.partByteCount);
 
 function formatPhotoCount(count) {
@@ -36,7 +33,7 @@ export const en = {
     signOut: 'Sign out',
     email: 'Email',
     password: 'Password',
-    passwordHint: `At least ${MINIMUM_PASSWORD_LENGTH} characters`,
+    passwordHint: `At least ${minPasswordLength} characters`,
     forgottenPassword:
       'Forgot your password? Ask whoever runs Sokuten at your company to reset it.',
   },
@@ -173,7 +170,7 @@ export const en = {
     emailInvalid: 'Enter an address such as name@example.com.',
     emailTaken: 'This email already has an account. Sign in instead.',
     passwordRequired: 'Enter your password.',
-    passwordTooShort: `Use at least ${MINIMUM_PASSWORD_LENGTH} characters.`,
+    passwordTooShort: `Use at least ${minPasswordLength} characters.`,
     passwordTooLong:
       'This password is too long. Use up to 72 letters, or 24 Japanese characters.',
     credentialsInvalid: 'The email or the password is not right.',

@@ -1,11 +1,8 @@
-import {
-  MINIMUM_PASSWORD_LENGTH,
-  PACKAGE_LIMITS,
-  REPORT_TEXTS,
-} from '@sokuten/core';
+import {registrationSchema, PACKAGE_LIMITS, REPORT_TEXTS} from '@sokuten/core';
 
 import {formatMegabytes} from '../views/formatters.js';
 
+const minPasswordLength = registrationSchema.shape.password.minLength;
 const partSize = formatMegabytes(PACKAGE_LIMITS.partByteCount);
 
 function formatPhotoCount(count) {
@@ -35,7 +32,7 @@ export const ja = {
     signOut: 'ログアウト',
     email: 'メールアドレス',
     password: 'パスワード',
-    passwordHint: `${MINIMUM_PASSWORD_LENGTH}文字以上`,
+    passwordHint: `${minPasswordLength}文字以上`,
     forgottenPassword:
       'パスワードを忘れた場合は、社内の管理者に再設定を依頼してください。',
   },
@@ -53,7 +50,7 @@ export const ja = {
       '一部の写真がまだ届いていません。送信者に再送を依頼するか、不足しているファイルを取り込んでください。',
     emptyTitle: '受信した工事はまだありません',
     emptyMessage:
-      'スマートフォンの写真台帳から送信すると、ここに表示されます。ファイルで受け取ったデータも取り込めます。',
+      'スマートフォンの写真台帳で「共有・PCへ出力」から送信すると、ここに表示されます。ファイルで受け取ったデータも取り込めます。',
   },
   ledger: {
     tab: '写真',
@@ -172,7 +169,7 @@ export const ja = {
     emailInvalid: 'name@example.com の形式で入力してください。',
     emailTaken: 'このメールアドレスは登録済みです。ログインしてください。',
     passwordRequired: 'パスワードを入力してください。',
-    passwordTooShort: `${MINIMUM_PASSWORD_LENGTH}文字以上で入力してください。`,
+    passwordTooShort: `${minPasswordLength}文字以上で入力してください。`,
     passwordTooLong: 'パスワードが長すぎます。半角72文字、全角24文字までです。',
     credentialsInvalid: 'メールアドレスまたはパスワードが違います。',
     rateLimited: '試行回数が多すぎます。15分後にもう一度お試しください。',

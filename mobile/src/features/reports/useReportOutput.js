@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+
+import {useDialogs} from '../../hooks/useDialogs.js';
+import {useServices} from '../../hooks/useServices.js';
+import {useTask} from '../../hooks/useTask.js';
+import {
+  REPORT_MIME_TYPES,
+  writeReportFiles,
+} from '../../store/reports/writeReportFiles.js';
+
+const SCOPE_ICONS = {
+  item: 'document-outline',
+  workType: 'documents-outline',
+  project: 'folder-open-outline',
+};
+
+/** Prints and shares the report form. `scopes` is a result of `listReportScopes`. */
+export function useReportOutput({project, scopes}) {
+  const {t, i18n} = useTranslation('reports');
+  const dispatch = useDispatch();
+  const {printer, sharing} = useServices();
+  const {showMenu} = useDialogs();
+  const writeTask = useTask();
+  // Separate from `writeTask`, so that the progress dialog closes before the system's sheet opens.
+  const systemSheetTask = useTask();
+  const [splitReport, setSplitReport] = useState(null);
+  const [itemScope] = scopes;
+
+  function writeFiles(format, scope) {
+    return writeTask.run(taskOptions =>
+      dispatch(
+        writeReportFiles({
+          project,
+          scope,
+          format,
+          language: i18n.language,
+          ...taskOptions,
+        }),
+      ),
+    );
+  }
+
+  async function shareScope(format, scope) {
+    const files = await writeFiles(format, scope);
+    const mimeType = REPORT_MIME_TYPES[format];
+    if (files?.length === 1) {
+      await systemSheetTask.run(() =>
+        sharing.shareFile({uri: files[0].uri, mimeType}),
+      );
+    } else if (files) {
+      setSplitReport({files, mimeType});
+    }
+  }
+
+  function shareReport(format) {
+    if (scopes.length === 1) {
+      shareScope(format, itemScope);
+      return;
+    }
+    showMenu({
+      title: t(`share.${format}`),
+      actions: scopes.map(scope => ({
+        icon: SCOPE_ICONS[scope.kind],
+        title: t(`scopes.${scope.kind}`),
+        subtitle: `${scope.name} · ${t('itemCount', {count: scope.entries.length})}`,
+        onPress: () => shareScope(format, scope),
+      })),
+    });
+  }
+
+  async function printItem() {
+    const files = await writeFiles('pdf', itemScope);
+    if (files) {
+      await systemSheetTask.run(() =>
+        printer.openPrintDialog({uri: files[0].uri, orientation: 'landscape'}),
+      );
+    }
+  }
+
+  return {
+    shareReport,
+    printItem,
+    writeTask,
+    splitReport,
+    closeSplitReport: () => setSplitReport(null),
+  };
+}

@@ -1,0 +1,78 @@
+import {projectDataStored} from '../../mobile/src/store/projects/projectActions.js';
+import {buildProjectData} from '../helpers/builders.js';
+import {buildPointsWithDifferences} from '../helpers/buildReport.js';
+import {dispatchAction, navigateTo, tapButton} from '../helpers/preview.js';
+import {defineScreenshots} from '../helpers/screenshots.js';
+
+const ROAD_REPORT_ROUTE = ['Project', {projectId: 'road', screen: 'Report'}];
+
+async function scrollToTable(page) {
+  await page
+    .getByRole('button', {name: /^No\.0/})
+    .evaluate(row => row.scrollIntoView({block: 'center'}));
+}
+
+async function openReportOf(page, projectFields) {
+  const projectData = buildProjectData(projectFields);
+  await dispatchAction(page, projectDataStored(projectData));
+  await navigateTo(page, 'Project', {
+    projectId: projectData.project.id,
+    screen: 'Report',
+  });
+}
+
+defineScreenshots('report', async ({page, t, openApp, saveScreenshot}) => {
+  await openApp({sample: '', route: ROAD_REPORT_ROUTE});
+  await saveScreenshot('report-one-sided');
+
+  await tapButton(page, t('reports:chooseItem'));
+  await saveScreenshot('report-items');
+  await page.getByRole('radio').last().tap();
+  await saveScreenshot('report-unmeasured');
+
+  await tapButton(page, t('reports:chooseItem'));
+  await page.getByRole('radio').first().tap();
+  await saveScreenshot('report');
+  await scrollToTable(page);
+  await saveScreenshot('report-table');
+
+  await tapButton(page, t('reports:share.pdf'));
+  await saveScreenshot('report-scopes');
+});
+
+defineScreenshots(
+  'report with long names',
+  async ({openApp, saveScreenshot}) => {
+    await openApp({sample: 'long', route: ROAD_REPORT_ROUTE});
+    await saveScreenshot('report-long-names');
+  },
+);
+
+defineScreenshots('empty report', async ({page, openApp, saveScreenshot}) => {
+  await openApp({skipWelcome: ''});
+  await openReportOf(page, {});
+  await saveScreenshot('report-empty');
+});
+
+defineScreenshots(
+  'report of many points',
+  async ({page, t, openApp, saveScreenshot}) => {
+    const differences = Array.from({length: 420}, (_, index) =>
+      Math.round(24 * Math.sin(index / 30) + 17 * Math.sin(index / 4)),
+    );
+    const item = {
+      standardMin: '-40',
+      standardMax: '40',
+      points: buildPointsWithDifferences(differences),
+    };
+    await openApp({skipWelcome: ''});
+    await openReportOf(page, {items: Array(5).fill(item)});
+    await saveScreenshot('report-many-points');
+
+    await tapButton(page, t('reports:share.pdf'));
+    await tapButton(page, t('reports:scopes.workType'));
+    await saveScreenshot('report-progress');
+    await page.getByText(t('reports:severalFiles', {fileCount: 2})).waitFor();
+    await saveScreenshot('report-several-files');
+  },
+);
