@@ -1,3 +1,4 @@
+export * from './account/index.js';
 export * from './blackboard/index.js';
 export * from './common/index.js';
 export * from './delivery/index.js';

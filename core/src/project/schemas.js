@@ -1,5 +1,9 @@
 import {z} from 'zod';
 
+import {
+  blackboardEditsSchema,
+  customBlackboardSchema,
+} from '../blackboard/schemas.js';
 import {UNITS} from '../measurement/index.js';
 import {LIMITS} from './limits.js';
 
@@ -16,7 +20,7 @@ const unit = z.enum(UNITS);
 
 const blackboardFields = {
   blackboardTemplateId: id,
-  blackboardEdits: z.looseObject({}).nullable(),
+  blackboardEdits: blackboardEditsSchema.nullable(),
   blackboardTexts: z.record(z.string(), z.string()),
 };
 
@@ -42,6 +46,7 @@ const projectSchema = z.looseObject({
   createdAt: timestamp,
   updatedAt: timestamp,
   lastBackedUpAt: timestamp.nullable(),
+  deliveryReplacements: z.record(z.string(), z.string()).optional(),
 });
 
 const workTypeSchema = z.looseObject({
@@ -147,5 +152,5 @@ export const projectDataSchema = z.object({
   workTypes: z.array(workTypeSchema),
   items: z.array(itemSchema),
   sketches: z.array(sketchSchema),
-  customBlackboards: z.array(z.looseObject({id, name})),
+  customBlackboards: z.array(customBlackboardSchema),
 });
