@@ -1,0 +1,45 @@
+import {ScrollView, View} from 'react-native';
+
+import {createStyles, RADII, SIZES, SPACING} from '../theme/index.js';
+import {Overlay} from './Overlay.js';
+import {Text} from './Text.js';
+
+/** A centred dialog, open while mounted. */
+export function Dialog({title, message, onClose, children}) {
+  const styles = useStyles();
+  return (
+    <Overlay style={styles.overlay} onClose={onClose}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text role="heading" isBold size="large">
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  overlay: {
+    justifyContent: 'center',
+    alignItems: 'center',
+    padding: SPACING.lg,
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.maxDialogWidth,
+    borderRadius: RADII.sheet,
+    borderWidth: SIZES.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: {gap: SPACING.lg, padding: SPACING.xl},
+}));

@@ -1,0 +1,67 @@
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import {createStyles, RADII, SIZES, SPACING} from '../theme/index.js';
+import {Notice} from './Notice.js';
+
+const DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+
+/** Shows a Notice at the top for a few seconds: longer for a failure or when it has an `action`. */
+export function showToast({tone = 'info', title, message, action}) {
+  Toast.show({
+    type: 'notice',
+    visibilityTime:
+      action || tone === 'danger' ? LONG_DURATION_MS : DURATION_MS,
+    props: {tone, title, message, action},
+  });
+  AccessibilityInfo.announceForAccessibility(title ?? message);
+}
+
+function ToastCard({action, ...noticeProps}) {
+  const styles = useStyles();
+
+  function runAction() {
+    Toast.hide();
+    action.onPress();
+  }
+
+  // A toast without an action lets taps through to the header beneath it.
+  return (
+    <View style={[styles.card, !action && styles.transparentToTouch]}>
+      <Notice
+        {...noticeProps}
+        action={action && {...action, onPress: runAction}}
+      />
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  notice: ({isVisible, props}) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      type="notice"
+      config={TOAST_CONFIG}
+      swipeable={false}
+      topOffset={insets.top + SPACING.xs}
+    />
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  card: {
+    width: '92%',
+    maxWidth: SIZES.maxDialogWidth,
+    borderRadius: RADII.control,
+    borderWidth: SIZES.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  transparentToTouch: {pointerEvents: 'none'},
+}));

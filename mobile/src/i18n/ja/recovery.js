@@ -1,0 +1,20 @@
+export default {
+  title: '記録を開けませんでした',
+  message: 'データは変更も削除もされていません。',
+  restartTitle: 'まずアプリを再起動してください',
+  restartMessage:
+    'アプリの切り替え画面でSokutenを終了し、もう一度開いてください。多くの場合これで直ります。',
+  restoreTitle: '再起動しても直らないとき',
+  restoreMessage:
+    '読み込める記録はそのまま残し、残りを工事ごとの復旧用コピーから戻します。写真はそのまま残ります。',
+  restore: '復旧用コピーから戻す',
+  confirmTitle: '復旧用コピーから戻しますか？',
+  confirmMessage:
+    '復旧用コピーは、最後に工事またはアプリを閉じた時点のものです。その後に入力した値を確認してください。',
+  confirm: '戻す',
+  updateTitle: 'アプリを更新してください',
+  updateMessage:
+    '記録は新しいバージョンで保存されています。内容はそのまま残っており、更新すると開けます。',
+  writeFailedTitle: '最新の変更が保存されていません',
+  writeFailedMessage: 'アプリを終了せずに、端末の空き容量を増やしてください。',
+};

@@ -1,0 +1,26 @@
+import {accountRoutes} from '../features/account/routes.js';
+import {blackboardRoutes} from '../features/blackboards/routes.js';
+import {cameraRoutes} from '../features/camera/routes.js';
+import {deliveryRoutes} from '../features/delivery/routes.js';
+import {exportRoutes} from '../features/exports/routes.js';
+import {ledgerRoutes} from '../features/ledger/routes.js';
+import {measurementRoutes} from '../features/measurements/routes.js';
+import {projectRoutes} from '../features/projects/routes.js';
+import {settingsRoutes} from '../features/settings/routes.js';
+import {sketchRoutes} from '../features/sketches/routes.js';
+import {ProjectTabs} from './ProjectTabs.js';
+
+/** The root stack's screens, each as `{name, component, options}`. */
+export const ROUTES = [
+  {name: 'Project', component: ProjectTabs},
+  ...accountRoutes,
+  ...blackboardRoutes,
+  ...cameraRoutes,
+  ...deliveryRoutes,
+  ...exportRoutes,
+  ...ledgerRoutes,
+  ...measurementRoutes,
+  ...projectRoutes,
+  ...settingsRoutes,
+  ...sketchRoutes,
+];
