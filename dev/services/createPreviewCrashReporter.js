@@ -1,0 +1,6 @@
+export function createPreviewCrashReporter() {
+  return {
+    recordError: error => console.info('Crash report:', error),
+    setUserId() {},
+  };
+}

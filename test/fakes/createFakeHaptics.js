@@ -1,0 +1,8 @@
+export function createFakeHaptics() {
+  return {
+    playKeyPress() {},
+    playShutter() {},
+    playSuccess() {},
+    playWarning() {},
+  };
+}
