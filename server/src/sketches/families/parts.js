@@ -3,6 +3,7 @@ import {
   buildCircle,
   buildRectangle,
   buildSymmetricShape,
+  drawDot,
   drawExtrusion,
   drawGround,
   drawLength,
@@ -13,9 +14,11 @@ import {
   getAngle,
   getBounds,
   getPolarPoint,
+  interpolatePoint,
   listSegments,
   maskMarks,
   spreadPoints,
+  spreadValues,
   translateMarks,
   translatePoints,
 } from '../drawing/index.js';
@@ -133,5 +136,24 @@ export function drawRoller(position) {
       maskMarks(body.map(drawThinOutline), ...drums),
     ],
     position,
+  );
+}
+
+/** Draws the diagonals of a Warren truss between two chords. */
+export function drawLattice(firstChord, secondChord, panelCount) {
+  const nodeCount = 2 * panelCount + 1;
+  const chords = [firstChord, secondChord];
+  return drawThinLine(
+    ...spreadValues(0, 1, nodeCount).map((ratio, index) =>
+      interpolatePoint(...chords[index % 2], ratio),
+    ),
+  );
+}
+
+/** Draws a grid of bolts whose outer rows lie on the bounds of area. */
+export function drawBoltGroup(area, columnCount, rowCount) {
+  const {left, top, right, bottom} = getBounds(area);
+  return spreadValues(left, right, columnCount).map(x =>
+    spreadValues(top, bottom, rowCount).map(y => drawDot([x, y], 1.6)),
   );
 }

@@ -1,0 +1,164 @@
+import {
+  buildChamferedRectangle,
+  buildCircle,
+  buildRectangle,
+  drawBothSides,
+  drawDashedLine,
+  drawDot,
+  drawHeavyLine,
+  drawHeight,
+  drawLeader,
+  drawLength,
+  drawLevelMark,
+  drawLine,
+  drawOutline,
+  drawSection,
+  drawThinLine,
+  drawThinOutline,
+  drawThinSection,
+  drawWidth,
+  spreadValues,
+  translatePoints,
+} from '../../drawing/index.js';
+import {buildISection, drawBoltGroup, drawRungs} from '../parts.js';
+import {drawPaintRoller} from '../roadFurniture/barriers.js';
+
+export function drawDeckSlab() {
+  const girderAxes = [44, 94, 144];
+  const haunches = girderAxes.flatMap(x => [
+    [x - 18, 72],
+    [x - 11, 78],
+    [x + 11, 78],
+    [x + 18, 72],
+  ]);
+  const slab = [[174, 72], [174, 52], [14, 52], [14, 72], ...haunches];
+  return [
+    drawOutline(slab),
+    [57, 67].map(y => drawThinLine([18, y], [170, y])),
+    drawBoltGroup(buildRectangle(22, 59, 166, 65), 13, 2),
+    girderAxes.map(x =>
+      drawThinOutline(
+        buildISection({center: [x, 99], width: 20, height: 42, thickness: 3}),
+      ),
+    ),
+    drawLevelMark([94, 52]),
+    drawWidth('w', slab, 34),
+    drawHeight('t', slab.slice(0, 2), 184),
+  ];
+}
+
+export function drawVehicleBarrier() {
+  const post = [
+    [38, 86],
+    [40, 32],
+    [50, 32],
+    [54, 86],
+  ];
+  return [
+    drawOutline(post),
+    [38, 62].map(y =>
+      drawSection(buildRectangle(53, y - 6, 63, y + 6), 'steel'),
+    ),
+  ];
+}
+
+export function drawHandrail() {
+  const top = [
+    [45, 37],
+    [89, 19],
+  ];
+  const bottom = translatePoints(top, [0, 43]);
+  return [
+    drawOutline(buildCircle(top[0], 5)),
+    drawOutline(buildRectangle(42, 42, 48, 86)),
+    [top, bottom].map(rail => drawLine(...rail)),
+    drawRungs(top, bottom, 8),
+  ];
+}
+
+export function drawDeckEdge({drawRailing}) {
+  const curb = buildRectangle(30, 86, 64, 104);
+  const deck = buildRectangle(30, 104, 186, 116);
+  const railing = drawRailing && [
+    drawRailing(),
+    drawWidth('w1', buildRectangle(40, 32, 50, 86), 22),
+    drawHeight('h1', buildRectangle(38, 32, 50, 86), 21),
+  ];
+  const symbols = drawRailing
+    ? {width: 'w2', height: 'h2', roadway: 'w3'}
+    : {width: 'w1', height: 'h', roadway: 'w2'};
+  const girders = [80, 140].map(x =>
+    drawThinOutline(
+      buildISection({center: [x, 129], width: 16, height: 26, thickness: 2.5}),
+    ),
+  );
+  return [
+    drawThinSection(deck, 'existing'),
+    [curb, buildRectangle(168, 86, 186, 104)].map(section =>
+      drawSection(section, 'concrete'),
+    ),
+    girders,
+    railing,
+    drawWidth(symbols.width, curb, drawRailing ? 125 : 74),
+    drawHeight(symbols.height, curb, 21),
+    drawLength(symbols.roadway, [64, 93], [168, 93], 0),
+  ];
+}
+
+export function drawInspectionWalkway() {
+  const floor = buildRectangle(84, 100, 146, 106);
+  return [
+    drawThinSection(buildRectangle(14, 12, 176, 24), 'concrete'),
+    drawThinOutline(
+      buildISection({center: [46, 80], width: 36, height: 112, thickness: 4}),
+    ),
+    drawLine([48, 108], [148, 108]),
+    drawThinLine([48, 130], [120, 108]),
+    drawSection(floor, 'mesh'),
+    [84, 146].map(x => [
+      drawLine([x, 100], [x, 50]),
+      [50, 67, 84].map(y => drawDot([x, y], 3)),
+    ]),
+    drawLength('w', [84, 76], [146, 76], 0),
+    drawHeight('h', buildRectangle(84, 50, 148, 100), 164),
+  ];
+}
+
+export function drawFieldPainting() {
+  const girder = buildISection({
+    center: [76, 76],
+    width: 56,
+    height: 84,
+    thickness: 6,
+  });
+  const coat = [
+    [45, 34],
+    [45, 43],
+    [70, 43],
+    [70, 109],
+    [45, 109],
+    [45, 121],
+    [76, 121],
+  ];
+  return [
+    drawThinSection(buildRectangle(14, 18, 176, 34), 'concrete'),
+    drawThinSection(girder, 'steel'),
+    drawBothSides(drawLine(...coat), 76),
+    drawPaintRoller([89, 72]),
+    [20, 168].map(x => drawDashedLine([x, 34], [x, 134])),
+    drawHeavyLine([14, 134], [176, 134]),
+    drawLeader('t', [70, 80], [50, 72]),
+  ];
+}
+
+export function drawHandrailPanel() {
+  const topRail = buildChamferedRectangle(12, 44, 188, 54, 3);
+  const bottomRail = buildRectangle(30, 102, 170, 108);
+  const post = buildRectangle(21, 54, 30, 120);
+  return [
+    [topRail, bottomRail].map(drawOutline),
+    drawBothSides([drawOutline(post), drawHeavyLine([13, 121], [38, 121])]),
+    spreadValues(40, 160, 13).map(x => drawThinLine([x, 54], [x, 102])),
+    drawWidth('ℓ', topRail, 32),
+  ];
+}

@@ -1,0 +1,161 @@
+import {
+  buildArc,
+  buildBand,
+  buildCurve,
+  buildRectangle,
+  buildTrapezoid,
+  drawArrow,
+  drawExtrusion,
+  drawGround,
+  drawHatch,
+  drawHeavyLine,
+  drawHeight,
+  drawLength,
+  drawLevelMark,
+  drawLine,
+  drawOutline,
+  drawSection,
+  drawThinLine,
+  drawThinOutline,
+  drawThinSection,
+  drawWater,
+  drawWidth,
+  getBounds,
+  maskMarks,
+  scalePoints,
+  spreadPoints,
+  translatePoints,
+} from '../../drawing/index.js';
+import {
+  buildBlockRow,
+  buildStone,
+  drawBedding,
+  drawExtrusionLength,
+} from '../parts.js';
+
+const SEABED_Y = 112;
+
+export function drawSeawallToe({isBlock}) {
+  const toe = isBlock
+    ? buildRectangle(40, 88, 96, SEABED_Y)
+    : [
+        [52, 68],
+        [82, 68],
+        [96, 84],
+        [96, SEABED_Y],
+        [52, SEABED_Y],
+      ];
+  const depth = [26, -18];
+  const slopeStart = isBlock ? [122, 70] : toe[1];
+  const slope = buildBand([slopeStart, [158, 26]], 12);
+  const blockMarks = [
+    drawExtrusion(toe, depth),
+    drawLine(...buildArc([80, 80], 4, 180, 360)),
+    drawWidth('w1', toe, 130),
+    drawHeight('t', toe, 28),
+    drawExtrusionLength('w2', toe[2], depth, -16),
+  ];
+  const castMarks = [
+    drawHeavyLine([62, 104], [62, 142]),
+    drawWidth('w', toe, 130, {labelRatio: 0.6}),
+    drawHeight('h', toe, 36),
+  ];
+  return [
+    drawSection(toe, 'concrete'),
+    drawThinSection(slope, 'existing'),
+    drawBedding(toe, {thickness: 10, material: 'stone'}),
+    drawWater(14, isBlock ? 146 : 132, 40),
+    drawLevelMark(isBlock ? [100, 76] : [66, 68]),
+    isBlock ? blockMarks : castMarks,
+  ];
+}
+
+export function drawStuddedBlocks({length, thickness}) {
+  return buildBlockRow([0, 0], [length, 0], {thickness, count: 5, gap: 2}).map(
+    block => {
+      const {left, right} = getBounds(block);
+      const stud = buildTrapezoid({
+        centerX: (left + right) / 2,
+        top: -7,
+        bottom: 0,
+        topWidth: 8,
+        bottomWidth: 13,
+      });
+      return [drawSection(block, 'concrete'), drawOutline(stud)];
+    },
+  );
+}
+
+export function drawConcreteCover({length, thickness}) {
+  return drawSection(buildRectangle(0, 0, length, thickness), 'concrete');
+}
+
+function buildRecurvedWall() {
+  return [
+    [124, 36],
+    [124, 116],
+    ...buildCurve([54, 116], [122, 68], [80, 48]),
+    [80, 36],
+  ];
+}
+
+export function drawWaveReturnWall() {
+  const wall = buildRecurvedWall();
+  const wave = buildCurve([18, 112], [106, 76], [62, 58]);
+  return [
+    drawSection(wall, 'concrete'),
+    drawThinLine(...wave),
+    drawArrow(wave.at(-2), wave.at(-1)),
+    drawThinSection(buildRectangle(124, 78, 160, 88), 'existing'),
+    drawLevelMark([102, 36]),
+    drawWidth('w1', [wall[0], wall.at(-1)], 21),
+    drawWidth('w2', wall, 126),
+    drawHeight('h1', wall, 168),
+    drawHeight('h2', buildRectangle(80, 36, 124, 78), 136),
+  ];
+}
+
+export function drawCrestCover() {
+  const slab = buildRectangle(60, 66, 160, 80);
+  const base = buildRectangle(60, 80, 160, 94);
+  const parapet = translatePoints(
+    scalePoints(buildRecurvedWall(), 0.72, [124, 116]),
+    [-64, -22],
+  );
+  return [
+    drawThinSection(parapet, 'existing'),
+    drawSection(slab, 'concrete'),
+    drawThinSection(base, 'crushedStone'),
+    drawHatch(buildRectangle(30, 96, 166, 122), 'soil'),
+    drawLevelMark([110, 66]),
+    drawWidth('w', slab, 48),
+    drawHeight('t1', slab, 171),
+    drawHeight('t2', base, 171),
+  ];
+}
+
+export function drawFilterMat() {
+  const mat = [
+    [16, 104],
+    [132, 104],
+    [178, 56],
+    [62, 56],
+  ];
+  const stones = spreadPoints([48, 88], [76, 58], 3).flatMap(
+    ([x, y], index) => [
+      buildStone([x, y], 9, index),
+      buildStone([x + 18, y], 9, index + 3),
+    ],
+  );
+  return [
+    drawWater(10, 190, 24),
+    maskMarks(
+      [drawSection(mat, 'stabilized'), drawLine([92, 104], [138, 56])],
+      ...stones,
+    ),
+    stones.map(drawThinOutline),
+    drawGround([8, 107], [134, 107]),
+    drawWidth('w', mat.slice(0, 2), 122),
+    drawLength('L', mat[1], mat[2], -11),
+  ];
+}

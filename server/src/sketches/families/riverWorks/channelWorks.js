@@ -1,0 +1,198 @@
+import {
+  CENTER_X,
+  buildChamferedRectangle,
+  buildCircle,
+  buildCurve,
+  buildEllipse,
+  buildMember,
+  buildRectangle,
+  buildSymmetricShape,
+  buildTrapezoid,
+  drawBothSides,
+  drawDot,
+  drawExtrusion,
+  drawGround,
+  drawHeavyLine,
+  drawHeight,
+  drawLength,
+  drawLevelMark,
+  drawLine,
+  drawOutline,
+  drawSection,
+  drawSolid,
+  drawThinLine,
+  drawThinOutline,
+  drawThinSection,
+  drawWater,
+  drawWidth,
+  spreadValues,
+  translatePoints,
+} from '../../drawing/index.js';
+import {drawCastChannel} from '../drainage/ditches.js';
+import {drawPit} from '../drainage/pits.js';
+import {buildStone, drawExtrusionLength, drawRungs} from '../parts.js';
+import {drawMillingDrum} from '../pavement/resurfacing.js';
+
+export function drawSuctionGear() {
+  const cutter = [122, 102];
+  return [
+    drawOutline(
+      buildMember(
+        [
+          [82, 48],
+          [116, 94],
+        ],
+        6,
+      ),
+    ),
+    drawMillingDrum(cutter, 11),
+    drawThinLine([70, 42], [104, 14], [110, 84]),
+    drawHeavyLine([26, 14], [26, 96]),
+  ];
+}
+
+export function drawGrabGear() {
+  const ropeX = 118;
+  const jaw = [
+    [ropeX, 84],
+    [103, 93],
+    [104, 105],
+    [114, 109],
+    [112, 96],
+  ];
+  return [
+    drawHeavyLine([62, 36], [ropeX, 10]),
+    drawThinLine([44, 26], [ropeX, 10], [ropeX, 84]),
+    drawBothSides(drawOutline(jaw), ropeX),
+  ];
+}
+
+export function drawDredging({drawGear}) {
+  const hull = buildTrapezoid({
+    centerX: 54,
+    top: 42,
+    bottom: 58,
+    topWidth: 76,
+    bottomWidth: 64,
+  });
+  const cut = buildSymmetricShape(
+    [
+      [54, 90],
+      [72, 114],
+    ],
+    116,
+  );
+  return [
+    drawOutline(hull),
+    drawThinOutline(buildRectangle(36, 26, 62, 42)),
+    drawGear(),
+    drawThinLine([6, 52], [20, 52]),
+    drawWater(89, 194, 52),
+    drawGround([6, 90], ...cut, [194, 90]),
+    drawLine(...cut),
+    drawLevelMark([148, 114]),
+    drawWidth('w', cut.slice(1, 3), 128),
+  ];
+}
+
+export function drawRevetmentPartition() {
+  const partition = [
+    [30, 92],
+    [124, 34],
+    [152, 34],
+    [152, 62],
+    [132, 62],
+    [54, 110],
+    [54, 120],
+    [30, 120],
+  ];
+  const depth = [-12, -9];
+  const [toe, crest] = translatePoints(partition, depth);
+  return [
+    drawSection(partition, 'concrete'),
+    drawExtrusion(partition, depth),
+    drawRungs([toe, crest], translatePoints([toe, crest], [-18, -13]), 7),
+    drawThinLine(...translatePoints([toe, crest], [-9, -6.5])),
+    drawGround([54, 110], [132, 62], [160, 62]),
+    drawExtrusionLength('w', partition[2], depth, -10),
+    drawHeight('h', partition.slice(2, 4), 170),
+  ];
+}
+
+export function drawPileGroyne() {
+  const pilePositions = spreadValues(56, 166, 6);
+  const plan = buildRectangle(56, 28, 166, 50);
+  return [
+    drawGround([34, 18], [34, 58]),
+    drawThinOutline(plan),
+    pilePositions.map(x => [
+      drawDot([x, 28], 3.5),
+      drawDot([x, 50], 3.5),
+      drawThinLine([x, 28], [x, 50]),
+      drawHeavyLine([x, 80], [x, 134]),
+    ]),
+    drawLine([46, 86], [172, 86]),
+    drawWater(38, 184, 96),
+    drawGround([12, 78], [24, 78], [54, 116], [186, 120]),
+    drawLevelMark([122, 78]),
+    drawWidth('L', plan, 17),
+    drawHeight('w', plan, 179),
+  ];
+}
+
+export function drawLeveeConduit() {
+  const ducts = [90, 110].map(x => buildCircle([x, 86], 7));
+  const levee = buildSymmetricShape([
+    [22, 116],
+    [62, 42],
+  ]);
+  return [
+    drawGround([6, 116], ...levee, [194, 116]),
+    drawWater(4, 40, 84),
+    drawThinSection(buildRectangle(76, 73, 124, 99), 'sand', {holes: ducts}),
+    ducts.map(drawOutline),
+    drawLength('t', [110, 42], [110, 79], 0),
+  ];
+}
+
+export function drawFiberHandhole() {
+  const spareCable = [14, 19].map(radius =>
+    drawThinOutline(buildEllipse([CENTER_X, 68], radius + 4, radius)),
+  );
+  const spliceClosure = drawSolid(buildChamferedRectangle(86, 86, 114, 96, 3));
+  return [
+    drawPit({
+      cover: 'lid',
+      fittings: [spareCable, spliceClosure, drawLine([44, 91], [156, 91])],
+    }),
+    drawLevelMark([137, 34]),
+  ];
+}
+
+export function drawFishwayChannel({hasBoulders}) {
+  const notchedBaffle = buildSymmetricShape([
+    [70, 76],
+    [82, 76],
+    [82, 60],
+  ]);
+  const baffle = [
+    drawLine(...notchedBaffle),
+    drawThinOutline(buildRectangle(117, 91, 128, 102)),
+    drawFish([CENTER_X, 78]),
+  ];
+  const boulders = [
+    drawSection(buildStone([118, 91], 11), 'sand'),
+    drawSection(buildStone([77, 95], 7, 2), 'sand'),
+    drawWater(70, 130, 56),
+    drawFish([96, 76]),
+  ];
+  return [drawCastChannel(), hasBoulders ? boulders : baffle];
+}
+
+function drawFish(position) {
+  const outline = [
+    ...buildCurve([-12, 0], [-2, -10], [12, 5]),
+    ...buildCurve([12, -5], [-2, 10], [-12, 0]),
+  ];
+  return drawThinLine(...translatePoints(outline, position));
+}
