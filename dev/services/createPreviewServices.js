@@ -1,6 +1,8 @@
 import {createClipboard} from '../../mobile/src/services/clipboard.js';
 import {createCrypto} from '../../mobile/src/services/crypto.js';
 import {createFakeHaptics} from '../../test/fakes/createFakeHaptics.js';
+import {createFakeKeepAwake} from '../../test/fakes/createFakeKeepAwake.js';
+import {createFakeOrientation} from '../../test/fakes/createFakeOrientation.js';
 import {createPreviewApi} from './createPreviewApi.js';
 import {createPreviewBlackboardFont} from './createPreviewBlackboardFont.js';
 import {createPreviewCamera} from './createPreviewCamera.js';
@@ -10,10 +12,8 @@ import {createPreviewDocumentPicker} from './createPreviewDocumentPicker.js';
 import {createPreviewFileSystem} from './createPreviewFileSystem.js';
 import {createPreviewImagePicker} from './createPreviewImagePicker.js';
 import {createPreviewImageProcessor} from './createPreviewImageProcessor.js';
-import {createPreviewKeepAwake} from './createPreviewKeepAwake.js';
 import {createPreviewKeyValueStorage} from './createPreviewKeyValueStorage.js';
 import {createPreviewLocation} from './createPreviewLocation.js';
-import {createPreviewOrientation} from './createPreviewOrientation.js';
 import {createPreviewPhotoCompositor} from './createPreviewPhotoCompositor.js';
 import {createPreviewPrinter} from './createPreviewPrinter.js';
 import {createPreviewSharing} from './createPreviewSharing.js';
@@ -36,10 +36,10 @@ export async function createPreviewServices(parameters) {
     haptics: createFakeHaptics(),
     imagePicker: createPreviewImagePicker(dependencies),
     imageProcessor: createPreviewImageProcessor(dependencies),
-    keepAwake: createPreviewKeepAwake(dependencies),
+    keepAwake: createFakeKeepAwake(),
     keyValueStorage: createPreviewKeyValueStorage(dependencies),
     location: createPreviewLocation(dependencies),
-    orientation: createPreviewOrientation(dependencies),
+    orientation: createFakeOrientation(),
     photoCompositor: createPreviewPhotoCompositor(dependencies),
     printer: createPreviewPrinter(dependencies),
     sharing: createPreviewSharing(dependencies),

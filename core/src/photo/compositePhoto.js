@@ -225,9 +225,13 @@ export function compositePhoto(Skia, request) {
   }
 }
 
-/** Draws a display list of paths on white as a JPEG. Returns `{bytes, widthPx, heightPx}`. */
-export function renderDisplayList(Skia, {displayList, widthPx}) {
+/**
+ * Draws a display list on white as a JPEG. Only image nodes need
+ * `imageBytesByUri`. Returns `{bytes, widthPx, heightPx}`.
+ */
+export function renderDisplayList(Skia, request) {
   'worklet';
+  const {displayList, imageBytesByUri, widthPx} = request;
   const aspectRatio = displayList.width / displayList.height;
   const size = {widthPx, heightPx: Math.round(widthPx / aspectRatio)};
   const placement = {x: 0, y: 0, width: 1};
@@ -236,7 +240,7 @@ export function renderDisplayList(Skia, {displayList, widthPx}) {
     const surface = createSurface(job, size);
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color('#FFFFFF'));
-    drawBoard(job, canvas, {displayList, placement}, size);
+    drawBoard(job, canvas, {displayList, placement, imageBytesByUri}, size);
     return encodeJpeg(job, surface);
   } finally {
     disposeResources(job);

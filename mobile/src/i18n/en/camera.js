@@ -26,7 +26,6 @@ export default {
     previous: 'Previous point',
     next: 'Next point',
     position: '{{number}} of {{total}}',
-    failCount: '{{failCount}} failed',
   },
   problems: {
     denied: {
@@ -86,6 +85,7 @@ export default {
     show: 'Show',
     values: 'Values',
     template: 'Template',
+    loadFailed: 'The blackboard did not load.',
     hidden: 'The blackboard is hidden.',
     unsupportedCharacters:
       'The blackboard cannot show {{characters}}. Change the text first.',
@@ -94,7 +94,7 @@ export default {
   },
   entry: {
     actualValue: 'Actual value',
-    text: 'Text',
+    text: 'Blackboard text',
     design: 'Design {{value}}',
     nothingToEnter:
       'This blackboard has nothing to type. Choose a template with notes to add text.',
@@ -113,6 +113,7 @@ export default {
     discardTitle: 'Discard the photo of {{subject}}?',
     discardMessage: 'It has not been saved.',
     keep: 'Keep photo',
+    notSaved: 'The photo is not saved yet',
     saved: 'Photo of {{subject}} saved',
     savedWithoutLocation: 'Saved without a location: none was found in time.',
   },

@@ -26,7 +26,6 @@ export default {
     previous: '前の測点',
     next: '次の測点',
     position: '{{number}} / {{total}}',
-    failCount: '不合格 {{failCount}}件',
   },
   problems: {
     denied: {
@@ -86,6 +85,7 @@ export default {
     show: '表示',
     values: '入力',
     template: '黒板選択',
+    loadFailed: '黒板を読み込めませんでした。',
     hidden: '黒板は非表示です。',
     unsupportedCharacters:
       '「{{characters}}」は黒板に表示できません。撮影前に文字を変えてください。',
@@ -94,7 +94,7 @@ export default {
   },
   entry: {
     actualValue: '実測値',
-    text: '文字',
+    text: '黒板の文字',
     design: '設計値 {{value}}',
     nothingToEnter:
       'この黒板に入力欄はありません。備考のある黒板を選ぶと文字を書けます。',
@@ -113,6 +113,7 @@ export default {
     discardTitle: '{{subject}} の写真を破棄しますか？',
     discardMessage: 'この写真はまだ保存されていません。',
     keep: '残す',
+    notSaved: '写真はまだ保存されていません',
     saved: '{{subject}} の写真を保存しました',
     savedWithoutLocation: '測位できなかったため、位置情報なしで保存しました。',
   },

@@ -1,0 +1,82 @@
+import {
+  alignPlacement,
+  BOARD_CORNERS,
+  findNearestCorner,
+  getDefaultPlacement,
+  getPlacementLimits,
+  resizePlacement,
+} from '@sokuten/core';
+import {useLayoutEffect, useMemo} from 'react';
+import {useSharedValue} from 'react-native-reanimated';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {
+  selectSettings,
+  settingsChanged,
+} from '../../../store/settings/settingsSlice.js';
+import {getNextValue} from '../useCameraOptions.js';
+
+const SIZE_STEP_FACTOR = 1.15;
+const {bottomLeft, bottomRight, topLeft, topRight} = BOARD_CORNERS;
+const CORNER_CYCLE = [bottomLeft, bottomRight, topRight, topLeft];
+
+/**
+ * The board's placement, remembered per orientation. `placement` changes when a
+ * gesture ends, and the shared value `livePlacement` follows the fingers. Both
+ * are null until `displayList` is loaded.
+ */
+export function useBoardPlacement({displayList, minimumWidthPx}, orientation) {
+  const dispatch = useDispatch();
+  const placements = useSelector(
+    state => selectSettings(state).blackboardPlacements,
+  );
+  const rememberedPlacement = placements[orientation];
+
+  const limits = useMemo(
+    () =>
+      displayList &&
+      getPlacementLimits({displayList, minimumWidthPx, orientation}),
+    [displayList, minimumWidthPx, orientation],
+  );
+  const placement = useMemo(() => {
+    if (!limits) {
+      return null;
+    }
+    return rememberedPlacement
+      ? resizePlacement(rememberedPlacement, 1, limits)
+      : getDefaultPlacement(orientation, limits);
+  }, [limits, orientation, rememberedPlacement]);
+
+  const livePlacement = useSharedValue(placement);
+  useLayoutEffect(
+    () => livePlacement.set(placement),
+    [livePlacement, placement],
+  );
+
+  function rememberPlacement(nextPlacement) {
+    dispatch(
+      settingsChanged({
+        blackboardPlacements: {...placements, [orientation]: nextPlacement},
+      }),
+    );
+  }
+
+  function moveToNextCorner() {
+    const corner = getNextValue(CORNER_CYCLE, findNearestCorner(placement));
+    rememberPlacement(alignPlacement(placement, corner));
+  }
+
+  return {
+    limits,
+    placement,
+    livePlacement,
+    rememberPlacement,
+    moveToNextCorner,
+    enlargeBoard: () =>
+      rememberPlacement(resizePlacement(placement, SIZE_STEP_FACTOR, limits)),
+    shrinkBoard: () =>
+      rememberPlacement(
+        resizePlacement(placement, 1 / SIZE_STEP_FACTOR, limits),
+      ),
+  };
+}

@@ -1,0 +1,106 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {IconButton} from '../../../components/IconButton.js';
+import {Text} from '../../../components/Text.js';
+import {SPACING} from '../../../theme/index.js';
+import {ResultBadge} from '../ResultBadge.js';
+
+function StepButton({subject, offset, ...buttonProps}) {
+  return (
+    <IconButton
+      isFilled
+      isDisabled={!subject.canStep(offset)}
+      onPress={() => subject.stepBy(offset)}
+      {...buttonProps}
+    />
+  );
+}
+
+/** The point's label and result, with the buttons that step to its neighbours. */
+export function SubjectStepper({camera: {blackboard, orientation, subject}}) {
+  const {t} = useTranslation('camera');
+  const position =
+    subject.label &&
+    t('subject.position', {number: subject.number, total: subject.total});
+
+  const previousButton = (
+    <StepButton
+      subject={subject}
+      offset={-1}
+      icon="chevron-back"
+      label={t('subject.previous')}
+    />
+  );
+  const nextButton = (
+    <StepButton
+      subject={subject}
+      offset={1}
+      icon="chevron-forward"
+      label={t('subject.next')}
+    />
+  );
+  const badge = <ResultBadge hasDifference rows={blackboard.snapshot.rows} />;
+  const heading = (
+    <Text
+      role="heading"
+      isBold
+      size="large"
+      numberOfLines={1}
+      style={styles.shrinkable}>
+      {subject.label ?? t('subject.overview')}
+    </Text>
+  );
+
+  if (orientation === 'landscape') {
+    return (
+      <View style={styles.column}>
+        {heading}
+        <View style={styles.badgeSlot}>{badge}</View>
+        <View style={styles.row}>
+          {previousButton}
+          {nextButton}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      {previousButton}
+      <View style={styles.titles}>
+        <View style={styles.row}>
+          {heading}
+          {badge}
+        </View>
+        <View style={styles.subtitle}>
+          <Text
+            size="small"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.shrinkable}>
+            {subject.name}
+          </Text>
+          {position && (
+            <Text size="small" color="textMuted">{` · ${position}`}</Text>
+          )}
+        </View>
+      </View>
+      {nextButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {alignItems: 'center', gap: SPACING.xs},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  // Keeps the buttons in place when a step has no badge.
+  badgeSlot: {minHeight: SPACING.xl},
+  titles: {flex: 1},
+  subtitle: {flexDirection: 'row', justifyContent: 'center'},
+  shrinkable: {flexShrink: 1},
+});

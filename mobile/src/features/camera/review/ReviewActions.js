@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../../components/Button.js';
+import {useBackButton} from '../../../hooks/useBackButton.js';
+import {useDialogs} from '../../../hooks/useDialogs.js';
+import {SPACING} from '../../../theme/index.js';
+import {getSubjectName} from './getSubjectName.js';
+
+export function ReviewActions({camera: {fixes, orientation, review}}) {
+  const {t} = useTranslation('camera');
+  const {confirm} = useDialogs();
+  const {draft, errorText, isLocating, isRecovered, isSaving} = review;
+  const isPortrait = orientation === 'portrait';
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirm({
+      title: t('review.discardTitle', {
+        subject: getSubjectName(draft.snapshot),
+      }),
+      message: t('review.discardMessage'),
+      confirmTitle: t('review.discard'),
+      cancelTitle: t('review.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      review.discardPhoto();
+    }
+  }
+
+  useBackButton(() => !isSaving && confirmDiscard());
+
+  // A recovered photo may be of another point, so the camera stays open for this one.
+  const savePhoto = isRecovered ? review.saveAndContinue : review.saveAndFinish;
+  const discardButton = isRecovered
+    ? {
+        icon: 'trash-outline',
+        title: t('review.discard'),
+        onPress: confirmDiscard,
+      }
+    : {
+        icon: 'camera-outline',
+        title: t('review.retake'),
+        onPress: review.discardPhoto,
+      };
+  const linkButton =
+    isSaving && isLocating
+      ? {title: t('review.saveWithoutLocation'), onPress: fixes.cancelSearch}
+      : {
+          title: t('review.saveAndContinue'),
+          isDisabled: isSaving,
+          onPress: review.saveAndContinue,
+        };
+
+  return (
+    <View>
+      <View style={[styles.buttons, isPortrait && styles.row]}>
+        <Button
+          variant="secondary"
+          isDisabled={isSaving}
+          style={isPortrait && styles.cell}
+          {...discardButton}
+        />
+        <Button
+          icon={errorText ? 'refresh' : 'checkmark'}
+          title={t(errorText ? 'retry' : 'save')}
+          isBusy={isSaving}
+          style={isPortrait && styles.cell}
+          onPress={savePhoto}
+        />
+      </View>
+      {!isRecovered && <Button variant="link" {...linkButton} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {gap: SPACING.sm, marginBottom: SPACING.xs},
+  row: {flexDirection: 'row'},
+  cell: {flex: 1},
+});

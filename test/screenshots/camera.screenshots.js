@@ -1,0 +1,113 @@
+import {itemUpdated} from '../../mobile/src/store/projects/itemsSlice.js';
+import {dispatchAction, navigateTo, tapButton} from '../helpers/preview.js';
+import {defineScreenshots} from '../helpers/screenshots.js';
+
+const POINT_ROUTE = ['Camera', {itemId: 'width', pointId: 'width-3'}];
+const STATION_ROUTE = ['Camera', {workTypeId: 'subbase', stationLabel: 'No.2'}];
+
+function rotateViewport(page) {
+  const {width, height} = page.viewportSize();
+  return page.setViewportSize({width: height, height: width});
+}
+
+async function takePhoto({page, t}) {
+  await tapButton(page, t('camera:takePhoto'));
+  await page.getByRole('img', {name: t('camera:review.photo')}).waitFor();
+}
+
+async function enableLocation({page, t}) {
+  await tapButton(page, t('camera:location.states.off'));
+  await page.getByRole('switch').tap();
+}
+
+function openResolutionSheet({page}) {
+  return page.getByRole('button', {name: /CALS/}).tap();
+}
+
+for (const orientation of ['portrait', 'landscape']) {
+  defineScreenshots(`camera in ${orientation}`, async context => {
+    const {page, t, openApp} = context;
+    const saveScreenshot = name =>
+      context.saveScreenshot(`camera-${orientation}-${name}`);
+    if (orientation === 'landscape') {
+      await rotateViewport(page);
+    }
+    await openApp({sample: '', photos: '', route: POINT_ROUTE});
+    await enableLocation(context);
+    await saveScreenshot('location');
+    await tapButton(page, t('close'));
+    await page.getByText('GPS ±4 m').waitFor();
+    await saveScreenshot('live');
+
+    await tapButton(page, t('camera:board.tools'));
+    await saveScreenshot('tools');
+    await tapButton(page, t('camera:board.values'));
+    await saveScreenshot('value');
+    await tapButton(page, t('close'));
+
+    await openResolutionSheet(context);
+    await saveScreenshot('sizes');
+    await tapButton(page, t('close'));
+
+    await takePhoto(context);
+    await saveScreenshot('review');
+    await page.evaluate(() => {
+      window.preview.services.fileSystem.freeByteCount = 0;
+    });
+    await tapButton(page, t('save'));
+    await page.getByText(t('camera:review.notSaved')).waitFor();
+    await saveScreenshot('save-failed');
+  });
+}
+
+defineScreenshots('camera with long names', async context => {
+  const {page, t, openApp, saveScreenshot} = context;
+  await openApp({sample: 'long', location: 'none', route: STATION_ROUTE});
+  await enableLocation(context);
+  await tapButton(page, t('close'));
+  await tapButton(page, t('camera:board.label'));
+  await saveScreenshot('camera-station-values');
+  await tapButton(page, t('close'));
+
+  await takePhoto(context);
+  await tapButton(page, t('save'));
+  await saveScreenshot('camera-waiting-for-location');
+  await openApp({route: POINT_ROUTE});
+  await page.getByText(t('camera:review.recovered')).waitFor();
+  await saveScreenshot('camera-recovered');
+});
+
+defineScreenshots('camera options', async context => {
+  const {page, t, openApp, saveScreenshot} = context;
+  await openApp({sample: ''});
+  await dispatchAction(
+    page,
+    itemUpdated({id: 'width', changes: {blackboardTemplateId: 'notes'}}),
+  );
+  await navigateTo(page, 'Camera', {itemId: 'width', pointId: null});
+  await tapButton(page, t('camera:board.label'));
+  await page.getByRole('textbox').first().fill('⌀300');
+  await saveScreenshot('camera-text');
+  await tapButton(page, t('done'));
+
+  await tapButton(page, t('camera:flash.off'));
+  await tapButton(page, t('camera:zoom', {zoom: '1×'}));
+  await tapButton(page, t('camera:timer.off'));
+  await tapButton(page, t('camera:timer.on', {seconds: 3}));
+  await tapButton(page, t('camera:takePhoto'));
+  await saveScreenshot('camera-overview-timer');
+  await tapButton(page, t('camera:timer.stop'));
+
+  await tapButton(page, t('camera:board.tools'));
+  await tapButton(page, t('camera:board.hide'));
+  await openResolutionSheet(context);
+  await page.getByRole('radio').last().tap();
+  await saveScreenshot('camera-standard-hidden-board');
+});
+
+defineScreenshots('camera problems', async ({openApp, saveScreenshot}) => {
+  for (const camera of ['denied', 'broken']) {
+    await openApp({sample: '', camera, route: POINT_ROUTE});
+    await saveScreenshot(`camera-${camera}`);
+  }
+});
