@@ -26,6 +26,17 @@ export function applyBlackboardEdits(template, edits) {
   };
 }
 
+/** Returns the part of `edits`, which may be null, that suits any other template. */
+export function pickColorEdits(edits) {
+  if (!edits) {
+    return null;
+  }
+  const fieldColors = Object.entries(edits.fields)
+    .filter(([, {color}]) => color)
+    .map(([key, {color}]) => [key, {color}]);
+  return {...edits, sketchBox: {}, fields: Object.fromEntries(fieldColors)};
+}
+
 function pickChanges(original, edited, propertyNames) {
   return Object.fromEntries(
     propertyNames

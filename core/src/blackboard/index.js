@@ -1,15 +1,29 @@
 export {BOARD_COLORS, changeBoardColor} from './boardColors.js';
-export {extractBlackboardEdits} from './edits.js';
+export {containBox, getFrameBox} from './boxes.js';
+export * from './customTemplates.js';
+export {applyBlackboardEdits, extractBlackboardEdits} from './edits.js';
+export * from './elements.js';
+export {
+  BOUND_FIELD_KEYS,
+  ROW_FIELD_KEYS,
+  isManualField,
+} from './fieldValues.js';
+export {ALIGNMENTS} from './layout/fitText.js';
 export {findMissingGlyphs, parseBlackboardFont} from './layout/font.js';
-export {layoutBlackboard} from './layout/layoutBlackboard.js';
+export {
+  findOverlappingFieldKeys,
+  layoutBlackboard,
+  layoutElement,
+} from './layout/layoutBlackboard.js';
 export {layoutSketch} from './layout/layoutSketch.js';
+export {BLACKBOARD_LIMITS} from './limits.js';
 export {
   getTableRowCount,
   isStationTemplate,
   resolveTemplate,
 } from './resolveTemplate.js';
 export {buildBlackboardSnapshot, listManualFields} from './snapshot.js';
-export {BLACKBOARD_TEMPLATES, findBuiltInTemplate} from './templates/index.js';
-export {MAX_STATION_ROW_COUNT} from './templates/tableTemplates.js';
-export {getBlackboardTerm, getFieldLabel, getTemplateName} from './terms.js';
 export {listBoardItems, listStationEntries} from './stationEntries.js';
+export {LABEL_POSITIONS} from './templates/defineTemplate.js';
+export {BLACKBOARD_TEMPLATES, findBuiltInTemplate} from './templates/index.js';
+export {getBlackboardTerm, getFieldLabel, getTemplateName} from './terms.js';

@@ -1,10 +1,7 @@
-import {applyBlackboardEdits} from './edits.js';
+import {applyBlackboardEdits, pickColorEdits} from './edits.js';
+import {BLACKBOARD_LIMITS} from './limits.js';
 import {findBuiltInTemplate} from './templates/index.js';
-import {
-  MAX_STATION_ROW_COUNT,
-  MIN_STATION_ROW_COUNT,
-  getStationTableId,
-} from './templates/tableTemplates.js';
+import {getStationTableId} from './templates/tableTemplates.js';
 
 const DEFAULT_ITEM_TEMPLATE_ID = 'sketch-left';
 
@@ -17,7 +14,7 @@ export function getTableRowCount(template) {
 export function isStationTemplate(template, rowCount) {
   const tableRowCount = getTableRowCount(template);
   if (template.id === getStationTableId(tableRowCount)) {
-    return tableRowCount >= Math.min(rowCount, MAX_STATION_ROW_COUNT);
+    return tableRowCount >= Math.min(rowCount, BLACKBOARD_LIMITS.maxRowCount);
   }
   return tableRowCount > 0;
 }
@@ -27,8 +24,8 @@ function getDefaultTemplate(stationRowCount) {
     return findBuiltInTemplate(DEFAULT_ITEM_TEMPLATE_ID);
   }
   const rowCount = Math.max(
-    MIN_STATION_ROW_COUNT,
-    Math.min(stationRowCount, MAX_STATION_ROW_COUNT),
+    BLACKBOARD_LIMITS.minRowCount,
+    Math.min(stationRowCount, BLACKBOARD_LIMITS.maxRowCount),
   );
   return findBuiltInTemplate(getStationTableId(rowCount));
 }
@@ -39,7 +36,7 @@ function getDefaultTemplate(stationRowCount) {
  * `stationRowCount` is null for an item.
  *
  * A board that is deleted, locked or unfit for the station is replaced by a
- * built-in one. The owner keeps its choice and edits for when it is usable again.
+ * built-in one in the owner's colours. The stored choice is left as it is.
  */
 export function resolveTemplate({
   owner,
@@ -59,7 +56,10 @@ export function resolveTemplate({
   return {
     template: isUsable
       ? applyBlackboardEdits(chosenTemplate, owner.blackboardEdits)
-      : getDefaultTemplate(stationRowCount),
+      : applyBlackboardEdits(
+          getDefaultTemplate(stationRowCount),
+          pickColorEdits(owner.blackboardEdits),
+        ),
     isCustomTemplateLocked,
   };
 }

@@ -6,6 +6,7 @@ import {
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {selectCustomBlackboard} from '../store/customBlackboards/customBlackboardsSlice.js';
 import {selectIsLicenseActive} from '../store/license/licenseSelectors.js';
 import {itemUpdated} from '../store/projects/itemsSlice.js';
 import {
@@ -19,7 +20,8 @@ import {useSketchGraphic} from './useSketchGraphic.js';
 
 /**
  * Selects what the board of `{itemId, pointId}` or `{workTypeId, stationLabel}`
- * shows. `owner` is the item or work type that stores the board's settings.
+ * shows. `owner` is the item or work type that stores the board's settings, and
+ * `sketchItem` the item whose sketch the board draws.
  */
 export function useBlackboardSubject({
   itemId,
@@ -37,8 +39,8 @@ export function useBlackboardSubject({
   );
   const items = useSelector(state => selectItems(state, workType.id));
   const owner = item ?? workType;
-  const customTemplate = useSelector(
-    state => state.customBlackboards[owner.blackboardTemplateId],
+  const customTemplate = useSelector(state =>
+    selectCustomBlackboard(state, owner.blackboardTemplateId),
   );
   const isLicenseActive = useSelector(selectIsLicenseActive);
 
@@ -62,9 +64,9 @@ export function useBlackboardSubject({
       }),
     [owner, customTemplate, isLicenseActive, stationRowCount],
   );
-  const sketchGraphic = useSketchGraphic(
-    entries.map(entry => entry.item.sketchId).find(Boolean),
-  );
+  const sketchEntry = entries.find(entry => entry.item.sketchId) ?? entries[0];
+  const sketchItem = sketchEntry?.item;
+  const sketchGraphic = useSketchGraphic(sketchItem?.sketchId);
 
   function updateOwner(changes) {
     const ownerUpdated = item ? itemUpdated : workTypeUpdated;
@@ -74,11 +76,13 @@ export function useBlackboardSubject({
   return {
     project,
     workType,
+    items,
     owner,
     entries,
     stationRowCount,
     template,
     isCustomTemplateLocked,
+    sketchItem,
     sketchGraphic,
     updateOwner,
   };

@@ -7,7 +7,9 @@ const SHRINK_FACTOR = 0.95;
 const UNIT_SCALE = 0.7;
 
 /** The share of a box's spare width that lies left of the text. */
-export const ALIGNMENT_RATIOS = {left: 0, center: 0.5, right: 1};
+const ALIGNMENT_RATIOS = {left: 0, center: 0.5, right: 1};
+
+export const ALIGNMENTS = Object.keys(ALIGNMENT_RATIOS);
 
 function alignInBox(box, width, align) {
   return box.x + (box.width - width) * ALIGNMENT_RATIOS[align];

@@ -1,5 +1,5 @@
 import {BOARD_COLORS} from '../boardColors.js';
-import {getFrameBox, insetBox} from '../boxes.js';
+import {areBoxesOverlapping, getFrameBox, insetBox} from '../boxes.js';
 import {findMissingGlyphs} from './font.js';
 import {layoutField} from './layoutField.js';
 import {placeSketchGraphic} from './layoutSketch.js';
@@ -32,42 +32,82 @@ function calculateMinimumWidthPx(template, textRuns) {
   return Math.max(MIN_BOARD_WIDTH_PX, Math.ceil(template.width * scale));
 }
 
+function layoutElements(context) {
+  const {font, template} = context;
+  const fields = template.fields.map(field => layoutField(field, context));
+  const sketch = layoutSketchBox(context);
+  const textRuns = [
+    ...sketch.textRuns,
+    ...fields.flatMap(field => field.textRuns),
+  ];
+  const rules = [...template.rules, ...fields.flatMap(field => field.rules)];
+  const rulePath = rules.map(formatRulePath).join('');
+  const nodes = [
+    ...sketch.nodes,
+    createStrokeNode(rulePath, template.textColor, RULE_WIDTH),
+    ...createTextNodes(font, textRuns),
+  ];
+  return {nodes: nodes.filter(node => node.d !== ''), textRuns};
+}
+
 /**
  * Turns `{font, template, snapshot, date, language, sketchGraphic}` into the
  * display list `{width, height, nodes}` that both the screen and the photo draw.
  *
- * The result also has the fields' `textRuns`, the `unsupportedCharacters` that
- * the font lacks, and `minimumWidthPx`, at which the smallest text is still legible.
+ * The result also has its `textRuns`, the `unsupportedCharacters` that the font
+ * lacks, and `minimumWidthPx`, at which the smallest text is still legible.
  */
 export function layoutBlackboard(context) {
   const {font, template} = context;
-  const {width, height} = template;
-  const fields = template.fields.map(field => layoutField(field, context));
-  const sketch = layoutSketchBox(context);
-  const fieldRuns = fields.flatMap(field => field.textRuns);
-  const allRuns = [...sketch.textRuns, ...fieldRuns];
-  const rules = [...template.rules, ...fields.flatMap(field => field.rules)];
-  const gridPath =
-    formatRectanglePath(getFrameBox(template)) +
-    rules.map(formatRulePath).join('');
+  const {width, height, boardColor, textColor} = template;
+  const {nodes, textRuns} = layoutElements(context);
+  const boardPath = formatRectanglePath({x: 0, y: 0, width, height});
+  const framePath = formatRectanglePath(getFrameBox(template));
 
   return {
     width,
     height,
     nodes: [
-      createFillNode(
-        formatRectanglePath({x: 0, y: 0, width, height}),
-        BOARD_COLORS[template.boardColor].fill,
-      ),
-      ...sketch.nodes,
-      createStrokeNode(gridPath, template.textColor, RULE_WIDTH),
-      ...createTextNodes(font, allRuns),
+      createFillNode(boardPath, BOARD_COLORS[boardColor].fill),
+      createStrokeNode(framePath, textColor, RULE_WIDTH),
+      ...nodes,
     ],
-    textRuns: fieldRuns,
+    textRuns,
     unsupportedCharacters: findMissingGlyphs(
       font,
-      allRuns.map(run => run.text).join(''),
+      textRuns.map(run => run.text).join(''),
     ),
-    minimumWidthPx: calculateMinimumWidthPx(template, allRuns),
+    minimumWidthPx: calculateMinimumWidthPx(template, textRuns),
   };
+}
+
+/**
+ * Returns the display list of one element, without the board and with `margin`
+ * on each side. The editor moves it as a layer, with no layout during a drag.
+ */
+export function layoutElement(context, element, margin) {
+  const placedElement = {...element, x: margin, y: margin};
+  const template = {
+    ...context.template,
+    fields: element.type === 'field' ? [placedElement] : [],
+    rules: element.type === 'rule' ? [placedElement] : [],
+    sketchBox: element.type === 'sketch' ? placedElement : null,
+  };
+  return {
+    width: element.width + 2 * margin,
+    height: element.height + 2 * margin,
+    nodes: layoutElements({...context, template}).nodes,
+  };
+}
+
+/** Returns the keys of the fields whose text runs into another field's. */
+export function findOverlappingFieldKeys({textRuns}) {
+  const fieldRuns = textRuns.filter(run => run.fieldKey);
+  const overlappingRuns = fieldRuns.filter(run =>
+    fieldRuns.some(
+      other =>
+        other.fieldKey !== run.fieldKey && areBoxesOverlapping(run, other),
+    ),
+  );
+  return [...new Set(overlappingRuns.map(run => run.fieldKey))];
 }

@@ -36,6 +36,12 @@ function splitField({x, y, width, height, labelPosition, labelSize}) {
   };
 }
 
+/** Returns the field height at which one line of its font size needs no shrinking. */
+export function getSingleLineHeight({fontSize, labelPosition, labelSize}) {
+  const labelHeight = labelPosition === 'above' ? labelSize : 0;
+  return labelHeight + fontSize + 2 * VERTICAL_PADDING;
+}
+
 function splitIntoCells(box, cellCount) {
   const height = box.height / cellCount;
   return Array.from({length: cellCount}, (_, index) => ({
@@ -81,13 +87,13 @@ export function layoutField(field, context) {
   const valueRuns = values.flatMap((value, index) =>
     fitValue(field, value, {font, cell: cells[index]}),
   );
-  const styleRuns = (runs, color) =>
-    runs.map(run => ({...run, color, fieldKey: field.key}));
+  const tagRuns = (runs, tags) =>
+    runs.map(run => ({...run, ...tags, fieldKey: field.key}));
 
   return {
     textRuns: [
-      ...styleRuns(labelRuns, template.textColor),
-      ...styleRuns(valueRuns, field.color),
+      ...tagRuns(labelRuns, {color: template.textColor, isLabel: true}),
+      ...tagRuns(valueRuns, {color: field.color, isLabel: false}),
     ],
     rules: field.rowCount ? cells.map(cell => ({...cell, height: 0})) : [],
   };

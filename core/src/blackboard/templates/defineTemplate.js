@@ -13,6 +13,9 @@ const HORIZONTAL_AXIS = {position: 'x', length: 'width'};
 
 /** The default `labelSize` of each `labelPosition`: a width on the left, a height above. */
 export const LABEL_SIZES = {left: 92, above: 24, none: 0};
+export const LABEL_POSITIONS = Object.keys(LABEL_SIZES);
+export const DEFAULT_BOARD_SIZE = {width: 400, height: 300};
+export const DEFAULT_FONT_SIZE = 19;
 
 export function defineRows(children, options) {
   return {
@@ -49,7 +52,7 @@ export function defineField(
     labelKey: key,
     labelPosition,
     labelSize: LABEL_SIZES[labelPosition],
-    fontSize: 19,
+    fontSize: DEFAULT_FONT_SIZE,
     color: MEASURED_FIELD_KEYS.includes(key) ? MEASURED_COLOR : PLAIN_COLOR,
     align: 'left',
     ...style,
@@ -108,8 +111,8 @@ function placeBlock(block, box) {
 export function defineTemplate({
   id,
   names,
-  width = 400,
-  height = 300,
+  width = DEFAULT_BOARD_SIZE.width,
+  height = DEFAULT_BOARD_SIZE.height,
   boardColor = 'green',
   rows,
 }) {

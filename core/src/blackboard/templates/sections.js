@@ -1,5 +1,10 @@
 // The sections that several templates share.
-import {defineColumns, defineField, defineRows} from './defineTemplate.js';
+import {
+  DEFAULT_FONT_SIZE,
+  defineColumns,
+  defineField,
+  defineRows,
+} from './defineTemplate.js';
 
 export const ROW_HEIGHT = 34;
 export const VALUE_KEYS = ['designValue', 'actualValue', 'difference'];
@@ -38,7 +43,7 @@ export function defineTile(key, options) {
   });
 }
 
-export function defineTileRow(keys, {size, fontSize = 19} = {}) {
+export function defineTileRow(keys, {size, fontSize = DEFAULT_FONT_SIZE} = {}) {
   return defineColumns(
     keys.map(key => defineTile(key, {fontSize})),
     {size},

@@ -14,9 +14,6 @@ import {
   defineTile,
 } from './sections.js';
 
-export const MIN_STATION_ROW_COUNT = 2;
-export const MAX_STATION_ROW_COUNT = 8;
-
 const TABLE_ROW_HEIGHT = 36;
 // The frame margins, the header, the column titles and the footer.
 const HEIGHT_WITHOUT_ROWS = 176;
