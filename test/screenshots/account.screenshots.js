@@ -77,6 +77,8 @@ defineScreenshots(
     await saveScreenshot('settings-license-overdue');
 
     await navigateTo(page, 'License');
+    await saveScreenshot('license-overdue');
+    await tapButton(page, t('account:license.replaceKey'));
     await getField(page, t('account:license.newKey')).fill(LICENSES.active.key);
     await tapButton(page, t('account:license.activate'));
     await saveScreenshot('license-offline');

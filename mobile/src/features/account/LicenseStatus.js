@@ -6,26 +6,19 @@ import {LicenseRow} from '../../components/LicenseRow.js';
 import {ListCard} from '../../components/ListCard.js';
 import {ListRow} from '../../components/ListRow.js';
 import {Notice} from '../../components/Notice.js';
-import {showToast} from '../../components/ToastHost.js';
 import {useDialogs} from '../../hooks/useDialogs.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
-import {useTask} from '../../hooks/useTask.js';
 import {selectUser} from '../../store/account/accountSlice.js';
 import {selectCanLinkKey} from '../../store/license/licenseSelectors.js';
 import {keyRemoved} from '../../store/license/licenseSlice.js';
-import {recheckKey} from '../../store/license/licenseThunks.js';
+import {CheckKeyButton} from './CheckKeyButton.js';
 import {useKeyLinkOffer} from './useKeyLinkOffer.js';
 
 function LastCheckRow({license}) {
   const {t} = useTranslation('account', {keyPrefix: 'license'});
-  const dispatch = useDispatch();
   const {formatDateTime} = useFormatters();
-  const task = useTask();
-
-  async function checkKey() {
-    const status = await dispatch(recheckKey(license.key));
-    showToast({title: t('checkResult', {status: t(`statuses.${status}`)})});
-  }
+  // An overdue key's check is the screen's main action instead.
+  const hasCheckButton = license.status !== 'overdue';
 
   return (
     <ListRow
@@ -33,12 +26,7 @@ function LastCheckRow({license}) {
       title={t('lastChecked')}
       subtitle={formatDateTime(license.checkedAt)}
       trailing={
-        <Button
-          variant="link"
-          title={t('checkNow')}
-          isBusy={task.isRunning}
-          onPress={() => task.run(checkKey)}
-        />
+        hasCheckButton && <CheckKeyButton variant="link" license={license} />
       }
     />
   );

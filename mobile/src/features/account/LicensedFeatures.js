@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Icon} from '../../components/Icon.js';
 import {ListCard} from '../../components/ListCard.js';
 import {ListRow} from '../../components/ListRow.js';
 import {SectionLabel} from '../../components/SectionLabel.js';
+import {Text} from '../../components/Text.js';
+import {SPACING} from '../../theme/index.js';
 
 const ICONS_BY_FEATURE = {
   blackboards: 'easel-outline',
@@ -34,6 +36,15 @@ export function LicensedFeatures({isUnlocked}) {
           />
         ))}
       </ListCard>
+      {!isUnlocked && (
+        <Text size="small" color="textMuted" style={styles.footnote}>
+          {t('freeFeatures')}
+        </Text>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: {marginTop: SPACING.sm, paddingHorizontal: SPACING.xs},
+});

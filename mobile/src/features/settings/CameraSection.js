@@ -37,7 +37,7 @@ export function CameraSection() {
         <SwitchRow
           icon="location-outline"
           title={t('camera:location.switchTitle')}
-          subtitle={t('camera:location.switchSubtitle')}
+          subtitle={t('locationHint')}
           {...locationSwitch}
         />
       </SettingsSection>

@@ -22,7 +22,10 @@ export default {
     title: 'License',
     key: 'License key',
     newKey: 'New license key',
-    keyHint: 'Spaces, hyphens and letter case do not matter.',
+    keyHint:
+      'Ask your office for the key. Spaces, hyphens and letter case do not matter.',
+    newKeyHint: 'Your current key stays until the new one is accepted.',
+    replaceKey: 'Enter another key',
     paste: 'Paste',
     activate: 'Activate',
     activated: 'License active',
@@ -59,6 +62,8 @@ export default {
       officeDetail: 'Photos and values go to the office ledger',
       delivery: 'Electronic delivery',
       deliveryDetail: 'Photo information and PHOTO.XML',
+      freeFeatures:
+        'Measuring, photos, the 33 blackboards, report forms and CSV need no license.',
     },
     link: {
       reason: 'Link this key to your account to send to the office.',

@@ -2,6 +2,7 @@ export default {
   title: 'Settings',
   camera: 'Camera',
   defaultResolution: 'Default resolution',
+  locationHint: 'Write latitude and longitude into photos',
   display: 'Display',
   theme: 'Theme',
   themes: {navy: 'Navy', daylight: 'Daylight'},

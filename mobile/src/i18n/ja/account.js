@@ -22,7 +22,10 @@ export default {
     title: 'ライセンス',
     key: 'ライセンスキー',
     newKey: '新しいライセンスキー',
-    keyHint: '空白・ハイフン・大文字小文字は区別しません。',
+    keyHint:
+      'キーは事務所に確認してください。空白・ハイフン・大文字小文字は区別しません。',
+    newKeyHint: '新しいキーが認証されるまで、現在のキーは残ります。',
+    replaceKey: '別のキーを入力',
     paste: '貼り付け',
     activate: '認証する',
     activated: 'ライセンスは有効です',
@@ -59,6 +62,8 @@ export default {
       officeDetail: '写真と測定値を事務所の写真台帳へ',
       delivery: '電子納品',
       deliveryDetail: '写真情報の記録とPHOTO.XMLの出力',
+      freeFeatures:
+        '測定、撮影、33種類の黒板、出来形管理図表、CSVはライセンスなしで使えます。',
     },
     link: {
       reason: '事務所へ送信するには、キーをアカウントに紐付けてください。',

@@ -2,6 +2,7 @@ export default {
   title: '設定',
   camera: 'カメラ',
   defaultResolution: '標準の画素数',
+  locationHint: '写真に緯度・経度を記録',
   display: '表示',
   theme: '配色',
   themes: {navy: 'ネイビー', daylight: '屋外'},
