@@ -21,7 +21,7 @@ export const ONE_PHOTO_PER_PART = 1;
  * Builds a project, as `buildProjectData(fields)` does, with a real photo of each
  * point. Resolves to `{projectData, bytesByFileUri}`.
  */
-export async function buildPhotographedProject(fields) {
+export async function buildPhotographedProject({jpegBytes, ...fields} = {}) {
   const projectData = buildProjectData({
     items: [{standardMin: '-10', standardMax: '10', points: MEASURED_POINTS}],
     ...fields,
@@ -32,6 +32,7 @@ export async function buildPhotographedProject(fields) {
       const {photo, bytes} = await buildSavedPhoto({
         entries: [{item, point}],
         projectId: projectData.project.id,
+        jpegBytes,
       });
       item.photos.push(photo);
       bytesByFileUri.set(photo.fileUri, bytes);
