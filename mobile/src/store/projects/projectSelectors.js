@@ -68,7 +68,7 @@ function pickRecords(table, ids) {
   return [...new Set(ids)].map(id => table[id]).filter(Boolean);
 }
 
-/** One project with the sketches and custom blackboards that it uses. */
+/** One project with its sketches and all custom blackboards, so that a backup also keeps the unused ones. */
 export const selectProjectData = createSelector(
   [
     selectProject,
@@ -85,10 +85,7 @@ export const selectProjectData = createSelector(
       sketches,
       items.map(item => item.sketchId),
     ),
-    customBlackboards: pickRecords(
-      customBlackboards,
-      [...workTypes, ...items].map(record => record.blackboardTemplateId),
-    ),
+    customBlackboards: Object.values(customBlackboards),
   }),
 );
 
