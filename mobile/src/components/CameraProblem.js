@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useServices} from '../hooks/useServices.js';
+import {SPACING} from '../theme/index.js';
 import {IconButton} from './IconButton.js';
 import {Screen} from './Screen.js';
 import {StateView} from './StateView.js';
@@ -14,7 +16,7 @@ export function CameraProblem({session, onClose}) {
     failed: {title: t('retry'), onPress: session.restart},
   };
   return (
-    <Screen isScrollable>
+    <Screen isScrollable contentStyle={styles.content}>
       <IconButton
         isFilled
         icon="close"
@@ -31,3 +33,8 @@ export function CameraProblem({session, onClose}) {
     </Screen>
   );
 }
+
+// The close button is where the live camera has it.
+const styles = StyleSheet.create({
+  content: {paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm},
+});

@@ -1,8 +1,9 @@
-import {useEffect, useId, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 
 import {captureImage} from '../store/photoDrafts/captureImage.js';
 import {useCameraPermission} from './useCameraPermission.js';
 import {useIsScreenActive} from './useIsScreenActive.js';
+import {useKeepAwake} from './useKeepAwake.js';
 import {useServices} from './useServices.js';
 
 /**
@@ -12,37 +13,39 @@ import {useServices} from './useServices.js';
  */
 export function useCameraSession() {
   const services = useServices();
-  const {crashReporter, keepAwake} = services;
   const isPermissionGranted = useCameraPermission();
   const isScreenActive = useIsScreenActive();
-  const keepAwakeTag = useId();
   const viewfinderRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
+  const [isCapturing, setIsCapturing] = useState(false);
   const [failure, setFailure] = useState(null);
+  // Releasing the camera during a capture would lose the picture.
+  const isInUse = isScreenActive || isCapturing;
 
-  useEffect(() => {
-    if (!isScreenActive) {
-      return undefined;
+  useKeepAwake(isScreenActive);
+
+  async function capture() {
+    setIsCapturing(true);
+    try {
+      return await captureImage(viewfinderRef.current, services);
+    } finally {
+      setIsCapturing(false);
     }
-    keepAwake.activate(keepAwakeTag);
-    return () => {
-      keepAwake.deactivate(keepAwakeTag);
-    };
-  }, [isScreenActive, keepAwake, keepAwakeTag]);
+  }
 
   function reportFailure(error) {
-    crashReporter.recordError(error);
+    services.crashReporter.recordError(error);
     setFailure('failed');
   }
 
   return {
-    isRunning: isPermissionGranted === true && isScreenActive && !failure,
+    isRunning: isPermissionGranted === true && isInUse && !failure,
     isReady,
     problem: isPermissionGranted === false ? 'denied' : failure,
     viewfinderRef,
     setIsReady,
     reportFailure,
     restart: () => setFailure(null),
-    capture: () => captureImage(viewfinderRef.current, services),
+    capture,
   };
 }

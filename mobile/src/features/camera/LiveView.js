@@ -12,7 +12,7 @@ import {EntrySheet} from './entry/EntrySheet.js';
 import {LiveFrame} from './LiveFrame.js';
 
 // The panels have fixed sizes, so that the frame never moves when their content changes.
-const SIDE_PANEL_WIDTH = scaleSize(144);
+const SIDE_PANEL_WIDTH = scaleSize(136);
 const BOTTOM_PANEL_HEIGHT = 164;
 // On a tablet the controls stay within a thumb's reach.
 const MAX_PANEL_LENGTH = 480;
@@ -24,7 +24,12 @@ export function LiveView({camera}) {
   const isLandscape = orientation === 'landscape';
 
   return (
-    <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
+    <View
+      style={[
+        styles.layout,
+        isLandscape && styles.landscapeLayout,
+        camera.shutter.isCapturing && styles.inert,
+      ]}>
       <View style={isLandscape ? styles.sidePanel : styles.barPanel}>
         <OptionControls camera={camera} />
       </View>
@@ -61,19 +66,20 @@ export function LiveView({camera}) {
 const styles = StyleSheet.create({
   layout: {flex: 1},
   landscapeLayout: {flexDirection: 'row'},
+  inert: {pointerEvents: 'none'},
   sidePanel: {
     width: SIDE_PANEL_WIDTH,
     height: '100%',
     maxHeight: MAX_PANEL_LENGTH,
     alignSelf: 'center',
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   barPanel: {
     width: '100%',
     maxWidth: MAX_PANEL_LENGTH,
     alignSelf: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
   },
   bottomPanel: {minHeight: BOTTOM_PANEL_HEIGHT},
 });

@@ -15,9 +15,9 @@ import {useSubject} from './useSubject.js';
 export function useCamera(params) {
   const navigation = useNavigation();
   const [panel, setPanel] = useState(null);
-  const {orientation, toggleOrientation} = useFrameOrientation();
   const session = useCameraSession();
   const options = useCameraOptions();
+  const {orientation, toggleOrientation} = useFrameOrientation(options);
   const subject = useSubject(params);
   const blackboard = useBlackboard(params);
   const board = useBoardPlacement(blackboard, orientation);
@@ -45,6 +45,11 @@ export function useCamera(params) {
     navigation.popTo(openerName, result, {merge: true});
   }
 
+  function openPanel(name) {
+    shutter.stopSelfTimer();
+    setPanel(name);
+  }
+
   function openTemplates() {
     setPanel(null);
     navigation.navigate('Blackboard', params);
@@ -61,7 +66,7 @@ export function useCamera(params) {
     ...parts,
     shutter,
     panel,
-    openPanel: setPanel,
+    openPanel,
     closePanel: () => setPanel(null),
     closeCamera: () => navigation.goBack(),
     toggleOrientation,

@@ -14,13 +14,14 @@ const DEFAULT_OPTIONS = {
   timerSeconds: 0,
   isBoardLocked: false,
   isBoardHidden: false,
+  isLandscapePreferred: false,
 };
 
 export function getNextValue(values, value) {
   return values[(values.indexOf(value) + 1) % values.length];
 }
 
-/** Flash, timer and board options are remembered. Size and zoom start from their defaults on each visit. */
+/** Flash, timer, orientation and board options are remembered. Size and zoom start from their defaults on each visit. */
 export function useCameraOptions() {
   const dispatch = useDispatch();
   const {cameraOptions, defaultResolutionId} = useSelector(selectSettings);
@@ -37,6 +38,8 @@ export function useCameraOptions() {
     resolutionId,
     zoomLevel,
     setResolutionId,
+    setIsLandscapePreferred: isLandscapePreferred =>
+      changeOptions({isLandscapePreferred}),
     cycleZoom: () => setZoomLevel(getNextValue(ZOOM_LEVELS, zoomLevel)),
     cycleFlash: () =>
       changeOptions({flashMode: getNextValue(FLASH_MODES, options.flashMode)}),

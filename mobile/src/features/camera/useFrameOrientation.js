@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 
 import {showToast} from '../../components/ToastHost.js';
+import {useIsScreenActive} from '../../hooks/useIsScreenActive.js';
 
 const NAVIGATOR_ORIENTATIONS = {
   landscape: 'landscape',
@@ -16,13 +17,32 @@ export const OPPOSITE_ORIENTATIONS = {
   portrait: 'landscape',
 };
 
-/** The frame follows the window. `toggleOrientation` rotates the window, also under the system's rotation lock. */
-export function useFrameOrientation() {
+/**
+ * The frame follows the window. `toggleOrientation` rotates the window, also under
+ * the system's rotation lock. After landscape is chosen, later visits start in it.
+ */
+export function useFrameOrientation({
+  isLandscapePreferred,
+  setIsLandscapePreferred,
+}) {
   const {t} = useTranslation('camera');
   const navigation = useNavigation();
+  const isScreenActive = useIsScreenActive();
   const {width, height} = useWindowDimensions();
-  const [requestedOrientation, setRequestedOrientation] = useState(null);
+  const [requestedOrientation, setRequestedOrientation] = useState(
+    isLandscapePreferred ? 'landscape' : null,
+  );
   const orientation = width > height ? 'landscape' : 'portrait';
+  // While another screen covers the camera, the window has that screen's orientation.
+  const isRotationPending =
+    isScreenActive &&
+    requestedOrientation !== null &&
+    requestedOrientation !== orientation;
+
+  function requestOrientation(nextOrientation) {
+    setRequestedOrientation(nextOrientation);
+    setIsLandscapePreferred(nextOrientation === 'landscape');
+  }
 
   useEffect(() => {
     navigation.setOptions({
@@ -31,20 +51,22 @@ export function useFrameOrientation() {
   }, [navigation, requestedOrientation]);
 
   // A tablet that shows apps side by side ignores the request.
+  const handleRefusal = useEffectEvent(() => {
+    requestOrientation(null);
+    showToast({title: t('orientation.refused')});
+  });
+
   useEffect(() => {
-    if (requestedOrientation === null || requestedOrientation === orientation) {
+    if (!isRotationPending) {
       return undefined;
     }
-    const timer = setTimeout(() => {
-      setRequestedOrientation(null);
-      showToast({title: t('orientation.refused')});
-    }, ROTATION_TIMEOUT_MS);
+    const timer = setTimeout(() => handleRefusal(), ROTATION_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [orientation, requestedOrientation, t]);
+  }, [isRotationPending]);
 
   return {
     orientation,
     toggleOrientation: () =>
-      setRequestedOrientation(OPPOSITE_ORIENTATIONS[orientation]),
+      requestOrientation(OPPOSITE_ORIENTATIONS[orientation]),
   };
 }

@@ -1,9 +1,10 @@
 import {formatLocalTimestamp} from '@sokuten/core';
 import {useDispatch} from 'react-redux';
 
+import {useBackButton} from '../../hooks/useBackButton.js';
 import {useServices} from '../../hooks/useServices.js';
 import {useTask} from '../../hooks/useTask.js';
-import {storeDraft} from '../../store/photoDrafts/photoDraftThunks.js';
+import {storeDraft} from '../../store/photoDrafts/draftStorage.js';
 import {useSelfTimer} from './useSelfTimer.js';
 
 /** Turns a shutter press into a stored draft of what the screen shows at that moment, and opens its review. */
@@ -22,7 +23,7 @@ export function useShutter({
   const captureTask = useTask();
   const {displayList, snapshot} = blackboard;
   const isBoardReady = options.isBoardHidden || displayList !== null;
-  const isEnabled = session.isReady && isBoardReady && !review.isRecovering;
+  const isEnabled = session.isReady && isBoardReady && !review.isLoading;
 
   async function takePhoto() {
     haptics.playShutter();
@@ -58,6 +59,9 @@ export function useShutter({
     onElapsed: () => captureTask.run(takePhoto),
   });
 
+  // Leaving would release the camera and lose the picture in progress.
+  useBackButton(() => {}, captureTask.isRunning);
+
   function pressShutter() {
     if (selfTimer.remainingSeconds !== null) {
       selfTimer.stop();
@@ -73,5 +77,6 @@ export function useShutter({
     isCapturing: captureTask.isRunning,
     remainingSeconds: selfTimer.remainingSeconds,
     pressShutter,
+    stopSelfTimer: selfTimer.stop,
   };
 }

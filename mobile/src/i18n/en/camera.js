@@ -61,6 +61,7 @@ export default {
       fixed: 'GPS on',
     },
     accuracy: 'GPS ±{{accuracy}} m',
+    compactAccuracy: '±{{accuracy}} m',
     denied: {
       title: 'Location permission was denied',
       message: 'Photos are saved without a location.',
@@ -84,7 +85,7 @@ export default {
     hide: 'Hide',
     show: 'Show',
     values: 'Values',
-    template: 'Template',
+    template: 'Layout',
     loadFailed: 'The blackboard did not load.',
     hidden: 'The blackboard is hidden.',
     unsupportedCharacters:
@@ -97,7 +98,7 @@ export default {
     text: 'Blackboard text',
     design: 'Design {{value}}',
     nothingToEnter:
-      'This blackboard has nothing to type. Choose a template with notes to add text.',
+      'This blackboard has nothing to type. Choose a layout with notes to add text.',
   },
   review: {
     photo: 'Photo to save',
@@ -108,7 +109,12 @@ export default {
     locating: 'Finding the location…',
     noFix: 'No location found',
     locationOff: 'Location is off',
-    recovered: 'This photo was not saved before the app closed.',
+    recovered: 'You took this photo earlier. It is not saved yet.',
+    postpone: 'Keep for later',
+    postponed: {
+      title: 'The photo is kept, but not saved',
+      message: 'It will be shown again the next time you open the camera.',
+    },
     discard: 'Discard',
     discardTitle: 'Discard the photo of {{subject}}?',
     discardMessage: 'It has not been saved.',
@@ -116,6 +122,13 @@ export default {
     notSaved: 'The photo is not saved yet',
     saved: 'Photo of {{subject}} saved',
     savedWithoutLocation: 'Saved without a location: none was found in time.',
+  },
+  unsaved: {
+    title: 'The photo of {{subject}} is not saved yet',
+    message:
+      'It is still on this phone. Save it to add it to the photo ledger.',
+    later: 'Later',
+    open: 'Open photo',
   },
   errors: {
     captureFailed:

@@ -62,6 +62,7 @@ export default {
       fixed: 'GPS オン',
     },
     accuracy: 'GPS ±{{accuracy}} m',
+    compactAccuracy: '±{{accuracy}} m',
     denied: {
       title: '位置情報が許可されていません',
       message: '写真は位置情報なしで保存されます。',
@@ -75,7 +76,7 @@ export default {
     label: '黒板',
     hint: '実測値や文字を修正します',
     tools: '黒板の操作',
-    corner: '隅へ移動',
+    corner: '移動',
     cornerLabel: '次の隅へ移動',
     smaller: '縮小',
     larger: '拡大',
@@ -84,7 +85,7 @@ export default {
     hide: '非表示',
     show: '表示',
     values: '入力',
-    template: '黒板選択',
+    template: '様式',
     loadFailed: '黒板を読み込めませんでした。',
     hidden: '黒板は非表示です。',
     unsupportedCharacters:
@@ -97,7 +98,7 @@ export default {
     text: '黒板の文字',
     design: '設計値 {{value}}',
     nothingToEnter:
-      'この黒板に入力欄はありません。備考のある黒板を選ぶと文字を書けます。',
+      'この黒板に入力欄はありません。備考のある様式を選ぶと文字を書けます。',
   },
   review: {
     photo: '保存する写真',
@@ -108,14 +109,25 @@ export default {
     locating: '測位しています…',
     noFix: '測位できませんでした',
     locationOff: '位置情報はオフです',
-    recovered: 'アプリの終了時に未保存だった写真です。',
+    recovered: '以前に撮影した未保存の写真です。',
+    postpone: 'あとで保存する',
+    postponed: {
+      title: '写真を未保存のまま残しました',
+      message: '次にカメラを開いたときに表示します。',
+    },
     discard: '破棄',
     discardTitle: '{{subject}} の写真を破棄しますか？',
     discardMessage: 'この写真はまだ保存されていません。',
     keep: '残す',
-    notSaved: '写真はまだ保存されていません',
+    notSaved: '写真は未保存です',
     saved: '{{subject}} の写真を保存しました',
     savedWithoutLocation: '測位できなかったため、位置情報なしで保存しました。',
+  },
+  unsaved: {
+    title: '{{subject}} の写真が未保存です',
+    message: '写真は端末に残っています。保存すると写真台帳に入ります。',
+    later: 'あとで',
+    open: '写真を開く',
   },
   errors: {
     captureFailed:

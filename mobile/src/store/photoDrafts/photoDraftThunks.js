@@ -1,6 +1,3 @@
-// A draft is a capture that awaits Save, with all that the shutter fixed:
-// `{id, itemId, snapshot, board, resolutionId, orientation, quarterTurns, sourceSize, takenAt, fix}`.
-// It is kept in the documents directory, so that it outlives the process.
 import {
   createPhotoRecord,
   getFrameSize,
@@ -11,86 +8,7 @@ import {
 import {selectIsLicenseActive} from '../license/licenseSelectors.js';
 import {selectItem, selectWorkType} from '../projects/projectSelectors.js';
 import {storePhoto} from '../projects/storePhoto.js';
-import {writeFileAtomically} from '../writeFileAtomically.js';
-
-const DRAFTS_DIRECTORY = 'photo-drafts';
-
-function getDirectoryUri(fileSystem, draftId) {
-  return fileSystem.getDocumentUri(`${DRAFTS_DIRECTORY}/${draftId}`);
-}
-
-function getFieldsUri(fileSystem, draftId) {
-  return `${getDirectoryUri(fileSystem, draftId)}/draft.json`;
-}
-
-export function getCaptureUri(fileSystem, draftId) {
-  return `${getDirectoryUri(fileSystem, draftId)}/capture.jpg`;
-}
-
-/** Never rejects: the draft in memory can still be saved after a failed write. */
-export function storeDraftFields(draft) {
-  return (dispatch, getState, {crashReporter, fileSystem}) =>
-    writeFileAtomically(
-      fileSystem,
-      getFieldsUri(fileSystem, draft.id),
-      JSON.stringify(draft),
-    ).catch(error => crashReporter.recordError(error));
-}
-
-/** Moves the camera's file at `captureUri` out of the cache and stores `draft` beside it. */
-export function storeDraft(draft, captureUri) {
-  return async (dispatch, getState, {fileSystem}) => {
-    await fileSystem.moveFile(captureUri, getCaptureUri(fileSystem, draft.id));
-    await dispatch(storeDraftFields(draft));
-  };
-}
-
-/** Never rejects: `findUnsavedDraft` deletes what is left of a saved draft. */
-export function deleteDraft(draftId) {
-  return (dispatch, getState, {crashReporter, fileSystem}) =>
-    fileSystem
-      .deleteDirectory(getDirectoryUri(fileSystem, draftId))
-      .catch(error => crashReporter.recordError(error));
-}
-
-async function readDraft(fileSystem, draftId) {
-  const fieldsUri = getFieldsUri(fileSystem, draftId);
-  const isComplete =
-    (await fileSystem.exists(fieldsUri)) &&
-    (await fileSystem.exists(getCaptureUri(fileSystem, draftId)));
-  return isComplete ? JSON.parse(await fileSystem.readText(fieldsUri)) : null;
-}
-
-/** False when the draft is already saved, or the user has deleted what it shows. */
-function selectIsDraftPending(state, draft) {
-  const item = selectItem(state, draft.itemId);
-  if (!item || item.photos.some(photo => photo.id === draft.id)) {
-    return false;
-  }
-  const [{pointId}] = draft.snapshot.rows;
-  return pointId === null || item.points.some(point => point.id === pointId);
-}
-
-/** Resolves to a draft that an earlier process left unsaved, or to null. Deletes obsolete drafts. */
-export function findUnsavedDraft() {
-  return async (dispatch, getState, {crashReporter, fileSystem}) => {
-    for (const draftId of await fileSystem.listNames(
-      fileSystem.getDocumentUri(DRAFTS_DIRECTORY),
-    )) {
-      try {
-        const draft = await readDraft(fileSystem, draftId);
-        if (draft && selectIsDraftPending(getState(), draft)) {
-          return draft;
-        }
-        await dispatch(deleteDraft(draftId));
-      } catch (error) {
-        // An unreadable draft is kept, and must not hide the others.
-        crashReporter.recordError(error);
-      }
-    }
-    return null;
-  };
-}
+import {deleteDraft, getDraftUris} from './draftStorage.js';
 
 /** A sketch whose file is gone is left out, as it is on screen, so that it never blocks a photo. */
 async function loadBoard(fileSystem, {displayList, placement}) {
@@ -111,7 +29,7 @@ export function compositeDraft(draft) {
   return async (dispatch, getState, {fileSystem, photoCompositor}) =>
     photoCompositor.compositePhoto({
       captureBytes: await fileSystem.readBytes(
-        getCaptureUri(fileSystem, draft.id),
+        getDraftUris(fileSystem, draft.id).captureUri,
       ),
       quarterTurns: draft.quarterTurns,
       frameSize: getFrameSize(

@@ -54,13 +54,6 @@ export function BoardTools({camera}) {
 
   const tools = [
     {
-      icon: 'move',
-      title: t('board.corner'),
-      label: t('board.cornerLabel'),
-      isDisabled: isFixed,
-      onPress: board.moveToNextCorner,
-    },
-    {
       icon: 'contract',
       title: t('board.smaller'),
       isDisabled: isFixed,
@@ -71,6 +64,13 @@ export function BoardTools({camera}) {
       title: t('board.larger'),
       isDisabled: isFixed,
       onPress: board.enlargeBoard,
+    },
+    {
+      icon: 'move',
+      title: t('board.corner'),
+      label: t('board.cornerLabel'),
+      isDisabled: isFixed,
+      onPress: board.moveToNextCorner,
     },
     {
       icon: isBoardLocked ? 'lock-closed' : 'lock-open-outline',

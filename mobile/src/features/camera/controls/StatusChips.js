@@ -1,9 +1,12 @@
 import {getResolution} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Chip} from '../../../components/Chip.js';
 import {formatResolution} from '../../../components/ResolutionSheet.js';
+
+// A narrower window, at the default text size, has no room for the full chips.
+const MIN_REGULAR_WIDTH = 360;
 
 const LOCATION_ICONS = {
   off: {icon: 'location-outline', iconColor: 'textMuted'},
@@ -12,7 +15,7 @@ const LOCATION_ICONS = {
   fixed: {icon: 'location', iconColor: 'success'},
 };
 
-function ResolutionChip({resolutionId, onPress}) {
+function ResolutionChip({resolutionId, isCompact, onPress}) {
   const {t} = useTranslation('camera');
   const {mode, nominalMegapixels} = getResolution(resolutionId);
   const name = formatResolution(t, resolutionId);
@@ -24,23 +27,27 @@ function ResolutionChip({resolutionId, onPress}) {
       label={t('resolution.label', {name})}
       icon={!isCals && 'warning'}
       iconColor="warning"
-      trailingIcon="chevron-down"
+      trailingIcon={!isCompact && 'chevron-down'}
       onPress={onPress}
     />
   );
 }
 
-function LocationChip({fixes: {status, accuracy}, onPress}) {
+function LocationChip({fixes: {status, accuracy}, isCompact, onPress}) {
   const {t} = useTranslation('camera');
   const hasAccuracy = status === 'fixed' && accuracy !== null;
+  const label = hasAccuracy
+    ? t('location.accuracy', {accuracy})
+    : t(`location.states.${status}`);
   return (
     <Chip
       {...LOCATION_ICONS[status]}
       title={
-        hasAccuracy
-          ? t('location.accuracy', {accuracy})
-          : t(`location.states.${status}`)
+        hasAccuracy && isCompact
+          ? t('location.compactAccuracy', {accuracy})
+          : label
       }
+      label={label}
       style={styles.shrinkable}
       onPress={onPress}
     />
@@ -48,14 +55,18 @@ function LocationChip({fixes: {status, accuracy}, onPress}) {
 }
 
 export function StatusChips({camera}) {
+  const {width, height, fontScale} = useWindowDimensions();
+  const isCompact = Math.min(width, height) / fontScale < MIN_REGULAR_WIDTH;
   return (
     <>
       <ResolutionChip
         resolutionId={camera.options.resolutionId}
+        isCompact={isCompact}
         onPress={() => camera.openPanel('resolution')}
       />
       <LocationChip
         fixes={camera.fixes}
+        isCompact={isCompact}
         onPress={() => camera.openPanel('location')}
       />
     </>

@@ -17,13 +17,30 @@ function StepButton({subject, offset, ...buttonProps}) {
   );
 }
 
+/** A long name is truncated, and the position never. */
+function SubjectCaption({subject: {label, name, number, total}}) {
+  const {t} = useTranslation('camera');
+  return (
+    <View style={styles.caption}>
+      <Text
+        size="small"
+        color="textMuted"
+        numberOfLines={1}
+        style={styles.shrinkable}>
+        {name}
+      </Text>
+      {label !== null && (
+        <Text size="small" color="textMuted">
+          {` · ${t('subject.position', {number, total})}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** The point's label and result, with the buttons that step to its neighbours. */
 export function SubjectStepper({camera: {blackboard, orientation, subject}}) {
   const {t} = useTranslation('camera');
-  const position =
-    subject.label &&
-    t('subject.position', {number: subject.number, total: subject.total});
-
   const previousButton = (
     <StepButton
       subject={subject}
@@ -47,6 +64,7 @@ export function SubjectStepper({camera: {blackboard, orientation, subject}}) {
       isBold
       size="large"
       numberOfLines={1}
+      adjustsFontSizeToFit
       style={styles.shrinkable}>
       {subject.label ?? t('subject.overview')}
     </Text>
@@ -56,6 +74,7 @@ export function SubjectStepper({camera: {blackboard, orientation, subject}}) {
     return (
       <View style={styles.column}>
         {heading}
+        <SubjectCaption subject={subject} />
         <View style={styles.badgeSlot}>{badge}</View>
         <View style={styles.row}>
           {previousButton}
@@ -72,18 +91,7 @@ export function SubjectStepper({camera: {blackboard, orientation, subject}}) {
           {heading}
           {badge}
         </View>
-        <View style={styles.subtitle}>
-          <Text
-            size="small"
-            color="textMuted"
-            numberOfLines={1}
-            style={styles.shrinkable}>
-            {subject.name}
-          </Text>
-          {position && (
-            <Text size="small" color="textMuted">{` · ${position}`}</Text>
-          )}
-        </View>
+        <SubjectCaption subject={subject} />
       </View>
       {nextButton}
     </View>
@@ -101,6 +109,6 @@ const styles = StyleSheet.create({
   // Keeps the buttons in place when a step has no badge.
   badgeSlot: {minHeight: SPACING.xl},
   titles: {flex: 1},
-  subtitle: {flexDirection: 'row', justifyContent: 'center'},
-  shrinkable: {flexShrink: 1},
+  caption: {maxWidth: '100%', flexDirection: 'row', justifyContent: 'center'},
+  shrinkable: {maxWidth: '100%', flexShrink: 1},
 });

@@ -1,3 +1,4 @@
+import {getResolution} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -70,6 +71,13 @@ export function DraftDetails({camera}) {
         icon="image-outline"
         text={`${widthPx} × ${heightPx} · ${formatResolution(t, draft.resolutionId)}`}
       />
+      {getResolution(draft.resolutionId).mode === 'standard' && (
+        <DetailRow
+          icon="warning-outline"
+          color="warning"
+          text={t('resolution.unsuitable')}
+        />
+      )}
       <DetailRow icon="location-outline" {...describeLocation(camera, t)} />
       <DetailRow icon="time-outline" text={formatDateTime(draft.takenAt)} />
     </View>

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Blackboard} from '../../../components/Blackboard.js';
 import {useServices} from '../../../hooks/useServices.js';
-import {getCaptureUri} from '../../../store/photoDrafts/photoDraftThunks.js';
+import {getDraftUris} from '../../../store/photoDrafts/draftStorage.js';
 import {getDraftGeometry} from './draftGeometry.js';
 
 const QUARTER_TURN_DEGREES = 90;
@@ -35,7 +35,7 @@ export function DraftImage({draft, frame}) {
       aria-label={t('review.photo')}
       style={StyleSheet.absoluteFill}>
       <Image
-        source={{uri: getCaptureUri(fileSystem, draft.id)}}
+        source={{uri: getDraftUris(fileSystem, draft.id).captureUri}}
         cachePolicy="none"
         style={[styles.layer, getCaptureStyle(draft, frame)]}
       />

@@ -7,10 +7,32 @@ import {useDialogs} from '../../../hooks/useDialogs.js';
 import {SPACING} from '../../../theme/index.js';
 import {getSubjectName} from './getSubjectName.js';
 
+function getLinkButton({fixes, review}, t) {
+  const {errorText, isLocating, isRecovered, isSaving} = review;
+  if (isSaving && isLocating) {
+    return {
+      title: t('review.saveWithoutLocation'),
+      onPress: fixes.cancelSearch,
+    };
+  }
+  if (errorText || isRecovered) {
+    return {
+      title: t('review.postpone'),
+      isDisabled: isSaving,
+      onPress: review.postponePhoto,
+    };
+  }
+  return {
+    title: t('review.saveAndContinue'),
+    isDisabled: isSaving,
+    onPress: review.saveAndContinue,
+  };
+}
+
 export function ReviewActions({camera: {fixes, orientation, review}}) {
   const {t} = useTranslation('camera');
   const {confirm} = useDialogs();
-  const {draft, errorText, isLocating, isRecovered, isSaving} = review;
+  const {draft, errorText, isRecovered, isSaving} = review;
   const isPortrait = orientation === 'portrait';
 
   async function confirmDiscard() {
@@ -43,14 +65,6 @@ export function ReviewActions({camera: {fixes, orientation, review}}) {
         title: t('review.retake'),
         onPress: review.discardPhoto,
       };
-  const linkButton =
-    isSaving && isLocating
-      ? {title: t('review.saveWithoutLocation'), onPress: fixes.cancelSearch}
-      : {
-          title: t('review.saveAndContinue'),
-          isDisabled: isSaving,
-          onPress: review.saveAndContinue,
-        };
 
   return (
     <View>
@@ -69,7 +83,7 @@ export function ReviewActions({camera: {fixes, orientation, review}}) {
           onPress={savePhoto}
         />
       </View>
-      {!isRecovered && <Button variant="link" {...linkButton} />}
+      <Button variant="link" {...getLinkButton({fixes, review}, t)} />
     </View>
   );
 }

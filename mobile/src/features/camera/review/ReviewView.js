@@ -1,7 +1,8 @@
+import {BOARD_CORNERS, findNearestCorner} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {IconButton} from '../../../components/IconButton.js';
+import {Chip} from '../../../components/Chip.js';
 import {Notice} from '../../../components/Notice.js';
 import {PhotoFrame} from '../../../components/PhotoFrame.js';
 import {SIZES, SPACING} from '../../../theme/index.js';
@@ -10,6 +11,13 @@ import {DraftImage} from './DraftImage.js';
 import {ReviewActions} from './ReviewActions.js';
 
 const MIN_SIDE_PANEL_WIDTH = 250;
+
+function isBoardAtTopRight({board}) {
+  return (
+    board !== null &&
+    findNearestCorner(board.placement) === BOARD_CORNERS.topRight
+  );
+}
 
 /** The photo as it will be saved, with Save and Retake. */
 export function ReviewView({camera}) {
@@ -23,12 +31,14 @@ export function ReviewView({camera}) {
         {frame => (
           <>
             <DraftImage draft={draft} frame={frame} />
-            <IconButton
-              isFilled
+            <Chip
               icon="refresh"
-              label={t('review.rotate')}
+              title={t('review.rotate')}
               isDisabled={isSaving}
-              style={styles.rotateButton}
+              style={[
+                styles.rotateButton,
+                !isBoardAtTopRight(draft) && styles.rightAligned,
+              ]}
               onPress={rotatePhoto}
             />
           </>
@@ -61,7 +71,12 @@ export function ReviewView({camera}) {
 const styles = StyleSheet.create({
   layout: {flex: 1},
   landscapeLayout: {flexDirection: 'row'},
-  rotateButton: {alignSelf: 'flex-end', margin: SPACING.md},
+  rotateButton: {
+    alignSelf: 'flex-start',
+    marginHorizontal: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  rightAligned: {alignSelf: 'flex-end'},
   panel: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

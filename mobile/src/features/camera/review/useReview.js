@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
@@ -6,80 +6,31 @@ import {showToast} from '../../../components/ToastHost.js';
 import {useServices} from '../../../hooks/useServices.js';
 import {useTask} from '../../../hooks/useTask.js';
 import {
-  compositeDraft,
   deleteDraft,
-  findUnsavedDraft,
-  saveDraft,
   storeDraftFields,
+} from '../../../store/photoDrafts/draftStorage.js';
+import {
+  compositeDraft,
+  saveDraft,
 } from '../../../store/photoDrafts/photoDraftThunks.js';
-import {rotateDraft} from './draftGeometry.js';
 import {getSubjectName} from './getSubjectName.js';
+import {useReviewQueue} from './useReviewQueue.js';
 
-/**
- * The draft between the shutter and Save. It is composited, and its location
- * found, while the user looks at it. A draft that an earlier process left
- * unsaved opens first, with `isRecovered` set.
- */
+/** The draft between the shutter and Save, and what the user can do with it. `draft` is null while the camera is live. */
 export function useReview({fixes, onFinish}) {
   const {t} = useTranslation('camera');
   const dispatch = useDispatch();
-  const {crashReporter, haptics} = useServices();
+  const {haptics} = useServices();
   const saveTask = useTask({hasInlineError: true});
-  const [draft, setDraft] = useState(null);
-  const [recoveredDraftId, setRecoveredDraftId] = useState(null);
-  const [isRecovering, setIsRecovering] = useState(true);
-  const [isLocating, setIsLocating] = useState(false);
+  const queue = useReviewQueue();
   const [isFinished, setIsFinished] = useState(false);
-  // The current draft and its promises, for callbacks that outlive a render.
-  const workRef = useRef(null);
-
-  function showDraft(work, nextDraft) {
-    work.draft = nextDraft;
-    setDraft(nextDraft);
-  }
-
-  function startCompositing(work) {
-    // Save composites again after a failure, and reports it then.
-    work.imagePromise = dispatch(compositeDraft(work.draft)).catch(() => null);
-  }
-
-  async function attachFix(work, fixPromise) {
-    setIsLocating(true);
-    const fix = await fixPromise;
-    setIsLocating(false);
-    if (fix && workRef.current === work) {
-      showDraft(work, {...work.draft, fix});
-      await dispatch(storeDraftFields(work.draft));
-    }
-  }
-
-  function openDraft(newDraft, fixPromise = null) {
-    const work = {};
-    workRef.current = work;
-    showDraft(work, newDraft);
-    startCompositing(work);
-    work.locationPromise = attachFix(work, fixPromise);
-  }
+  const {draft = null, isRecovered, isLocating} = queue.entry ?? {};
 
   function closeDraft() {
-    workRef.current = null;
-    setDraft(null);
+    fixes.cancelSearch();
+    queue.removeEntry(draft.id);
     saveTask.clearError();
   }
-
-  const recoverDraft = useEffectEvent(unsavedDraft => {
-    if (unsavedDraft) {
-      setRecoveredDraftId(unsavedDraft.id);
-      openDraft(unsavedDraft);
-    }
-  });
-
-  useEffect(() => {
-    dispatch(findUnsavedDraft())
-      .then(unsavedDraft => recoverDraft(unsavedDraft))
-      .catch(error => crashReporter.recordError(error))
-      .finally(() => setIsRecovering(false));
-  }, [crashReporter, dispatch]);
 
   function announceSaved(photo) {
     const isLocationMissing =
@@ -87,27 +38,25 @@ export function useReview({fixes, onFinish}) {
     haptics.playSuccess();
     showToast({
       tone: isLocationMissing ? 'warning' : 'success',
-      title: t('review.saved', {
-        subject: getSubjectName(photo.blackboardSnapshot),
-      }),
+      title: t('review.saved', {subject: getSubjectName(draft.snapshot)}),
       message: isLocationMissing ? t('review.savedWithoutLocation') : null,
     });
   }
 
-  async function storeCurrentDraft() {
-    const work = workRef.current;
+  async function savePhoto() {
+    const {imagePromise, fixPromise} = queue.entry;
     const image =
-      (await work.imagePromise) ?? (await dispatch(compositeDraft(work.draft)));
-    await work.locationPromise;
-    const photo = await dispatch(saveDraft(work.draft, image));
+      (await imagePromise) ?? (await dispatch(compositeDraft(draft)));
+    const fix = await fixPromise;
+    const photo = await dispatch(saveDraft({...draft, fix}, image));
     announceSaved(photo);
     return photo;
   }
 
   function saveAndFinish() {
     saveTask.run(async () => {
-      const photo = await storeCurrentDraft();
-      // The review stays on screen, and must stay busy, while the camera slides away.
+      const photo = await savePhoto();
+      // The review stays on screen, and must stay busy, during the closing transition.
       setIsFinished(true);
       onFinish(photo);
     });
@@ -115,34 +64,40 @@ export function useReview({fixes, onFinish}) {
 
   function saveAndContinue() {
     saveTask.run(async () => {
-      await storeCurrentDraft();
+      await savePhoto();
       closeDraft();
     });
   }
 
-  function rotatePhoto() {
-    const work = workRef.current;
-    showDraft(work, rotateDraft(work.draft));
-    startCompositing(work);
+  /** Leaves the draft on disk, so that the user can free some space first. */
+  function postponePhoto() {
+    saveTask.run(async () => {
+      await dispatch(storeDraftFields(draft));
+      showToast({
+        title: t('review.postponed.title'),
+        message: t('review.postponed.message'),
+      });
+      closeDraft();
+    });
   }
 
   function discardPhoto() {
-    fixes.cancelSearch();
     dispatch(deleteDraft(draft.id));
     closeDraft();
   }
 
   return {
     draft,
-    isRecovering,
-    isRecovered: draft?.id === recoveredDraftId,
+    isRecovered,
     isLocating,
+    isLoading: queue.isLoading,
     isSaving: saveTask.isRunning || isFinished,
     errorText: saveTask.errorText,
-    openDraft,
+    openDraft: queue.addEntry,
+    rotatePhoto: () => queue.rotateEntry(draft),
     saveAndFinish,
     saveAndContinue,
-    rotatePhoto,
+    postponePhoto,
     discardPhoto,
   };
 }
