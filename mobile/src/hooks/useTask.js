@@ -27,12 +27,15 @@ export function useTask({hasInlineError = false} = {}) {
     const controller = new AbortController();
     controllerRef.current = controller;
     let lastProgressTime = -Infinity;
+    let lastStage;
 
     function onProgress(progress) {
       const isDue =
+        progress.stage !== lastStage ||
         performance.now() - lastProgressTime >= PROGRESS_INTERVAL_MS;
       if (isDue && controllerRef.current === controller) {
         lastProgressTime = performance.now();
+        lastStage = progress.stage;
         setStatus({...IDLE_STATUS, isRunning: true, progress});
       }
     }
