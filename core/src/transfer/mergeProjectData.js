@@ -74,9 +74,12 @@ function mergePoints(localItem, backupItem) {
   return points;
 }
 
+/** Ties are ordered by id, so that the result does not depend on the order of the parts. */
 function sortByCaptureTime(photos) {
   return [...photos].sort(
-    (left, right) => Date.parse(left.takenAt) - Date.parse(right.takenAt),
+    (left, right) =>
+      Date.parse(left.takenAt) - Date.parse(right.takenAt) ||
+      (left.id < right.id ? -1 : 1),
   );
 }
 

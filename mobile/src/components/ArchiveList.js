@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '../hooks/useFormatters.js';
+import {Icon} from './Icon.js';
 import {ListCard} from './ListCard.js';
 import {ListRow} from './ListRow.js';
-import {Text} from './Text.js';
 
 /**
  * Finished files, each of which opens the share sheet. `sharing` comes from
@@ -19,6 +19,7 @@ export function ArchiveList({sharing: {archives, isShared, shareArchive}}) {
 
   function renderArchive(archive) {
     const wasShared = isShared(archive);
+    const summary = archive.summary ?? formatSummary(archive);
     return (
       <ListRow
         key={archive.uri}
@@ -26,12 +27,8 @@ export function ArchiveList({sharing: {archives, isShared, shareArchive}}) {
         icon={wasShared ? 'checkmark-circle' : 'document-outline'}
         iconColor={wasShared ? 'success' : 'link'}
         title={archive.fileName}
-        subtitle={archive.summary ?? formatSummary(archive)}
-        trailing={
-          <Text isBold size="small" color="link">
-            {t(wasShared ? 'archives.shareAgain' : 'archives.share')}
-          </Text>
-        }
+        subtitle={wasShared ? `${summary} · ${t('archives.shared')}` : summary}
+        trailing={<Icon name="share-outline" size="large" color="link" />}
         onPress={() => shareArchive(archive)}
       />
     );

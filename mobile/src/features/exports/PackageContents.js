@@ -7,11 +7,9 @@ import {useErrorHandler} from '../../hooks/useErrorHandler.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 import {useServices} from '../../hooks/useServices.js';
 import {
-  countPhotoProblems,
   countPoints,
   readFileSizes,
 } from '../../store/archives/packageContents.js';
-import {PhotoWarnings} from './PhotoWarnings.js';
 
 // Typical compressed sizes of project.json and the CSV.
 const BASE_BYTE_COUNT = 1_000;
@@ -38,7 +36,6 @@ function usePackageByteCount(projectData) {
   return byteCount;
 }
 
-/** What a package of `projectData` holds, with a warning for altered and missing photos. */
 export function PackageContents({projectData}) {
   const {t} = useTranslation('exports');
   const {formatByteCount} = useFormatters();
@@ -52,10 +49,5 @@ export function PackageContents({projectData}) {
       value: byteCount === null ? '…' : formatByteCount(byteCount),
     },
   ];
-  return (
-    <>
-      <StatTiles tiles={tiles} />
-      <PhotoWarnings {...countPhotoProblems(projectData)} />
-    </>
-  );
+  return <StatTiles tiles={tiles} />;
 }

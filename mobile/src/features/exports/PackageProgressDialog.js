@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {ProgressDialog} from '../../components/ProgressDialog.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
 
+const BYTE_COUNT_STAGES = ['uploading', 'confirming'];
+
 /** Shown while `task` runs. Its progress is `{stage, completedCount, totalCount, partNumber?, partCount?}`. */
 export function PackageProgressDialog({task: {isRunning, progress, cancel}}) {
   const {t} = useTranslation('exports');
@@ -12,7 +14,9 @@ export function PackageProgressDialog({task: {isRunning, progress, cancel}}) {
   }
 
   const stage = progress?.stage ?? 'preparing';
-  const formatCount = stage === 'uploading' ? formatByteCount : String;
+  const formatCount = BYTE_COUNT_STAGES.includes(stage)
+    ? formatByteCount
+    : String;
   const progressText =
     progress &&
     t('progressCount', {

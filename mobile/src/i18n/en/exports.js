@@ -4,7 +4,7 @@ export default {
   rowCount_other: '{{count}} rows',
   archives: {
     share: 'Share',
-    shareAgain: 'Share again',
+    shared: 'Shared',
     shareFile: 'Share {{fileName}}',
     sharePart: 'Share part {{partNumber}} of {{partCount}}',
   },
@@ -38,6 +38,7 @@ export default {
     verifying: 'Checking photos…',
     packing: 'Packing photos…',
     uploading: 'Uploading…',
+    confirming: 'Waiting for Sokuten Office…',
     restoring: 'Restoring…',
     keepOpen: 'Keep Sokuten open until this is done.',
     keepOpenForPart:
@@ -62,7 +63,7 @@ export default {
     readyMessage_one: 'Add this file to Sokuten Office on the PC.',
     readyMessage_other: 'Share all {{count}} parts, one after another.',
     sentTitle: 'Sent to Sokuten Office',
-    sentMessage: 'To see it, open this address on the PC and sign in.',
+    sentMessage: 'Open this address on the PC and sign in.',
   },
   uploadNotice: {
     title: 'Who can see this transfer',
@@ -119,19 +120,20 @@ export default {
     introMessage:
       'Choose its zip file, or all its parts. Only what this phone lacks is added, and nothing is overwritten.',
     choose: 'Choose backup files',
-    chooseMore: 'Choose more files',
+    chooseMore: 'More files',
     open: 'Open project',
     restored: 'Restored',
     partlyRestored: 'Partly restored',
-    unchanged: 'Nothing was missing',
+    unchanged: 'Already on this phone',
     added: 'Added to this phone',
     addedItems: 'Items',
     missingParts_one:
-      'Part {{partNumbers}} of {{partCount}} was not among the files',
+      'Part {{partNumbers}} of {{partCount}} is still to be restored',
     missingParts_other:
-      'Parts {{partNumbers}} of {{partCount}} were not among the files',
+      'Parts {{partNumbers}} of {{partCount}} are still to be restored',
     missingPartsMessage:
-      'Each part holds its own photos. Restore them in any order.',
+      'Each part holds its own photos. Restore them in any order, and skip any that you restored earlier.',
+    alteredMessage: 'The photo ledger shows which, under “Needs attention”.',
     failedFile: '{{fileName}} was not restored',
     differences_one: '{{count}} value differs from the backup',
     differences_other: '{{count}} values differ from the backup',

@@ -3,7 +3,7 @@ export default {
   rowCount_other: '{{count}}行',
   archives: {
     share: '共有',
-    shareAgain: '再共有',
+    shared: '共有済み',
     shareFile: '{{fileName}}を共有',
     sharePart: '{{partNumber}}個目を共有（全{{partCount}}個）',
   },
@@ -35,6 +35,7 @@ export default {
     verifying: '写真を確認中…',
     packing: '写真をまとめています…',
     uploading: '送信中…',
+    confirming: '受信の確認を待っています…',
     restoring: '復元中…',
     keepOpen: '終わるまでSokutenを開いたままにしてください。',
     keepOpenForPart:
@@ -116,17 +117,18 @@ export default {
     introMessage:
       'zipファイルを選んでください（複数選択できます）。この端末にないものだけを追加し、上書きはしません。',
     choose: 'バックアップを選ぶ',
-    chooseMore: 'ほかのファイルを選ぶ',
+    chooseMore: '追加で選ぶ',
     open: '工事を開く',
     restored: '復元しました',
     partlyRestored: '一部を復元しました',
-    unchanged: '不足はありませんでした',
+    unchanged: 'すでに端末にあります',
     added: 'この端末に追加',
     addedItems: '測定項目',
     missingParts_other:
-      '全{{partCount}}個のうち{{partNumbers}}個目が選ばれていません',
+      '全{{partCount}}個のうち{{partNumbers}}個目が残っています',
     missingPartsMessage:
-      '写真は各ファイルに分かれています。どの順番でも復元できます。',
+      '写真は各ファイルに分かれています。順番は自由です。以前に復元したものは不要です。',
+    alteredMessage: '写真台帳の「要確認」で確かめられます。',
     failedFile: '{{fileName}}は復元できませんでした',
     differences_other: 'バックアップと異なる値が{{count}}件あります',
     differencesMessage: 'この端末の値を残しました。',

@@ -6,6 +6,7 @@ import {
   mergeProjectData,
   readTransferPart,
   readZipEntry,
+  throwIfAborted,
   verifyPhotoRecord,
 } from '@sokuten/core';
 
@@ -66,7 +67,18 @@ async function stagePart(
       totalCount: files.length,
     });
   }
+  throwIfAborted(signal);
   return {manifest, stagedFiles};
+}
+
+function countStagedFiles(stagedFiles) {
+  const photoFiles = stagedFiles.filter(file => file.tamperState);
+  return {
+    addedFileCount: stagedFiles.length,
+    addedPhotoCount: photoFiles.length,
+    alteredPhotoCount: photoFiles.filter(file => file.tamperState === 'altered')
+      .length,
+  };
 }
 
 /** Storing a record whose id belongs to another project would overwrite that project's record. */
@@ -83,29 +95,35 @@ function assertNoForeignIds(state, {project, workTypes, items}) {
   }
 }
 
+function countProjectRecords(projectData) {
+  const topLevelRecords = Object.values(projectData).flat().filter(Boolean);
+  return (
+    topLevelRecords.length +
+    countPoints(projectData) +
+    listPhotos(projectData).length
+  );
+}
+
+function countAddedRecords(previous, current) {
+  return {
+    addedRecordCount:
+      countProjectRecords(current) - countProjectRecords(previous),
+    addedItemCount: current.items.length - previous.items.length,
+    addedPointCount: countPoints(current) - countPoints(previous),
+  };
+}
+
+/** Returns the values that differ between the stored project and `backup`. */
 function storeAbsentRecords(backup) {
   return (dispatch, getState) => {
     const state = getState();
     assertNoForeignIds(state, backup);
     const local = selectProjectData(state, backup.project.id);
     const merged = local.project ? mergeProjectData(local, backup) : backup;
-    dispatch(
-      projectDataStored({
-        ...merged,
-        // Other projects share these two tables, and may have newer versions.
-        sketches: merged.sketches.filter(({id}) => !state.sketches[id]),
-        customBlackboards: merged.customBlackboards.filter(
-          ({id}) => !state.customBlackboards[id],
-        ),
-      }),
-    );
-    return {
-      isProjectAdded: !local.project,
-      addedWorkTypeCount: merged.workTypes.length - local.workTypes.length,
-      addedItemCount: merged.items.length - local.items.length,
-      addedPointCount: countPoints(merged) - countPoints(local),
-      differences: listValueDifferences(local, backup),
-    };
+    // Other projects share the sketches, and may have newer versions.
+    const sketches = merged.sketches.filter(({id}) => !state.sketches[id]);
+    dispatch(projectDataStored({...merged, sketches}));
+    return listValueDifferences(local, backup);
   };
 }
 
@@ -149,12 +167,13 @@ export function restorePart({uri, onProgress, signal}) {
       });
       const {projectData, transferId, partNumber, partCount} = manifest;
       const projectId = projectData.project.id;
+      const previousData = selectProjectData(getState(), projectId);
 
       // A recovery file may be newer than the backup, and would be overwritten by it.
       await dispatch(recoverProject(projectId));
       // Records come before files because the store may refuse them. After a crash
       // between the two, the photos show as missing and a second restore repairs them.
-      const changes = dispatch(storeAbsentRecords(projectData));
+      const differences = dispatch(storeAbsentRecords(projectData));
       for (const {fileUri, stagedUri} of stagedFiles) {
         await fileSystem.moveFile(
           stagedUri,
@@ -164,16 +183,17 @@ export function restorePart({uri, onProgress, signal}) {
       dispatch(updateRestoredPhotos(projectId, stagedFiles));
       await dispatch(flushStore());
 
-      const addedPhotoCount = stagedFiles.filter(
-        file => file.tamperState,
-      ).length;
       return {
         projectId,
         transferId,
         partNumber,
         partCount,
-        addedPhotoCount,
-        ...changes,
+        ...countStagedFiles(stagedFiles),
+        ...countAddedRecords(
+          previousData,
+          selectProjectData(getState(), projectId),
+        ),
+        differences,
       };
     } finally {
       await reader.close();

@@ -8,7 +8,7 @@ import {exportJobProgressed} from './exportJobsSlice.js';
 /** Writes, uploads and deletes one part, so that the phone needs space for only one. */
 function uploadArchive({archive, onProgress, signal}) {
   return async (dispatch, getState, {api, fileSystem}) => {
-    const [{uri}] = await dispatch(
+    const [{uri, byteCount}] = await dispatch(
       writeArchives({
         archives: [archive],
         onProgress: progress => onProgress({...progress, stage: 'packing'}),
@@ -17,10 +17,11 @@ function uploadArchive({archive, onProgress, signal}) {
     );
     const reportSentBytes = ({sentByteCount, totalByteCount}) =>
       onProgress({
-        stage: 'uploading',
+        stage: sentByteCount < totalByteCount ? 'uploading' : 'confirming',
         completedCount: sentByteCount,
         totalCount: totalByteCount,
       });
+    reportSentBytes({sentByteCount: 0, totalByteCount: byteCount});
     try {
       return await dispatch(
         callWithSession(token =>

@@ -11,11 +11,13 @@ import {ShareNextArchiveButton} from '../../../components/ShareNextArchiveButton
 import {showToast} from '../../../components/ToastHost.js';
 import {useArchiveSharing} from '../../../hooks/useArchiveSharing.js';
 import {useTask} from '../../../hooks/useTask.js';
+import {countPhotoProblems} from '../../../store/archives/packageContents.js';
 import {createBackup} from '../../../store/backups/createBackup.js';
 import {selectProjectData} from '../../../store/projects/projectSelectors.js';
 import {projectBackedUp} from '../../../store/projects/projectsSlice.js';
 import {PackageContents} from '../PackageContents.js';
 import {PackageProgressDialog} from '../PackageProgressDialog.js';
+import {PhotoWarnings} from '../PhotoWarnings.js';
 import {Section} from '../Section.js';
 import {BackupSteps} from './BackupSteps.js';
 import {useBackupStatus} from './useBackupStatus.js';
@@ -90,6 +92,7 @@ export function BackupScreen({navigation, route}) {
       ) : (
         <ArchiveList sharing={sharing} />
       )}
+      <PhotoWarnings {...countPhotoProblems(projectData)} />
       <BackupSteps currentStep={currentStep} />
       <Section title={t('backup.contents')}>
         <PackageContents projectData={projectData} />

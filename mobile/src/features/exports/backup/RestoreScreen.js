@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../components/Button.js';
+import {ButtonRow} from '../../../components/ButtonRow.js';
 import {CardSegment} from '../../../components/CardSegment.js';
 import {Header} from '../../../components/Header.js';
 import {Notice} from '../../../components/Notice.js';
@@ -54,10 +55,9 @@ export function RestoreScreen({navigation}) {
   }
 
   const footer = (
-    <>
+    <ButtonRow>
       <Button
         variant={isComplete ? 'secondary' : 'primary'}
-        icon="folder-open-outline"
         title={t(hasRestored ? 'restore.chooseMore' : 'restore.choose')}
         onPress={chooseFiles}
       />
@@ -68,7 +68,7 @@ export function RestoreScreen({navigation}) {
           onPress={openProject}
         />
       )}
-    </>
+    </ButtonRow>
   );
   return (
     <Screen header={<Header title={t('restore.title')} />} footer={footer}>

@@ -31,6 +31,7 @@ export function RestoreSummary({summary}) {
   const {
     projectId,
     addedCounts,
+    alteredPhotoCount,
     hasChanges,
     missingPartNumbers,
     partCount,
@@ -59,6 +60,13 @@ export function RestoreSummary({summary}) {
             partCount,
           })}
           message={t('restore.missingPartsMessage')}
+        />
+      )}
+      {alteredPhotoCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t('contents.altered', {count: alteredPhotoCount})}
+          message={t('restore.alteredMessage')}
         />
       )}
       {hasChanges && (

@@ -27,7 +27,6 @@ function listDistinctDifferences(parts) {
 
 function summarizeProject([projectId, parts]) {
   const addedCounts = {
-    workTypes: sumField(parts, 'addedWorkTypeCount'),
     items: sumField(parts, 'addedItemCount'),
     points: sumField(parts, 'addedPointCount'),
     photos: sumField(parts, 'addedPhotoCount'),
@@ -35,9 +34,10 @@ function summarizeProject([projectId, parts]) {
   return {
     projectId,
     addedCounts,
-    hasChanges:
-      parts.some(part => part.isProjectAdded) ||
-      Object.values(addedCounts).some(count => count > 0),
+    hasChanges: parts.some(
+      part => part.addedRecordCount > 0 || part.addedFileCount > 0,
+    ),
+    alteredPhotoCount: sumField(parts, 'alteredPhotoCount'),
     partCount: parts.at(-1).partCount,
     missingPartNumbers: listMissingPartNumbers(parts),
     differences: listDistinctDifferences(parts),

@@ -4,14 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {Button} from '../../../components/Button.js';
-import {Card} from '../../../components/Card.js';
 import {ChoiceRow} from '../../../components/ChoiceRow.js';
-import {IconCircle} from '../../../components/IconCircle.js';
 import {ListCard} from '../../../components/ListCard.js';
 import {Screen} from '../../../components/Screen.js';
 import {StateView} from '../../../components/StateView.js';
-import {Text} from '../../../components/Text.js';
 import {countPoints} from '../../../store/archives/packageContents.js';
 import {formatCsvFileName} from '../../../store/exportJobs/shareCsv.js';
 import {
@@ -20,6 +16,7 @@ import {
 } from '../../../store/projects/projectSelectors.js';
 import {SPACING} from '../../../theme/index.js';
 import {useExportRunner} from '../useExportRunner.js';
+import {CsvFooter} from './CsvFooter.js';
 import {ItemChecklist} from './ItemChecklist.js';
 import {ProjectSwitcher} from './ProjectSwitcher.js';
 
@@ -31,27 +28,6 @@ function listExportableSections(projectSections) {
       data: items.filter(item => item.points.length > 0),
     }))
     .filter(section => section.data.length > 0);
-}
-
-function FileSummary({project, rowCount}) {
-  const {t} = useTranslation('exports');
-  return (
-    <Card style={styles.summary}>
-      <IconCircle icon="document-text-outline" />
-      <View accessible aria-live="polite" style={styles.fill}>
-        <Text isBold size="title">
-          {t('rowCount', {count: rowCount})}
-        </Text>
-        <Text
-          size="small"
-          color="textMuted"
-          numberOfLines={1}
-          ellipsizeMode="middle">
-          {rowCount > 0 ? formatCsvFileName(project) : t('csv.nothingSelected')}
-        </Text>
-      </View>
-    </Card>
-  );
 }
 
 export function CsvPanel({projectId, header}) {
@@ -105,19 +81,12 @@ export function CsvPanel({projectId, header}) {
   }
 
   const footer = (
-    <>
-      <FileSummary
-        project={project}
-        rowCount={countPoints({items: selectedItems})}
-      />
-      <Button
-        icon="share-outline"
-        title={t('csv.export')}
-        isBusy={task.isRunning}
-        isDisabled={selectedItems.length === 0}
-        onPress={exportCsv}
-      />
-    </>
+    <CsvFooter
+      fileName={formatCsvFileName(project)}
+      rowCount={countPoints({items: selectedItems})}
+      isBusy={task.isRunning}
+      onExport={exportCsv}
+    />
   );
   const projectRow = (
     <ListCard style={styles.projectCard}>
@@ -146,12 +115,6 @@ export function CsvPanel({projectId, header}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-  },
   projectCard: {marginTop: SPACING.md, paddingRight: SPACING.sm},
   projectRow: {flexDirection: 'row', alignItems: 'center'},
   fill: {flex: 1},

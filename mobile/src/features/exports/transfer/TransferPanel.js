@@ -11,11 +11,15 @@ import {Notice} from '../../../components/Notice.js';
 import {Screen} from '../../../components/Screen.js';
 import {Text} from '../../../components/Text.js';
 import {selectUser} from '../../../store/account/accountSlice.js';
-import {filterPhotos} from '../../../store/archives/packageContents.js';
+import {
+  countPhotoProblems,
+  filterPhotos,
+} from '../../../store/archives/packageContents.js';
 import {selectIsLicenseActive} from '../../../store/license/licenseSelectors.js';
 import {selectProjectData} from '../../../store/projects/projectSelectors.js';
 import {SPACING} from '../../../theme/index.js';
 import {PackageContents} from '../PackageContents.js';
+import {PhotoWarnings} from '../PhotoWarnings.js';
 import {Section} from '../Section.js';
 import {useExportRunner} from '../useExportRunner.js';
 import {TransferDialogs} from './TransferDialogs.js';
@@ -125,6 +129,7 @@ export function TransferPanel({projectId, photoIds, header, children}) {
         <>
           <Section title={t('transfer.contents')}>
             <PackageContents projectData={selectedData} />
+            <PhotoWarnings {...countPhotoProblems(selectedData)} />
           </Section>
           <Section title={t('transfer.destination')}>
             <DestinationChoice
@@ -135,7 +140,7 @@ export function TransferPanel({projectId, photoIds, header, children}) {
         </>
       ) : (
         <>
-          <LicenseLock title={t('transfer.title')} style={styles.lock} />
+          <LicenseLock title={t('tabs.transfer')} style={styles.lock} />
           <Text size="small" color="textMuted" style={styles.lockMessage}>
             {t('transfer.lockedMessage')}
           </Text>
