@@ -48,6 +48,14 @@ const SHARED_ITEMS = {
   inclination: defineItem('θ', 'Inclination', '傾斜', 'deg'),
   drillingDirection: defineItem('θ', 'Drilling direction', 'せん孔方向', 'deg'),
   gradient: defineItem('i', 'Gradient', '勾配', '%'),
+  spanLength: defineItem('L', 'Span length', '支間長', 'm'),
+  filmThickness: defineItem('t', 'Paint film thickness', '塗膜厚', 'mm'),
+  damLength: defineItem('L', 'Dam length', '堤長', 'm'),
+  outerWidth: defineItem('w2', 'Outer width', '外幅', 'mm'),
+  notchWidth: defineItem('ℓ', 'Spillway notch width', '水通し幅', 'mm'),
+  anchorLength: defineItem('ℓ', 'Anchor length', 'アンカー長', 'mm'),
+  flangeWidth: defineItem('w', 'Flange width', 'フランジ幅', 'mm'),
+  webHeight: defineItem('h', 'Web height', '腹板高', 'mm'),
   evenness: defineItem(null, 'Evenness', '平坦性', 'mm'),
 };
 

@@ -25,6 +25,7 @@ import {
 } from '../families/coastalWorks/seawalls.js';
 import {drawFacedSlope} from '../families/masonry/facings.js';
 import {defineItem} from '../measuredItems.js';
+import {BACKFILLED_FACING_ITEMS} from './itemSets.js';
 
 export const coastalWorks = {
   id: 'coastal-works',
@@ -79,13 +80,7 @@ export const coastalWorks = {
       id: 'seawall-concrete-facing',
       en: 'Seawall concrete facing',
       ja: '海岸護岸工（コンクリート被覆）',
-      items: [
-        'elevation',
-        'slopeLength',
-        'thickness:t1',
-        'backfillThickness',
-        'totalLength',
-      ],
+      items: BACKFILLED_FACING_ITEMS,
       draw: drawFacedSlope,
       parameters: {
         drawFacing: drawConcreteCover,

@@ -16,7 +16,6 @@ export const dams = {
     jointSpacing: defineItem('a', 'Joint spacing', 'ジョイント間隔', 'mm'),
     liftHeight: defineItem('h', 'Lift height', 'リフト高', 'mm'),
     damWidth: defineItem('w', 'Dam width', '堤幅', 'mm'),
-    damLength: defineItem('L', 'Dam length', '堤長', 'm'),
     outerBoundary: defineItem('B', 'Outer boundary', '外側境界線', 'mm'),
     zoneWidth: defineItem('w', 'Zone width', '盛立幅', 'mm'),
     holeDepth: defineItem('L', 'Hole depth', '深度', 'm'),

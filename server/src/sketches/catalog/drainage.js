@@ -19,12 +19,12 @@ import {
 } from '../families/drainage/ditches.js';
 import {drawCatchBasin, drawSubdrain} from '../families/drainage/pits.js';
 import {defineItem} from '../measuredItems.js';
+import {CAST_CHANNEL_ITEMS, PIT_ITEMS} from './itemSets.js';
 
 export const drainage = {
   id: 'drainage',
   name: {en: 'Drainage and culverts', ja: '排水・カルバート'},
   items: {
-    outerWidth: defineItem('w2', 'Outer width', '外幅', 'mm'),
     centerWallThickness: defineItem(
       't3',
       'Centre wall thickness',
@@ -97,15 +97,7 @@ export const drainage = {
       id: 'cast-in-place-channel',
       en: 'Cast-in-place channel',
       ja: '場所打水路工',
-      items: [
-        'elevation',
-        'wallThickness:t1',
-        'baseSlabThickness:t2',
-        'innerWidth',
-        'height:h1',
-        'innerHeight:h2',
-        'totalLength',
-      ],
+      items: CAST_CHANNEL_ITEMS,
       draw: drawCastChannel,
     },
     {
@@ -119,15 +111,7 @@ export const drainage = {
       id: 'catch-basin',
       en: 'Catch basin',
       ja: '集水桝工',
-      items: [
-        'elevation',
-        'wallThickness:t1',
-        'baseSlabThickness:t2',
-        'innerWidth:w1',
-        'outerWidth',
-        'innerHeight:h1',
-        'height:h2',
-      ],
+      items: PIT_ITEMS,
       draw: drawCatchBasin,
     },
     {

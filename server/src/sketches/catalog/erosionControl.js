@@ -15,13 +15,21 @@ import {
 import {drawFishwayChannel} from '../families/riverWorks/channelWorks.js';
 import {drawApron} from '../families/riverWorks/weirs.js';
 import {defineItem} from '../measuredItems.js';
+import {CAST_CHANNEL_ITEMS} from './itemSets.js';
+
+const CLOSED_DAM_ITEMS = [
+  'elevation',
+  'topWidth',
+  'baseWidth',
+  'notchWidth',
+  'damLength:L1',
+  'damLength:L2',
+];
 
 export const erosionControl = {
   id: 'erosion-control',
   name: {en: 'Erosion control', ja: '砂防'},
   items: {
-    damLength: defineItem('L', 'Dam length', '堤長', 'm'),
-    notchWidth: defineItem('ℓ', 'Spillway notch width', '水通し幅', 'mm'),
     collarWidth: defineItem('w', 'Collar width', '巻立て幅', 'mm'),
     collarThickness: defineItem('t', 'Collar thickness', '巻立て厚さ', 'mm'),
     downstreamLean: defineItem(null, 'Downstream lean', '下流側倒れ', 'mm'),
@@ -31,14 +39,7 @@ export const erosionControl = {
       id: 'concrete-check-dam',
       en: 'Concrete check dam',
       ja: 'コンクリート堰堤本体工',
-      items: [
-        'elevation',
-        'topWidth',
-        'baseWidth',
-        'notchWidth',
-        'damLength:L1',
-        'damLength:L2',
-      ],
+      items: CLOSED_DAM_ITEMS,
       draw: drawClosedCheckDam,
       parameters: {isSteel: false},
     },
@@ -61,14 +62,7 @@ export const erosionControl = {
       id: 'closed-steel-check-dam',
       en: 'Steel check dam (closed)',
       ja: '鋼製堰堤本体工（不透過型）',
-      items: [
-        'elevation',
-        'topWidth',
-        'baseWidth',
-        'notchWidth',
-        'damLength:L1',
-        'damLength:L2',
-      ],
+      items: CLOSED_DAM_ITEMS,
       draw: drawClosedCheckDam,
       parameters: {isSteel: true},
     },
@@ -110,15 +104,7 @@ export const erosionControl = {
       id: 'torrent-fishway',
       en: 'Torrent fishway',
       ja: '魚道工（砂防）',
-      items: [
-        'elevation',
-        'wallThickness:t1',
-        'baseSlabThickness:t2',
-        'innerWidth',
-        'height:h1',
-        'innerHeight:h2',
-        'totalLength',
-      ],
+      items: CAST_CHANNEL_ITEMS,
       draw: drawFishwayChannel,
       parameters: {hasBoulders: true},
     },

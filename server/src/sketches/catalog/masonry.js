@@ -9,10 +9,11 @@ import {
 import {
   drawFacedSlope,
   drawFlatBlocks,
-  drawLinkedBlocks,
   drawNaturalStones,
   drawWedgeBlocks,
 } from '../families/masonry/facings.js';
+import {drawLinkedBlocks} from '../parts/index.js';
+import {BACKFILLED_FACING_ITEMS} from './itemSets.js';
 
 export const masonry = {
   id: 'masonry',
@@ -22,13 +23,7 @@ export const masonry = {
       id: 'block-masonry-wall',
       en: 'Concrete block wall',
       ja: 'コンクリートブロック積',
-      items: [
-        'elevation',
-        'slopeLength',
-        'thickness:t1',
-        'backfillThickness',
-        'totalLength',
-      ],
+      items: BACKFILLED_FACING_ITEMS,
       draw: drawFacedSlope,
       parameters: {
         drawFacing: drawWedgeBlocks,
@@ -42,13 +37,7 @@ export const masonry = {
       id: 'block-pitching',
       en: 'Concrete block pitching',
       ja: 'コンクリートブロック張り',
-      items: [
-        'elevation',
-        'slopeLength',
-        'thickness:t1',
-        'backfillThickness',
-        'totalLength',
-      ],
+      items: BACKFILLED_FACING_ITEMS,
       draw: drawFacedSlope,
       parameters: {
         drawFacing: drawFlatBlocks,
@@ -77,26 +66,14 @@ export const masonry = {
       id: 'planter-block-wall',
       en: 'Planter block wall',
       ja: '緑化ブロック工',
-      items: [
-        'elevation',
-        'slopeLength',
-        'thickness:t1',
-        'backfillThickness',
-        'totalLength',
-      ],
+      items: BACKFILLED_FACING_ITEMS,
       draw: drawPlanterBlockWall,
     },
     {
       id: 'stone-masonry',
       en: 'Stone masonry',
       ja: '石積（張）工',
-      items: [
-        'elevation',
-        'slopeLength',
-        'thickness:t1',
-        'backfillThickness',
-        'totalLength',
-      ],
+      items: BACKFILLED_FACING_ITEMS,
       draw: drawFacedSlope,
       parameters: {
         drawFacing: drawNaturalStones,

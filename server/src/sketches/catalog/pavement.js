@@ -40,6 +40,121 @@ import {
 } from '../families/pavement/roadside.js';
 import {defineItem} from '../measuredItems.js';
 
+const COURSE_ITEMS = ['thickness', 'width'];
+const SURFACE_ITEMS = [...COURSE_ITEMS, 'evenness'];
+
+// A course row is a catalog row before listPavementRows adds the pavement type.
+const SUBBASE_ROW = {
+  id: 'subbase-course',
+  en: 'Subbase course',
+  ja: '下層路盤工',
+  items: ['elevation', ...COURSE_ITEMS],
+  markedCourse: SUBBASE,
+};
+const GRADED_BASE_ROW = {
+  id: 'graded-base',
+  en: 'Graded stone base',
+  ja: '上層路盤工・粒度調整',
+  markedCourse: GRADED_BASE,
+};
+const ASPHALT_TREATED_BASE_ROW = {
+  id: 'asphalt-treated-base',
+  en: 'Asphalt treated base',
+  ja: '加熱アスファルト安定処理工',
+  markedCourse: ASPHALT_TREATED_BASE,
+};
+const BINDER_ROW = {
+  id: 'binder-course',
+  en: 'Binder course',
+  ja: '基層工',
+  markedCourse: BINDER_COURSE,
+};
+const SURFACE_ROW = {
+  id: 'surface-course',
+  en: 'Surface course',
+  ja: '表層工',
+  items: SURFACE_ITEMS,
+};
+
+/** Returns the course rows from the subbase to the binder course, below surfacing. */
+function listLowerCourseRows(...surfacing) {
+  const stackOnBase = base => [SUBBASE, base, BINDER_COURSE, ...surfacing];
+  return [
+    {...SUBBASE_ROW, courses: stackOnBase(GRADED_BASE)},
+    {...GRADED_BASE_ROW, courses: stackOnBase(GRADED_BASE)},
+    {
+      id: 'cement-treated-base',
+      en: 'Cement or lime treated base',
+      ja: '上層路盤工・セメント／石灰安定処理',
+      markedCourse: CEMENT_TREATED_BASE,
+      courses: stackOnBase(CEMENT_TREATED_BASE),
+    },
+    {...ASPHALT_TREATED_BASE_ROW, courses: stackOnBase(ASPHALT_TREATED_BASE)},
+    {...BINDER_ROW, courses: stackOnBase(GRADED_BASE)},
+  ];
+}
+
+function listAsphaltCourseRows(surface) {
+  return [
+    ...listLowerCourseRows(surface),
+    {
+      ...SURFACE_ROW,
+      markedCourse: surface,
+      courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, surface],
+    },
+  ];
+}
+
+function listConcreteCourseRows(slab, japaneseSlabTitle) {
+  const courses = [SUBBASE, GRADED_BASE, slab];
+  const coursesWithInterlayer = [SUBBASE, GRADED_BASE, BINDER_COURSE, slab];
+  return [
+    {...SUBBASE_ROW, courses},
+    {...GRADED_BASE_ROW, ja: '粒度調整路盤工', courses},
+    {
+      id: 'treated-base',
+      en: 'Cement, lime or bitumen treated base',
+      ja: 'セメント／石灰／瀝青安定処理工',
+      markedCourse: CEMENT_TREATED_BASE,
+      courses: [SUBBASE, CEMENT_TREATED_BASE, slab],
+    },
+    {
+      id: 'interlayer',
+      en: 'Asphalt interlayer',
+      ja: 'アスファルト中間層',
+      markedCourse: BINDER_COURSE,
+      courses: coursesWithInterlayer,
+    },
+    {
+      id: 'slab',
+      en: 'Slab',
+      ja: japaneseSlabTitle,
+      items: [...SURFACE_ITEMS, 'jointStep'],
+      markedCourse: slab,
+      courses: coursesWithInterlayer,
+    },
+  ];
+}
+
+/** Returns the catalog rows of one pavement type. features go to drawCarriageway. */
+function listPavementRows({idPrefix, en, ja, courseRows, features}) {
+  return courseRows.map(
+    ({items = COURSE_ITEMS, courses, markedCourse, ...row}) => ({
+      id: idPrefix + row.id,
+      en: `${row.en} (${en})`,
+      ja: `${row.ja}（${ja}）`,
+      items,
+      draw: drawCarriageway,
+      parameters: {
+        courses,
+        markedCourse,
+        hasLevelMark: items.includes('elevation'),
+        ...features,
+      },
+    }),
+  );
+}
+
 export const pavement = {
   id: 'pavement',
   name: {en: 'Pavement', ja: '舗装工'},
@@ -49,541 +164,95 @@ export const pavement = {
     baseThickness: defineItem('t1', 'Base thickness', '路盤厚', 'mm'),
     pavingThickness: defineItem('t2', 'Paving thickness', '舗設厚', 'mm'),
     centerOffset: defineItem('d', 'Centre offset', '中心のずれ', 'mm'),
-    anchorLength: defineItem('ℓ', 'Anchor length', 'アンカー長', 'mm'),
   },
   rows: [
-    {
-      id: 'subbase-course',
-      en: 'Subbase course (asphalt pavement)',
-      ja: '下層路盤工（アスファルト舗装）',
-      items: ['elevation', 'thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, DENSE_SURFACE],
-        markedCourse: SUBBASE,
-        hasLevelMark: true,
-      },
-    },
-    {
-      id: 'graded-base',
-      en: 'Graded stone base (asphalt pavement)',
-      ja: '上層路盤工・粒度調整（アスファルト舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, DENSE_SURFACE],
-        markedCourse: GRADED_BASE,
-      },
-    },
-    {
-      id: 'cement-treated-base',
-      en: 'Cement or lime treated base (asphalt pavement)',
-      ja: '上層路盤工・セメント／石灰安定処理（アスファルト舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, CEMENT_TREATED_BASE, BINDER_COURSE, DENSE_SURFACE],
-        markedCourse: CEMENT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'asphalt-treated-base',
-      en: 'Asphalt treated base (asphalt pavement)',
-      ja: '加熱アスファルト安定処理工（アスファルト舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, ASPHALT_TREATED_BASE, BINDER_COURSE, DENSE_SURFACE],
-        markedCourse: ASPHALT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'binder-course',
-      en: 'Binder course (asphalt pavement)',
-      ja: '基層工（アスファルト舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, DENSE_SURFACE],
-        markedCourse: BINDER_COURSE,
-      },
-    },
-    {
-      id: 'surface-course',
-      en: 'Surface course (asphalt pavement)',
-      ja: '表層工（アスファルト舗装）',
-      items: ['thickness', 'width', 'evenness'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, DENSE_SURFACE],
-        markedCourse: DENSE_SURFACE,
-      },
-    },
-    {
-      id: 'semi-flexible-subbase-course',
-      en: 'Subbase course (semi-flexible pavement)',
-      ja: '下層路盤工（半たわみ性舗装）',
-      items: ['elevation', 'thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, GROUTED_SURFACE],
-        markedCourse: SUBBASE,
-        hasLevelMark: true,
-      },
-    },
-    {
-      id: 'semi-flexible-graded-base',
-      en: 'Graded stone base (semi-flexible pavement)',
-      ja: '上層路盤工・粒度調整（半たわみ性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, GROUTED_SURFACE],
-        markedCourse: GRADED_BASE,
-      },
-    },
-    {
-      id: 'semi-flexible-cement-treated-base',
-      en: 'Cement or lime treated base (semi-flexible pavement)',
-      ja: '上層路盤工・セメント／石灰安定処理（半たわみ性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, CEMENT_TREATED_BASE, BINDER_COURSE, GROUTED_SURFACE],
-        markedCourse: CEMENT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'semi-flexible-asphalt-treated-base',
-      en: 'Asphalt treated base (semi-flexible pavement)',
-      ja: '加熱アスファルト安定処理工（半たわみ性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [
-          SUBBASE,
-          ASPHALT_TREATED_BASE,
-          BINDER_COURSE,
-          GROUTED_SURFACE,
-        ],
-        markedCourse: ASPHALT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'semi-flexible-binder-course',
-      en: 'Binder course (semi-flexible pavement)',
-      ja: '基層工（半たわみ性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, GROUTED_SURFACE],
-        markedCourse: BINDER_COURSE,
-      },
-    },
-    {
-      id: 'semi-flexible-surface-course',
-      en: 'Surface course (semi-flexible pavement)',
-      ja: '表層工（半たわみ性舗装）',
-      items: ['thickness', 'width', 'evenness'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, GROUTED_SURFACE],
-        markedCourse: GROUTED_SURFACE,
-      },
-    },
-    {
-      id: 'porous-subbase-course',
-      en: 'Subbase course (porous asphalt pavement)',
-      ja: '下層路盤工（排水性舗装）',
-      items: ['elevation', 'thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, POROUS_SURFACE],
-        markedCourse: SUBBASE,
-        hasLevelMark: true,
-        drawSurfaceFeature: drawEdgeDrainage,
-      },
-    },
-    {
-      id: 'porous-graded-base',
-      en: 'Graded stone base (porous asphalt pavement)',
-      ja: '上層路盤工・粒度調整（排水性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, POROUS_SURFACE],
-        markedCourse: GRADED_BASE,
-        drawSurfaceFeature: drawEdgeDrainage,
-      },
-    },
-    {
-      id: 'porous-cement-treated-base',
-      en: 'Cement or lime treated base (porous asphalt pavement)',
-      ja: '上層路盤工・セメント／石灰安定処理（排水性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, CEMENT_TREATED_BASE, BINDER_COURSE, POROUS_SURFACE],
-        markedCourse: CEMENT_TREATED_BASE,
-        drawSurfaceFeature: drawEdgeDrainage,
-      },
-    },
-    {
-      id: 'porous-asphalt-treated-base',
-      en: 'Asphalt treated base (porous asphalt pavement)',
-      ja: '加熱アスファルト安定処理工（排水性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, ASPHALT_TREATED_BASE, BINDER_COURSE, POROUS_SURFACE],
-        markedCourse: ASPHALT_TREATED_BASE,
-        drawSurfaceFeature: drawEdgeDrainage,
-      },
-    },
-    {
-      id: 'porous-binder-course',
-      en: 'Binder course (porous asphalt pavement)',
-      ja: '基層工（排水性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, POROUS_SURFACE],
-        markedCourse: BINDER_COURSE,
-        drawSurfaceFeature: drawEdgeDrainage,
-      },
-    },
-    {
-      id: 'porous-surface-course',
-      en: 'Surface course (porous asphalt pavement)',
-      ja: '表層工（排水性舗装）',
-      items: ['thickness', 'width', 'evenness'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, POROUS_SURFACE],
-        markedCourse: POROUS_SURFACE,
-        drawSurfaceFeature: drawEdgeDrainage,
-      },
-    },
-    {
-      id: 'permeable-base-course',
-      en: 'Base course (permeable pavement)',
-      ja: '路盤工（透水性舗装）',
-      items: ['elevation', 'thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SAND_COURSE, SUBBASE, POROUS_SURFACE],
-        markedCourse: SUBBASE,
-        hasLevelMark: true,
-        drawSurfaceFeature: drawInfiltration,
-      },
-    },
-    {
-      id: 'permeable-surface-course',
-      en: 'Surface course (permeable pavement)',
-      ja: '表層工（透水性舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SAND_COURSE, SUBBASE, POROUS_SURFACE],
-        markedCourse: POROUS_SURFACE,
-        drawSurfaceFeature: drawInfiltration,
-      },
-    },
-    {
-      id: 'guss-asphalt-treated-base',
-      en: 'Asphalt treated base (guss asphalt pavement)',
-      ja: '加熱アスファルト安定処理工（グースアスファルト舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [ASPHALT_TREATED_BASE, GUSS_ASPHALT, DENSE_SURFACE],
-        markedCourse: ASPHALT_TREATED_BASE,
-        drawSupport: drawSteelDeck,
-      },
-    },
-    {
-      id: 'guss-binder-course',
-      en: 'Binder course (guss asphalt pavement)',
-      ja: '基層工（グースアスファルト舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [GUSS_ASPHALT, DENSE_SURFACE],
-        markedCourse: GUSS_ASPHALT,
-        drawSupport: drawSteelDeck,
-      },
-    },
-    {
-      id: 'guss-surface-course',
-      en: 'Surface course (guss asphalt pavement)',
-      ja: '表層工（グースアスファルト舗装）',
-      items: ['thickness', 'width', 'evenness'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [GUSS_ASPHALT, DENSE_SURFACE],
-        markedCourse: DENSE_SURFACE,
-        drawSupport: drawSteelDeck,
-      },
-    },
-    {
-      id: 'concrete-pavement-subbase-course',
-      en: 'Subbase course (concrete pavement)',
-      ja: '下層路盤工（コンクリート舗装）',
-      items: ['elevation', 'thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, CONCRETE_SLAB],
-        markedCourse: SUBBASE,
-        hasLevelMark: true,
-      },
-    },
-    {
-      id: 'concrete-pavement-graded-base',
-      en: 'Graded stone base (concrete pavement)',
-      ja: '粒度調整路盤工（コンクリート舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, CONCRETE_SLAB],
-        markedCourse: GRADED_BASE,
-      },
-    },
-    {
-      id: 'concrete-pavement-treated-base',
-      en: 'Cement, lime or bitumen treated base (concrete pavement)',
-      ja: 'セメント／石灰／瀝青安定処理工（コンクリート舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, CEMENT_TREATED_BASE, CONCRETE_SLAB],
-        markedCourse: CEMENT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'concrete-pavement-interlayer',
-      en: 'Asphalt interlayer (concrete pavement)',
-      ja: 'アスファルト中間層（コンクリート舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, CONCRETE_SLAB],
-        markedCourse: BINDER_COURSE,
-      },
-    },
-    {
-      id: 'concrete-pavement-slab',
-      en: 'Slab (concrete pavement)',
-      ja: 'コンクリート舗装版工',
-      items: ['thickness', 'width', 'evenness', 'jointStep'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, CONCRETE_SLAB],
-        markedCourse: CONCRETE_SLAB,
-      },
-    },
-    {
-      id: 'rolled-concrete-subbase-course',
-      en: 'Subbase course (roller-compacted concrete)',
-      ja: '下層路盤工（転圧コンクリート舗装）',
-      items: ['elevation', 'thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, ROLLED_SLAB],
-        markedCourse: SUBBASE,
-        hasLevelMark: true,
-        drawSurfaceFeature: drawSurfaceRoller,
-      },
-    },
-    {
-      id: 'rolled-concrete-graded-base',
-      en: 'Graded stone base (roller-compacted concrete)',
-      ja: '粒度調整路盤工（転圧コンクリート舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, ROLLED_SLAB],
-        markedCourse: GRADED_BASE,
-        drawSurfaceFeature: drawSurfaceRoller,
-      },
-    },
-    {
-      id: 'rolled-concrete-treated-base',
-      en: 'Cement, lime or bitumen treated base (roller-compacted concrete)',
-      ja: 'セメント／石灰／瀝青安定処理工（転圧コンクリート舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, CEMENT_TREATED_BASE, ROLLED_SLAB],
-        markedCourse: CEMENT_TREATED_BASE,
-        drawSurfaceFeature: drawSurfaceRoller,
-      },
-    },
-    {
-      id: 'rolled-concrete-interlayer',
-      en: 'Asphalt interlayer (roller-compacted concrete)',
-      ja: 'アスファルト中間層（転圧コンクリート舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, ROLLED_SLAB],
-        markedCourse: BINDER_COURSE,
-        drawSurfaceFeature: drawSurfaceRoller,
-      },
-    },
-    {
-      id: 'rolled-concrete-slab',
-      en: 'Slab (roller-compacted concrete)',
-      ja: '転圧コンクリート版工',
-      items: ['thickness', 'width', 'evenness', 'jointStep'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, ROLLED_SLAB],
-        markedCourse: ROLLED_SLAB,
-        drawSurfaceFeature: drawSurfaceRoller,
-      },
-    },
-    {
-      id: 'colored-subbase-course',
-      en: 'Subbase course (thin coloured surfacing)',
-      ja: '下層路盤工（薄層カラー舗装）',
-      items: ['elevation', 'thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, COLOR_COAT],
-        markedCourse: SUBBASE,
-        hasLevelMark: true,
-      },
-    },
-    {
-      id: 'colored-graded-base',
-      en: 'Graded stone base (thin coloured surfacing)',
-      ja: '上層路盤工・粒度調整（薄層カラー舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, COLOR_COAT],
-        markedCourse: GRADED_BASE,
-      },
-    },
-    {
-      id: 'colored-cement-treated-base',
-      en: 'Cement or lime treated base (thin coloured surfacing)',
-      ja: '上層路盤工・セメント／石灰安定処理（薄層カラー舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, CEMENT_TREATED_BASE, BINDER_COURSE, COLOR_COAT],
-        markedCourse: CEMENT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'colored-asphalt-treated-base',
-      en: 'Asphalt treated base (thin coloured surfacing)',
-      ja: '加熱アスファルト安定処理工（薄層カラー舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, ASPHALT_TREATED_BASE, BINDER_COURSE, COLOR_COAT],
-        markedCourse: ASPHALT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'colored-binder-course',
-      en: 'Binder course (thin coloured surfacing)',
-      ja: '基層工（薄層カラー舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [SUBBASE, GRADED_BASE, BINDER_COURSE, COLOR_COAT],
-        markedCourse: BINDER_COURSE,
-      },
-    },
-    {
-      id: 'block-paving-subbase-course',
-      en: 'Subbase course (block pavement)',
-      ja: '下層路盤工（ブロック舗装）',
-      items: ['elevation', 'thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [
-          SUBBASE,
-          GRADED_BASE,
-          BINDER_COURSE,
-          SAND_COURSE,
-          PAVING_BLOCKS,
-        ],
-        markedCourse: SUBBASE,
-        hasLevelMark: true,
-      },
-    },
-    {
-      id: 'block-paving-graded-base',
-      en: 'Graded stone base (block pavement)',
-      ja: '上層路盤工・粒度調整（ブロック舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [
-          SUBBASE,
-          GRADED_BASE,
-          BINDER_COURSE,
-          SAND_COURSE,
-          PAVING_BLOCKS,
-        ],
-        markedCourse: GRADED_BASE,
-      },
-    },
-    {
-      id: 'block-paving-cement-treated-base',
-      en: 'Cement or lime treated base (block pavement)',
-      ja: '上層路盤工・セメント／石灰安定処理（ブロック舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [
-          SUBBASE,
-          CEMENT_TREATED_BASE,
-          BINDER_COURSE,
-          SAND_COURSE,
-          PAVING_BLOCKS,
-        ],
-        markedCourse: CEMENT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'block-paving-asphalt-treated-base',
-      en: 'Asphalt treated base (block pavement)',
-      ja: '加熱アスファルト安定処理工（ブロック舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [
-          SUBBASE,
-          ASPHALT_TREATED_BASE,
-          BINDER_COURSE,
-          SAND_COURSE,
-          PAVING_BLOCKS,
-        ],
-        markedCourse: ASPHALT_TREATED_BASE,
-      },
-    },
-    {
-      id: 'block-paving-binder-course',
-      en: 'Binder course (block pavement)',
-      ja: '基層工（ブロック舗装）',
-      items: ['thickness', 'width'],
-      draw: drawCarriageway,
-      parameters: {
-        courses: [
-          SUBBASE,
-          GRADED_BASE,
-          BINDER_COURSE,
-          SAND_COURSE,
-          PAVING_BLOCKS,
-        ],
-        markedCourse: BINDER_COURSE,
-      },
-    },
+    ...listPavementRows({
+      idPrefix: '',
+      en: 'asphalt pavement',
+      ja: 'アスファルト舗装',
+      courseRows: listAsphaltCourseRows(DENSE_SURFACE),
+    }),
+    ...listPavementRows({
+      idPrefix: 'semi-flexible-',
+      en: 'semi-flexible pavement',
+      ja: '半たわみ性舗装',
+      courseRows: listAsphaltCourseRows(GROUTED_SURFACE),
+    }),
+    ...listPavementRows({
+      idPrefix: 'porous-',
+      en: 'porous asphalt pavement',
+      ja: '排水性舗装',
+      courseRows: listAsphaltCourseRows(POROUS_SURFACE),
+      features: {drawSurfaceFeature: drawEdgeDrainage},
+    }),
+    ...listPavementRows({
+      idPrefix: 'permeable-',
+      en: 'permeable pavement',
+      ja: '透水性舗装',
+      courseRows: [
+        {
+          ...SUBBASE_ROW,
+          id: 'base-course',
+          en: 'Base course',
+          ja: '路盤工',
+          courses: [SAND_COURSE, SUBBASE, POROUS_SURFACE],
+        },
+        {
+          ...SURFACE_ROW,
+          items: COURSE_ITEMS,
+          markedCourse: POROUS_SURFACE,
+          courses: [SAND_COURSE, SUBBASE, POROUS_SURFACE],
+        },
+      ],
+      features: {drawSurfaceFeature: drawInfiltration},
+    }),
+    ...listPavementRows({
+      idPrefix: 'guss-',
+      en: 'guss asphalt pavement',
+      ja: 'グースアスファルト舗装',
+      courseRows: [
+        {
+          ...ASPHALT_TREATED_BASE_ROW,
+          courses: [ASPHALT_TREATED_BASE, GUSS_ASPHALT, DENSE_SURFACE],
+        },
+        {
+          ...BINDER_ROW,
+          markedCourse: GUSS_ASPHALT,
+          courses: [GUSS_ASPHALT, DENSE_SURFACE],
+        },
+        {
+          ...SURFACE_ROW,
+          markedCourse: DENSE_SURFACE,
+          courses: [GUSS_ASPHALT, DENSE_SURFACE],
+        },
+      ],
+      features: {drawSupport: drawSteelDeck},
+    }),
+    ...listPavementRows({
+      idPrefix: 'concrete-pavement-',
+      en: 'concrete pavement',
+      ja: 'コンクリート舗装',
+      courseRows: listConcreteCourseRows(CONCRETE_SLAB, 'コンクリート舗装版工'),
+    }),
+    ...listPavementRows({
+      idPrefix: 'rolled-concrete-',
+      en: 'roller-compacted concrete',
+      ja: '転圧コンクリート舗装',
+      courseRows: listConcreteCourseRows(ROLLED_SLAB, '転圧コンクリート版工'),
+      features: {drawSurfaceFeature: drawSurfaceRoller},
+    }),
+    ...listPavementRows({
+      idPrefix: 'colored-',
+      en: 'thin coloured surfacing',
+      ja: '薄層カラー舗装',
+      courseRows: listLowerCourseRows(COLOR_COAT),
+    }),
+    ...listPavementRows({
+      idPrefix: 'block-paving-',
+      en: 'block pavement',
+      ja: 'ブロック舗装',
+      courseRows: listLowerCourseRows(SAND_COURSE, PAVING_BLOCKS),
+    }),
     {
       id: 'surface-milling',
       en: 'Surface milling',

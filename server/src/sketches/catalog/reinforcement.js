@@ -1,11 +1,12 @@
 import {
   drawBarMat,
+  drawBaseSlabBars,
   drawBeamBars,
   drawColumnBars,
   drawLapSplice,
   drawPileCage,
   drawPressureWeld,
-  drawSlabBars,
+  drawTopSlabBars,
   drawWallBars,
 } from '../families/reinforcement/bars.js';
 import {defineItem} from '../measuredItems.js';
@@ -40,16 +41,14 @@ export const reinforcement = {
       en: 'Base slab rebar',
       ja: '底版配筋',
       items: ['barSpacing', 'cover'],
-      draw: drawSlabBars,
-      parameters: {position: 'base'},
+      draw: drawBaseSlabBars,
     },
     {
       id: 'top-slab-rebar',
       en: 'Top slab rebar',
       ja: '頂版配筋',
       items: ['barSpacing', 'cover'],
-      draw: drawSlabBars,
-      parameters: {position: 'top'},
+      draw: drawTopSlabBars,
     },
     {
       id: 'column-rebar',

@@ -16,6 +16,23 @@ import {
   drawSteelStrip,
 } from '../families/retainingWalls/reinforcedSoil.js';
 
+const MASS_WALL_ITEMS = [
+  'elevation',
+  'topWidth',
+  'baseWidth',
+  'height',
+  'totalLength',
+];
+
+const CANTILEVER_WALL_ITEMS = [
+  'elevation',
+  'baseSlabThickness',
+  'topWidth',
+  'baseWidth',
+  'height',
+  'totalLength',
+];
+
 export const retainingWalls = {
   id: 'retaining-walls',
   name: {en: 'Retaining walls', ja: '擁壁工'},
@@ -24,7 +41,7 @@ export const retainingWalls = {
       id: 'gravity-wall',
       en: 'Gravity wall',
       ja: '重力式擁壁',
-      items: ['elevation', 'topWidth', 'baseWidth', 'height', 'totalLength'],
+      items: MASS_WALL_ITEMS,
       draw: drawMassWall,
       parameters: {crest: {left: 78, right: 98}, base: {left: 68, right: 140}},
     },
@@ -32,7 +49,7 @@ export const retainingWalls = {
       id: 'small-gravity-wall',
       en: 'Small gravity wall',
       ja: '小型重力式擁壁',
-      items: ['elevation', 'topWidth', 'baseWidth', 'height', 'totalLength'],
+      items: MASS_WALL_ITEMS,
       draw: drawMassWall,
       parameters: {
         crest: {left: 92, right: 112},
@@ -45,7 +62,7 @@ export const retainingWalls = {
       id: 'leaning-wall',
       en: 'Leaning wall',
       ja: 'もたれ式擁壁',
-      items: ['elevation', 'topWidth', 'baseWidth', 'height', 'totalLength'],
+      items: MASS_WALL_ITEMS,
       draw: drawMassWall,
       parameters: {
         crest: {left: 108, right: 126},
@@ -57,14 +74,7 @@ export const retainingWalls = {
       id: 'inverted-t-wall',
       en: 'Inverted-T cantilever wall',
       ja: '逆T型擁壁',
-      items: [
-        'elevation',
-        'baseSlabThickness',
-        'topWidth',
-        'baseWidth',
-        'height',
-        'totalLength',
-      ],
+      items: CANTILEVER_WALL_ITEMS,
       draw: drawCantileverWall,
       parameters: {toeLength: 26, heelLength: 48},
     },
@@ -72,14 +82,7 @@ export const retainingWalls = {
       id: 'l-shaped-wall',
       en: 'L-shaped wall',
       ja: 'L型擁壁',
-      items: [
-        'elevation',
-        'baseSlabThickness',
-        'topWidth',
-        'baseWidth',
-        'height',
-        'totalLength',
-      ],
+      items: CANTILEVER_WALL_ITEMS,
       draw: drawCantileverWall,
       parameters: {toeLength: 0, heelLength: 66},
     },
@@ -87,14 +90,7 @@ export const retainingWalls = {
       id: 'reversed-l-wall',
       en: 'Reversed L-shaped wall',
       ja: '逆L型擁壁',
-      items: [
-        'elevation',
-        'baseSlabThickness',
-        'topWidth',
-        'baseWidth',
-        'height',
-        'totalLength',
-      ],
+      items: CANTILEVER_WALL_ITEMS,
       draw: drawCantileverWall,
       parameters: {toeLength: 60, heelLength: 0},
     },
@@ -102,14 +98,7 @@ export const retainingWalls = {
       id: 'counterfort-wall',
       en: 'Counterfort wall',
       ja: '控え壁式擁壁',
-      items: [
-        'elevation',
-        'baseSlabThickness',
-        'topWidth',
-        'baseWidth',
-        'height',
-        'totalLength',
-      ],
+      items: CANTILEVER_WALL_ITEMS,
       draw: drawCantileverWall,
       parameters: {toeLength: 20, heelLength: 58, hasCounterfort: true},
     },
@@ -117,14 +106,7 @@ export const retainingWalls = {
       id: 'u-shaped-wall',
       en: 'U-shaped wall',
       ja: 'U型擁壁',
-      items: [
-        'elevation',
-        'baseSlabThickness',
-        'topWidth',
-        'baseWidth',
-        'height',
-        'totalLength',
-      ],
+      items: CANTILEVER_WALL_ITEMS,
       draw: drawUWall,
     },
     {
@@ -153,14 +135,7 @@ export const retainingWalls = {
       id: 'precast-l-wall',
       en: 'Precast L-shaped wall',
       ja: 'プレキャストL型擁壁',
-      items: [
-        'elevation',
-        'baseSlabThickness',
-        'topWidth',
-        'baseWidth',
-        'height',
-        'totalLength',
-      ],
+      items: CANTILEVER_WALL_ITEMS,
       draw: drawPrecastLWall,
     },
     {

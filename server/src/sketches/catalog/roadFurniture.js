@@ -1,7 +1,7 @@
+import {drawCableHandhole} from '../families/drainage/pits.js';
 import {
   drawAvalancheFence,
   drawCableConduit,
-  drawCableHandhole,
   drawConcretePainting,
   drawNoiseBarrier,
   drawNoiseBarrierFooting,
@@ -10,8 +10,9 @@ import {
   drawSnowFence,
 } from '../families/roadFurniture/barriers.js';
 import {
+  drawAsphaltCurb,
   drawBoundaryBlock,
-  drawCurbRun,
+  drawConcreteCurb,
   drawMedian,
   drawRoadMarking,
   drawTactilePaving,
@@ -31,6 +32,7 @@ import {
   drawSignFoundation,
 } from '../families/roadFurniture/posts.js';
 import {defineItem} from '../measuredItems.js';
+import {PIT_ITEMS} from './itemSets.js';
 
 export const roadFurniture = {
   id: 'road-furniture',
@@ -39,9 +41,7 @@ export const roadFurniture = {
     railHeight: defineItem('H', 'Rail height', 'パイプ取付高', 'mm'),
     beamHeight: defineItem('H', 'Beam height', 'ビーム取付高', 'mm'),
     cableHeight: defineItem('H', 'Cable height', 'ケーブル取付高', 'mm'),
-    anchorLength: defineItem('ℓ', 'Anchor length', 'アンカー長', 'mm'),
     postSpacing: defineItem('a', 'Post spacing', '支柱間隔', 'mm'),
-    outerWidth: defineItem('w2', 'Outer width', '外幅', 'mm'),
     paintedArea: defineItem(null, 'Painted area', '塗装面積', 'm2'),
     paintUsage: defineItem(
       null,
@@ -56,16 +56,14 @@ export const roadFurniture = {
       en: 'Concrete kerb',
       ja: '縁石工',
       items: ['totalLength'],
-      draw: drawCurbRun,
-      parameters: {isAsphalt: false},
+      draw: drawConcreteCurb,
     },
     {
       id: 'asphalt-curb',
       en: 'Asphalt kerb',
       ja: 'アスカーブ',
       items: ['totalLength'],
-      draw: drawCurbRun,
-      parameters: {isAsphalt: true},
+      draw: drawAsphaltCurb,
     },
     {
       id: 'sidewalk-boundary-block',
@@ -265,15 +263,7 @@ export const roadFurniture = {
       id: 'road-cable-handhole',
       en: 'Cable conduit handhole',
       ja: 'ケーブル配管工（ハンドホール）',
-      items: [
-        'elevation',
-        'wallThickness:t1',
-        'baseSlabThickness:t2',
-        'innerWidth:w1',
-        'outerWidth',
-        'innerHeight:h1',
-        'height:h2',
-      ],
+      items: PIT_ITEMS,
       draw: drawCableHandhole,
     },
   ],

@@ -6,12 +6,13 @@ import {
 } from '../families/roadMaintenance/roadRepairs.js';
 import {
   drawCarbonFiberSheets,
+  drawConcreteJacket,
   drawCrackFilling,
   drawDeckThickening,
   drawGirderStrengthening,
-  drawPierJacket,
   drawSeatWidening,
   drawSectionRepair,
+  drawSteelJacket,
   drawSurfaceCoating,
 } from '../families/roadMaintenance/structureRepairs.js';
 import {defineItem} from '../measuredItems.js';
@@ -27,8 +28,6 @@ export const roadMaintenance = {
       'オーバーレイ厚',
       'mm',
     ),
-    flangeWidth: defineItem('w', 'Flange width', 'フランジ幅', 'mm'),
-    webHeight: defineItem('h', 'Web height', '腹板高', 'mm'),
     flangeSquareness: defineItem(
       'δ',
       'Flange squareness',
@@ -111,16 +110,14 @@ export const roadMaintenance = {
       en: 'Concrete pier jacket',
       ja: '橋脚RC巻立て',
       items: ['width', 'length', 'thickness'],
-      draw: drawPierJacket,
-      parameters: {isSteel: false},
+      draw: drawConcreteJacket,
     },
     {
       id: 'steel-pier-jacket',
       en: 'Steel pier jacket',
       ja: '橋脚鋼板巻立て',
       items: ['width', 'length', 'thickness'],
-      draw: drawPierJacket,
-      parameters: {isSteel: true},
+      draw: drawSteelJacket,
     },
     {
       id: 'deck-thickening',

@@ -33,14 +33,9 @@ export const shopFabrication = {
     assembledHeight: defineItem('H', 'Assembled height', '組立高さ', 'mm'),
     upperShoeLength: defineItem('ℓ', 'Upper shoe length', '上沓の長さ', 'mm'),
     circumference: defineItem('L', 'Outer circumference', '外周長', 'm'),
-    spanLength: defineItem('L', 'Span length', '支間長', 'm'),
     camber: defineItem('δ', 'Camber', 'そり', 'mm'),
-    flangeWidth: defineItem('w', 'Flange width', 'フランジ幅', 'mm'),
-    webHeight: defineItem('h', 'Web height', '腹板高', 'mm'),
     boltSpacing: defineItem('a', 'Bolt spacing', 'ボルト間隔', 'mm'),
     levelness: defineItem(null, 'Levelness', '水平度', 'mm'),
-    damLength: defineItem('L', 'Dam length', '堤長', 'm'),
-    filmThickness: defineItem('t', 'Paint film thickness', '塗膜厚', 'mm'),
   },
   rows: [
     {

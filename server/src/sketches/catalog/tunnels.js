@@ -11,6 +11,14 @@ import {
 } from '../families/tunnels/tunnels.js';
 import {defineItem} from '../measuredItems.js';
 
+const LINING_ITEMS = [
+  'crownElevation',
+  'innerWidth',
+  'innerHeight',
+  'thickness',
+  'totalLength',
+];
+
 export const tunnels = {
   id: 'tunnels',
   name: {en: 'Tunnels', ja: 'トンネル'},
@@ -59,13 +67,7 @@ export const tunnels = {
       id: 'tunnel-lining',
       en: 'Concrete lining',
       ja: '覆工コンクリート工',
-      items: [
-        'crownElevation',
-        'innerWidth',
-        'innerHeight',
-        'thickness',
-        'totalLength',
-      ],
+      items: LINING_ITEMS,
       draw: drawTunnelLining,
       parameters: {isCutAndCover: false},
     },
@@ -100,13 +102,7 @@ export const tunnels = {
       id: 'cut-and-cover-lining',
       en: 'Cut-and-cover lining',
       ja: '明り巻工',
-      items: [
-        'crownElevation',
-        'innerWidth',
-        'innerHeight',
-        'thickness',
-        'totalLength',
-      ],
+      items: LINING_ITEMS,
       draw: drawTunnelLining,
       parameters: {isCutAndCover: true},
     },

@@ -1,3 +1,4 @@
+import {drawServiceHandhole} from '../families/drainage/pits.js';
 import {
   drawAccessBox,
   drawCastDuct,
@@ -6,17 +7,16 @@ import {
   drawDuctMembrane,
   drawMembraneProtection,
   drawPrecastDuct,
-  drawServiceHandhole,
   drawWaterproofingWall,
 } from '../families/utilityDucts/ducts.js';
 import {defineItem} from '../measuredItems.js';
+import {PIT_ITEMS} from './itemSets.js';
 
 export const utilityDucts = {
   id: 'utility-ducts',
   name: {en: 'Utility ducts', ja: '共同溝・電線共同溝'},
   items: {
     blockLength: defineItem('L', 'Block length', 'ブロック長', 'm'),
-    outerWidth: defineItem('w2', 'Outer width', '外幅', 'mm'),
   },
   rows: [
     {
@@ -85,15 +85,7 @@ export const utilityDucts = {
       id: 'duct-handhole',
       en: 'Cable duct handhole',
       ja: '電線共同溝（ハンドホール）',
-      items: [
-        'elevation',
-        'wallThickness:t1',
-        'baseSlabThickness:t2',
-        'innerWidth:w1',
-        'outerWidth',
-        'innerHeight:h1',
-        'height:h2',
-      ],
+      items: PIT_ITEMS,
       draw: drawServiceHandhole,
     },
   ],

@@ -17,7 +17,9 @@ import {
   drawUndercrossing,
 } from '../families/waterAndSewer/pipelines.js';
 import {
+  drawDuctileIronPipe,
   drawPipeBedding,
+  drawPolyethylenePipe,
   drawTrenchBackfill,
   drawTrenchExcavation,
   drawTrenchReinstatement,
@@ -190,7 +192,7 @@ export const waterAndSewer = {
       ja: '配水管（ダクタイル鋳鉄管）',
       items: ['earthCover', 'offset', 'totalLength'],
       draw: drawWaterMain,
-      parameters: {isPolyethylene: false},
+      parameters: {drawPipe: drawDuctileIronPipe},
     },
     {
       id: 'polyethylene-main',
@@ -198,7 +200,7 @@ export const waterAndSewer = {
       ja: '配水管（ポリエチレン管）',
       items: ['earthCover', 'offset', 'totalLength'],
       draw: drawWaterMain,
-      parameters: {isPolyethylene: true},
+      parameters: {drawPipe: drawPolyethylenePipe},
     },
     {
       id: 'service-pipe',

@@ -17,12 +17,12 @@ function roundCoordinate(value) {
 function listLabels(marks) {
   return marks
     .filter(mark => mark.kind === 'label')
-    .map(({text, points: [[x, centerY]], anchor}) => ({
+    .map(({text, points: [[x, centerY]]}) => ({
       text,
       x: roundCoordinate(x),
       y: roundCoordinate(centerY + getLabelSize(text).height / 2),
       fontSize: LABEL_FONT_SIZE,
-      anchor,
+      anchor: 'middle',
     }));
 }
 

@@ -14,9 +14,9 @@ import {drawThinLine} from './marks.js';
 const MIN_CORNER_ANGLE = 28;
 
 /** Returns the part of the receding edge from point that the solid leaves visible. */
-function traceRecedingEdge(point, depth, region) {
+function traceRecedingEdge(point, depth, polygon) {
   const [farPoint] = translatePoints([point], depth);
-  const [hiddenPart] = clipPolyline([point, farPoint], region);
+  const [hiddenPart] = clipPolyline([point, farPoint], [polygon]);
   return {end: hiddenPart?.[0] ?? farPoint, isComplete: !hiddenPart};
 }
 
@@ -37,11 +37,11 @@ function listEdgeVertices(polygon, depth) {
   });
 }
 
-function listVisibleFarSegments(edge, depth, region) {
+function listVisibleFarSegments(edge, depth, polygon) {
   const sampleCount = Math.ceil(getDistance(...edge)) + 1;
   const visibleSteps = listSegments(spreadPoints(...edge, sampleCount)).filter(
     step =>
-      traceRecedingEdge(interpolatePoint(...step, 0.5), depth, region)
+      traceRecedingEdge(interpolatePoint(...step, 0.5), depth, polygon)
         .isComplete,
   );
   return joinSegments(visibleSteps).map(run =>
@@ -53,15 +53,13 @@ function listVisibleFarSegments(edge, depth, region) {
  * Draws the visible edges behind a section that is extruded by the vector
  * depth. The oblique view lets a sketch show the length of a structure.
  */
-export function drawExtrusion(polygon, depth, {holes = []} = {}) {
-  const region = [polygon, ...holes];
-  const recedingEdges = region
-    .flatMap(ring => listEdgeVertices(ring, depth))
-    .map(vertex => [vertex, traceRecedingEdge(vertex, depth, region).end])
+export function drawExtrusion(polygon, depth) {
+  const recedingEdges = listEdgeVertices(polygon, depth)
+    .map(vertex => [vertex, traceRecedingEdge(vertex, depth, polygon).end])
     .filter(edge => getDistance(...edge) > 1);
-  const farSegments = region
-    .flatMap(ring => listSegments(closePolygon(ring)))
-    .flatMap(edge => listVisibleFarSegments(edge, depth, region));
+  const farSegments = listSegments(closePolygon(polygon)).flatMap(edge =>
+    listVisibleFarSegments(edge, depth, polygon),
+  );
   return [...recedingEdges, ...joinSegments(farSegments)].map(polyline =>
     drawThinLine(...polyline),
   );

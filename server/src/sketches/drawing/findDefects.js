@@ -4,9 +4,6 @@ import {getLabelBox} from './labelMetrics.js';
 
 const FRAME_MARGIN = 2;
 
-// Labels that annotate a drawing and name no measured item.
-const ANNOTATIONS = ['CL', 'GL', 'WL', 'HWL', 'LWL', '1:n'];
-
 function parseSubpaths(pathData) {
   return pathData
     .split('M')
@@ -68,12 +65,9 @@ export function findOverlapDefects({drawing: {labels, paths}}) {
 }
 
 export function findSymbolDefects({drawing, measuredItems}) {
-  const knownTexts = [
-    ...ANNOTATIONS,
-    ...measuredItems.map(item => item.symbol),
-  ];
+  const symbols = measuredItems.map(item => item.symbol);
   return drawing.labels
-    .filter(label => !knownTexts.includes(label.text))
+    .filter(label => !symbols.includes(label.text))
     .map(label => `label "${label.text}" is not the symbol of a measured item`);
 }
 

@@ -32,9 +32,9 @@ export function getLabelSize(text) {
 }
 
 /** Returns the rectangle that a drawing's label covers, enlarged by padding. */
-export function getLabelBox({text, x, y, anchor}, padding = 0) {
+export function getLabelBox({text, x, y}, padding = 0) {
   const {width, height} = getLabelSize(text);
-  const left = x - width * {start: 0, middle: 0.5, end: 1}[anchor];
+  const left = x - width / 2;
   const descent = /[gjpqyφ]/.test(text) ? DESCENDER_DEPTH * LABEL_FONT_SIZE : 0;
   return buildRectangle(
     left - padding,

@@ -6,6 +6,7 @@ import {
   getPolarPoint,
   interpolatePoint,
   listSegments,
+  spreadPoints,
 } from './geometry.js';
 import {drawSolid, drawTextureLine, drawThinLine} from './marks.js';
 
@@ -57,7 +58,7 @@ export function drawCenterLine(...points) {
 }
 
 /** Returns {point, angle} at about every spacing units along polyline. */
-export function samplePolyline(polyline, spacing) {
+function samplePolyline(polyline, spacing) {
   const samples = [];
   let position = spacing / 2;
   for (const [start, end] of listSegments(polyline)) {
@@ -141,4 +142,28 @@ export function drawBreakLine(start, end) {
     getPolarPoint(middle, 3.5, angle + turn),
   );
   return drawThinLine(start, ...zigzag, end);
+}
+
+/** Draws count thin lines that connect two edges, including their ends. */
+export function drawRungs(firstEdge, secondEdge, count) {
+  const ends = spreadPoints(...secondEdge, count);
+  return spreadPoints(...firstEdge, count).map((start, index) =>
+    drawThinLine(start, ends[index]),
+  );
+}
+
+/** Draws count thin lines across a quadrilateral, from its top edge to its bottom edge. */
+export function drawRowLines(
+  [topLeft, topRight, bottomRight, bottomLeft],
+  count,
+) {
+  return drawRungs([topLeft, bottomLeft], [topRight, bottomRight], count);
+}
+
+/** Draws count thin lines across a quadrilateral, from its left edge to its right edge. */
+export function drawColumnLines(
+  [topLeft, topRight, bottomRight, bottomLeft],
+  count,
+) {
+  return drawRungs([topLeft, topRight], [bottomLeft, bottomRight], count);
 }

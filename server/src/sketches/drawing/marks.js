@@ -56,9 +56,9 @@ export function drawDot(center, radius = 2) {
   return drawSolid(buildCircle(center, radius));
 }
 
-/** Draws text whose vertical centre is at position. */
-export function drawLabel(text, position, anchor = 'middle') {
-  return {kind: 'label', points: [position], text, anchor};
+/** Draws text centred on position. */
+export function drawLabel(text, position) {
+  return {kind: 'label', points: [position], text};
 }
 
 export function transformMarks(marks, transformPoints) {

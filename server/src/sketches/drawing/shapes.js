@@ -1,11 +1,12 @@
 import {
   CENTER_X,
+  getAngle,
   getPolarPoint,
+  interpolatePoint,
   mirrorPoints,
   offsetPolyline,
   spreadValues,
-  interpolatePoint,
-  getAngle,
+  translatePoints,
 } from './geometry.js';
 
 const CURVE_POINT_COUNT = 17;
@@ -108,4 +109,18 @@ export function buildBand(polyline, thickness) {
 /** Returns a polygon of the given width that is centred on the axis polyline. */
 export function buildMember(axis, width) {
   return buildBand(offsetPolyline(axis, -width / 2), width);
+}
+
+/** Returns a horizontal rectangle with semicircular ends. */
+export function buildCapsule(left, top, right, bottom) {
+  const radius = (bottom - top) / 2;
+  return [
+    ...buildArc([left + radius, top + radius], radius, 90, 270),
+    ...buildArc([right - radius, top + radius], radius, 270, 450),
+  ];
+}
+
+/** Returns the parallelogram that edge sweeps along the vector depth. */
+export function buildSweptFace(edge, depth) {
+  return [...edge, ...translatePoints(edge, depth).reverse()];
 }

@@ -18,7 +18,7 @@ import {
   spreadPoints,
   translatePoints,
 } from '../../drawing/index.js';
-import {drawExtrusionLength} from '../parts.js';
+import {drawExtrusionLength} from '../../parts/index.js';
 
 // The bridge is on the left of each abutment and the approach fill on the right.
 const PARAPET_TOP = 26;

@@ -20,7 +20,7 @@ import {
   maskMarks,
   translateMarks,
 } from '../../drawing/index.js';
-import {drawBedding, drawBoltGroup} from '../parts.js';
+import {drawBedding, drawDotGrid} from '../../parts/index.js';
 
 function drawAnchorFrame(x) {
   return [
@@ -44,7 +44,10 @@ export function drawSteelPierFooting({isPortal}) {
       drawWidth(isPortal ? `w${index + 1}` : 'w', footing, 125),
     ];
   });
-  return [marks, drawHeight('h', footings[0], footings[0][0][0] - 11)];
+  return [
+    marks,
+    drawHeight('h', footings[0], getBounds(footings[0]).left - 11),
+  ];
 }
 
 export function drawSteelPierErection({isPortal}) {
@@ -67,7 +70,10 @@ export function drawSteelPierErection({isPortal}) {
     drawExtrusion(frame, [7, -4]),
     columnAxes.map(x => [
       drawThinSection(buildRectangle(x - 13, 62, x + 13, 71), 'concrete'),
-      drawBoltGroup(buildRectangle(x - 2.2, 32, x + 2.2, 38), 2, 2),
+      drawDotGrid(buildRectangle(x - 2.2, 32, x + 2.2, 38), {
+        columnCount: 2,
+        rowCount: 2,
+      }),
     ]),
   ];
   const nearPier = [48, 58];
@@ -94,7 +100,7 @@ export function drawSteelPierMember() {
     [78, 116].map(x => drawThinLine([x, 26], [x, 52])),
     [91, 103].map(x => drawDashedLine([x, 52], [x, 124])),
     drawThinOutline(buildRectangle(78, 74, 116, 88)),
-    drawBoltGroup(buildRectangle(84, 78, 110, 84), 5, 2),
+    drawDotGrid(buildRectangle(84, 78, 110, 84), {columnCount: 5, rowCount: 2}),
     drawHeavyLine([64, 125], [130, 125]),
     drawBothSides(drawThinLine([66, 124], [78, 104]), 97),
     drawWidth('ℓ', beam, 17),
@@ -112,7 +118,12 @@ export function drawFieldSplice() {
   return [
     maskMarks(drawBothSides(girderEnd), splicePlate),
     drawOutline(splicePlate),
-    drawBothSides(drawBoltGroup(buildRectangle(76, 66, 88, 98), 2, 4)),
+    drawBothSides(
+      drawDotGrid(buildRectangle(76, 66, 88, 98), {
+        columnCount: 2,
+        rowCount: 4,
+      }),
+    ),
     drawWidth('δ1', buildRectangle(95, 44, 105, 120), 32),
     drawWidth('δ2', buildRectangle(95, 44, 105, 120), 132),
   ];

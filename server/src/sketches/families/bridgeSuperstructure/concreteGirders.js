@@ -22,16 +22,15 @@ import {
   drawThinOutline,
   drawThinSection,
   drawWidth,
-  getBounds,
   spreadValues,
 } from '../../drawing/index.js';
 import {
   buildBlockRow,
   buildISection,
-  drawBoltGroup,
+  drawDotGrid,
   drawExtrusionLength,
   drawLattice,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 function buildTeeSection({bulbHalfWidth}) {
   const bulbX = 64 - bulbHalfWidth;
@@ -48,33 +47,45 @@ function buildTeeSection({bulbHalfWidth}) {
   );
 }
 
-export function drawPretensionedGirder({isSlab}) {
-  const section = isSlab
-    ? buildSymmetricShape(
-        [
-          [34, 72],
-          [34, 108],
-          [28, 112],
-          [28, 122],
-        ],
-        64,
-      )
-    : buildTeeSection({bulbHalfWidth: 9});
-  const voids = isSlab ? [buildChamferedRectangle(46, 82, 82, 106, 6)] : [];
-  const strands = isSlab
-    ? drawBoltGroup(buildRectangle(36, 116, 92, 116), 8, 1)
-    : drawBoltGroup(buildRectangle(61, 104, 67, 116), 2, 3);
+function drawPretensionedGirder(section, voids = []) {
   const depth = [80, -36];
-  const {right, top} = getBounds(section);
   return [
     drawSection(section, 'concrete', {holes: voids}),
-    strands,
     drawExtrusion(section, depth),
     drawWidth('w', section, 131),
     drawHeight('h', section, 19),
-    isSlab
-      ? drawExtrusionLength('L', [right, 122], depth)
-      : drawExtrusionLength('L', [28, top], depth, 8),
+    drawExtrusionLength('L', section[0], depth, 8),
+  ];
+}
+
+export function drawPretensionedTee() {
+  return [
+    drawPretensionedGirder(buildTeeSection({bulbHalfWidth: 9})),
+    drawDotGrid(buildRectangle(61, 104, 67, 116), {
+      columnCount: 2,
+      rowCount: 3,
+    }),
+  ];
+}
+
+export function drawPretensionedSlab() {
+  const section = buildSymmetricShape(
+    [
+      [34, 72],
+      [34, 108],
+      [28, 112],
+      [28, 122],
+    ],
+    64,
+  );
+  return [
+    drawPretensionedGirder(section, [
+      buildChamferedRectangle(46, 82, 82, 106, 6),
+    ]),
+    drawDotGrid(buildRectangle(36, 116, 92, 116), {
+      columnCount: 8,
+      rowCount: 1,
+    }),
   ];
 }
 

@@ -12,6 +12,7 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
+  drawRungs,
   drawSection,
   drawThinLine,
   drawThinOutline,
@@ -20,8 +21,14 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildISection, drawBoltGroup, drawRungs} from '../parts.js';
-import {drawPaintRoller} from '../roadFurniture/barriers.js';
+import {
+  buildISection,
+  drawDeckGirders,
+  drawDotGrid,
+  drawPaintRoller,
+} from '../../parts/index.js';
+
+const CURB = buildRectangle(30, 86, 64, 104);
 
 export function drawDeckSlab() {
   const girderAxes = [44, 94, 144];
@@ -35,12 +42,11 @@ export function drawDeckSlab() {
   return [
     drawOutline(slab),
     [57, 67].map(y => drawThinLine([18, y], [170, y])),
-    drawBoltGroup(buildRectangle(22, 59, 166, 65), 13, 2),
-    girderAxes.map(x =>
-      drawThinOutline(
-        buildISection({center: [x, 99], width: 20, height: 42, thickness: 3}),
-      ),
-    ),
+    drawDotGrid(buildRectangle(22, 59, 166, 65), {
+      columnCount: 13,
+      rowCount: 2,
+    }),
+    drawDeckGirders(girderAxes, {top: 78, height: 42}),
     drawLevelMark([94, 52]),
     drawWidth('w', slab, 34),
     drawHeight('t', slab.slice(0, 2), 184),
@@ -76,32 +82,32 @@ export function drawHandrail() {
   ];
 }
 
-export function drawDeckEdge({drawRailing}) {
-  const curb = buildRectangle(30, 86, 64, 104);
-  const deck = buildRectangle(30, 104, 186, 116);
-  const railing = drawRailing && [
-    drawRailing(),
-    drawWidth('w1', buildRectangle(40, 32, 50, 86), 22),
-    drawHeight('h1', buildRectangle(38, 32, 50, 86), 21),
-  ];
-  const symbols = drawRailing
-    ? {width: 'w2', height: 'h2', roadway: 'w3'}
-    : {width: 'w1', height: 'h', roadway: 'w2'};
-  const girders = [80, 140].map(x =>
-    drawThinOutline(
-      buildISection({center: [x, 129], width: 16, height: 26, thickness: 2.5}),
-    ),
-  );
+function drawCurbedDeck({heightSymbol, roadwaySymbol}) {
   return [
-    drawThinSection(deck, 'existing'),
-    [curb, buildRectangle(168, 86, 186, 104)].map(section =>
-      drawSection(section, 'concrete'),
-    ),
-    girders,
-    railing,
-    drawWidth(symbols.width, curb, drawRailing ? 125 : 74),
-    drawHeight(symbols.height, curb, 21),
-    drawLength(symbols.roadway, [64, 93], [168, 93], 0),
+    drawThinSection(buildRectangle(30, 104, 186, 116), 'existing'),
+    drawSection(CURB, 'concrete'),
+    drawSection(buildRectangle(168, 86, 186, 104), 'concrete'),
+    drawDeckGirders([84, 148], {top: 116, height: 26}),
+    drawHeight(heightSymbol, CURB, 21),
+    drawLength(roadwaySymbol, [64, 93], [168, 93], 0),
+  ];
+}
+
+export function drawBridgeCurb() {
+  return [
+    drawCurbedDeck({heightSymbol: 'h', roadwaySymbol: 'w2'}),
+    drawWidth('w1', CURB, 74),
+  ];
+}
+
+export function drawBridgeRailing({drawRailing}) {
+  const railingBounds = buildRectangle(40, 32, 50, 86);
+  return [
+    drawCurbedDeck({heightSymbol: 'h2', roadwaySymbol: 'w3'}),
+    drawRailing(),
+    drawWidth('w1', railingBounds, 22),
+    drawWidth('w2', CURB, 125),
+    drawHeight('h1', railingBounds, 21),
   ];
 }
 

@@ -6,6 +6,7 @@ import {
   buildSymmetricShape,
   drawArrow,
   drawBothSides,
+  drawColumnLines,
   drawDot,
   drawGround,
   drawHeavyLine,
@@ -21,7 +22,7 @@ import {
   offsetPolyline,
   translatePoints,
 } from '../../drawing/index.js';
-import {drawLattice, drawRungs} from '../parts.js';
+import {drawLattice} from '../../parts/index.js';
 
 const GIRDER_TOP = 80;
 const APPROACH_Y = 85;
@@ -32,10 +33,7 @@ const [LEFT_SUPPORT_X, RIGHT_SUPPORT_X] = [34, 166];
 function drawGirderBlock(left, right, top = GIRDER_TOP) {
   const block = buildRectangle(left, top, right, top + SEAT_Y - GIRDER_TOP);
   const stiffenerCount = Math.round((right - left) / 11) + 1;
-  return [
-    drawOutline(block),
-    drawRungs([block[0], block[1]], [block[3], block[2]], stiffenerCount),
-  ];
+  return [drawOutline(block), drawColumnLines(block, stiffenerCount)];
 }
 
 function drawSuspendedBlock([x, hookY], top) {

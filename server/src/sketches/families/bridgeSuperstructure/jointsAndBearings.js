@@ -12,6 +12,7 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
+  drawRowLines,
   drawSection,
   drawSolid,
   drawThinLine,
@@ -19,12 +20,10 @@ import {
   drawThinSection,
   drawWidth,
   maskMarks,
-  mirrorPoints,
   rotatePoints,
   spreadPoints,
-  translatePoints,
 } from '../../drawing/index.js';
-import {drawRungs} from '../parts.js';
+import {buildFingerPlates} from '../../parts/index.js';
 
 export function drawExpansionJoint({isBuried}) {
   const deck = buildRectangle(16, 80, 92, 114);
@@ -62,27 +61,6 @@ export function drawExpansionJoint({isBuried}) {
   ];
 }
 
-/** Returns two interlocking finger plates in plan. */
-export function buildFingerPlates() {
-  const pitch = 32;
-  const leftTeeth = [0, 1, 2].flatMap(index =>
-    translatePoints(
-      [
-        [72, 30],
-        [116, 33],
-        [116, 39],
-        [72, 42],
-      ],
-      [0, index * pitch],
-    ),
-  );
-  const rightTeeth = translatePoints(mirrorPoints(leftTeeth), [0, pitch / 2]);
-  return [
-    [[36, 30], ...leftTeeth, [72, 122], [36, 122]],
-    [[164, 30], [128, 30], ...rightTeeth, [164, 122]],
-  ];
-}
-
 export function drawFingerJoint() {
   return [
     buildFingerPlates().map(plate => drawSection(plate, 'existing')),
@@ -93,10 +71,7 @@ export function drawFingerJoint() {
 
 export function drawBearing({isRubber}) {
   const pad = buildRectangle(70, 60, 130, 94);
-  const rubberBody = [
-    drawOutline(pad),
-    drawRungs([pad[0], pad[3]], [pad[1], pad[2]], 7),
-  ];
+  const rubberBody = [drawOutline(pad), drawRowLines(pad, 7)];
   const pin = buildCircle([CENTER_X, 75], 8);
   const shoes = [
     buildTrapezoid({top: 60, bottom: 73, topWidth: 60, bottomWidth: 22}),

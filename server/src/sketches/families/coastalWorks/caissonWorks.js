@@ -18,7 +18,7 @@ import {
   drawWidth,
   translateMarks,
 } from '../../drawing/index.js';
-import {buildBlockRow, drawExtrusionLength} from '../parts.js';
+import {buildBlockRow, drawExtrusionLength} from '../../parts/index.js';
 
 export function drawCaissonFabrication() {
   const body = buildSymmetricShape([

@@ -22,7 +22,7 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow} from '../parts.js';
+import {buildBlockRow} from '../../parts/index.js';
 
 const SEABED_Y = 114;
 

@@ -31,7 +31,7 @@ import {
   buildStone,
   drawBedding,
   drawExtrusionLength,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 const SEABED_Y = 112;
 

@@ -1,7 +1,6 @@
 import {
   CENTER_X,
   FRAME_HEIGHT,
-  FRAME_WIDTH,
   buildArc,
   buildCurve,
   buildRectangle,
@@ -31,16 +30,10 @@ import {
   buildBlockRow,
   drawExtrusionLength,
   drawJointedExtrusion,
-} from '../parts.js';
+  drawLiftJoints,
+} from '../../parts/index.js';
 
 const FOUNDATION_Y = 116;
-
-function drawLiftJoints(body, levels) {
-  return clipMarks(
-    levels.map(y => drawThinLine([0, y], [FRAME_WIDTH, y])),
-    body,
-  );
-}
 
 function drawDamToe() {
   return drawThinSection(

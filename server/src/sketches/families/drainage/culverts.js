@@ -13,35 +13,16 @@ import {
   drawSection,
   drawThinSection,
   drawWidth,
-  getBounds,
   getPolarPoint,
   maskMarks,
 } from '../../drawing/index.js';
 import {
   drawBedding,
+  drawClearance,
   drawExtrusionLength,
   drawJointedExtrusion,
   drawPipeSection,
-} from '../parts.js';
-
-/** Dimensions the clear width and height inside opening and marks its floor. */
-export function drawClearance(
-  opening,
-  {widthSymbol = 'w', heightSymbol = 'h'} = {},
-) {
-  const {left, top, right, bottom} = getBounds(opening);
-  const widthY = top + (bottom - top) * 0.38;
-  const heightX = left + (right - left) * 0.6;
-  return [
-    drawLength(widthSymbol, [left, widthY], [right, widthY], 0, {
-      labelRatio: 0.35,
-    }),
-    drawLength(heightSymbol, [heightX, top], [heightX, bottom], 0, {
-      labelRatio: 0.64,
-    }),
-    drawLevelMark([left + (right - left) * 0.35, bottom]),
-  ];
-}
+} from '../../parts/index.js';
 
 export function drawBoxCulvert({cellCount}) {
   const wallThickness = cellCount === 1 ? 15 : 11;

@@ -6,6 +6,7 @@ import {
   buildRectangle,
   buildSymmetricShape,
   drawBothSides,
+  drawColumnLines,
   drawDashedLine,
   drawExtrusion,
   drawGround,
@@ -22,32 +23,15 @@ import {
   interpolatePoint,
 } from '../../drawing/index.js';
 import {
+  buildUSection,
   drawAdjacentGround,
   drawBedding,
   drawExtrusionLength,
   drawJointedExtrusion,
-  drawRungs,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 const DITCH_TOP = 44;
 const INVERT_Y = 104;
-
-/** Returns a precast U-shaped section within the given bounds. */
-export function buildUSection({left, top, right, bottom, thickness}) {
-  const invertY = bottom - thickness;
-  const innerX = left + thickness;
-  const haunch = thickness * 0.8;
-  return buildSymmetricShape(
-    [
-      [left, bottom],
-      [left, top],
-      [innerX, top],
-      [innerX + haunch / 4, invertY - haunch],
-      [innerX + haunch, invertY],
-    ],
-    (left + right) / 2,
-  );
-}
 
 export function drawUDitch() {
   const section = buildUSection({
@@ -92,7 +76,7 @@ export function drawCoveredDitch({cover}) {
   const channel = buildRectangle(75, 56, 125, INVERT_Y);
   const grating = [
     drawOutline(lid),
-    drawRungs([lid[0], lid[1]], [lid[3], lid[2]], 13),
+    drawColumnLines(lid, 13),
     drawBothSides([
       drawHeavyLine([70, 54], [70, 70], [65, 70]),
       drawThinSection(buildRectangle(22, DITCH_TOP, outerX, 53), 'asphalt'),

@@ -1,9 +1,14 @@
 import {
   CENTER_X,
+  buildChamferedRectangle,
   buildCircle,
+  buildEllipse,
   buildRectangle,
   buildSymmetricShape,
   buildTrapezoid,
+  drawBothSides,
+  drawColumnLines,
+  drawDot,
   drawGround,
   drawHatch,
   drawHeight,
@@ -11,18 +16,21 @@ import {
   drawLine,
   drawOutline,
   drawSection,
+  drawSolid,
   drawThinOutline,
   drawThinSection,
   drawWater,
   drawWidth,
-  getPolarPoint,
   maskMarks,
-  spreadValues,
 } from '../../drawing/index.js';
-import {drawBedding, drawRungs} from '../parts.js';
+import {
+  drawBedding,
+  drawCableRacks,
+  drawPerforatedPipe,
+} from '../../parts/index.js';
 
 /** Draws a square concrete pit with a 'grating' or a solid 'lid'. */
-export function drawPit({cover, fittings}) {
+function drawPit({cover, fittings}) {
   const section = buildSymmetricShape([
     [56, 116],
     [56, 34],
@@ -34,10 +42,7 @@ export function drawPit({cover, fittings}) {
   return [
     drawSection(section, 'concrete'),
     cover === 'grating'
-      ? [
-          drawThinOutline(lid),
-          drawRungs([lid[0], lid[1]], [lid[3], lid[2]], 13),
-        ]
+      ? [drawThinOutline(lid), drawColumnLines(lid, 13)]
       : drawThinSection(lid, 'steel'),
     fittings,
     drawBedding(section, {thickness: 7}),
@@ -65,20 +70,6 @@ export function drawCatchBasin() {
   ];
 }
 
-export function drawPerforatedPipe(center, radius) {
-  const perforations = spreadValues(200, 340, 4).map(angle =>
-    drawLine(
-      getPolarPoint(center, radius - 3, angle),
-      getPolarPoint(center, radius, angle),
-    ),
-  );
-  return [
-    drawOutline(buildCircle(center, radius)),
-    drawThinOutline(buildCircle(center, radius - 3)),
-    perforations,
-  ];
-}
-
 export function drawSubdrain() {
   const trench = buildTrapezoid({
     top: 38,
@@ -96,5 +87,40 @@ export function drawSubdrain() {
     drawWidth('w1', trench, 27),
     drawWidth('w2', trench.slice(2), 126),
     drawHeight('h', trench, 160),
+  ];
+}
+
+export function drawFiberHandhole() {
+  const spareCable = [14, 19].map(radius =>
+    drawThinOutline(buildEllipse([CENTER_X, 68], radius + 4, radius)),
+  );
+  const spliceClosure = drawSolid(buildChamferedRectangle(86, 86, 114, 96, 3));
+  return [
+    drawPit({
+      cover: 'lid',
+      fittings: [spareCable, spliceClosure, drawLine([44, 91], [156, 91])],
+    }),
+    drawLevelMark([137, 34]),
+  ];
+}
+
+export function drawCableHandhole() {
+  const ductMouths = [84, 100, 116].map(x => [
+    drawThinOutline(buildCircle([x, 74], 6)),
+    drawDot([x, 76], 2.4),
+  ]);
+  return [
+    drawPit({cover: 'lid', fittings: ductMouths}),
+    drawLevelMark([137, 34]),
+  ];
+}
+
+export function drawServiceHandhole() {
+  return [
+    drawPit({
+      cover: 'lid',
+      fittings: drawBothSides(drawCableRacks(130, [60, 74, 88])),
+    }),
+    drawLevelMark([CENTER_X, 102]),
   ];
 }

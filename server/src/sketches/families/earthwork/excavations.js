@@ -3,7 +3,6 @@ import {
   buildCurve,
   buildRectangle,
   buildSymmetricShape,
-  clipMarks,
   drawBothSides,
   drawCenterLine,
   drawDashedLine,
@@ -15,14 +14,13 @@ import {
   drawLine,
   drawSection,
   drawSolid,
-  drawThinLine,
   drawThinOutline,
   drawThinSection,
   drawWater,
   drawWidth,
   mirrorPoints,
 } from '../../drawing/index.js';
-import {drawAdjacentGround} from '../parts.js';
+import {drawAdjacentGround, drawLiftJoints} from '../../parts/index.js';
 
 export function drawRiverExcavation() {
   const channel = buildSymmetricShape([
@@ -123,10 +121,7 @@ export function drawStructureBackfill() {
     [62, 116],
     [46, 116],
   ];
-  const lifts = clipMarks(
-    [65, 82].map(y => drawThinLine([0, y], [92, y])),
-    backfill,
-  );
+  const lifts = drawLiftJoints(backfill, [65, 82]);
   return [
     drawThinSection(structure, 'concrete'),
     drawBothSides([drawSection(backfill, 'sand'), lifts], 92),

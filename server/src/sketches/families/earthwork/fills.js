@@ -1,7 +1,6 @@
 import {
   buildRectangle,
   buildTrapezoid,
-  clipMarks,
   drawDashedLine,
   drawDashedOutline,
   drawGround,
@@ -24,8 +23,12 @@ import {
   interpolatePoint,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildUSection} from '../drainage/ditches.js';
-import {buildBlockRow, drawRoller} from '../parts.js';
+import {
+  buildBlockRow,
+  buildUSection,
+  drawLiftJoints,
+  drawRoller,
+} from '../../parts/index.js';
 
 const GROUND_Y = 108;
 
@@ -68,15 +71,12 @@ export function drawRoadEmbankment({markedZone}) {
     bottomWidth: 112,
   });
   const pavement = buildRectangle(68, 32, 132, 44);
-  const liftLines = clipMarks(
-    [81, 94].map(y => drawThinLine([0, y], [200, y])),
-    body,
-  );
+
   const zones =
     markedZone === 'body'
       ? [
           drawSection(body, 'soil'),
-          liftLines,
+          drawLiftJoints(body, [81, 94]),
           drawDashedOutline(subgrade),
           drawFillDimensions(body, {topWidthY: 22, baseWidthY: 123}),
         ]

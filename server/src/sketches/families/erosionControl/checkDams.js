@@ -16,6 +16,7 @@ import {
   drawHeight,
   drawLevelMark,
   drawLine,
+  drawRungs,
   drawSection,
   drawThinLine,
   drawThinOutline,
@@ -29,8 +30,7 @@ import {
   drawExtrusionLength,
   drawJointedExtrusion,
   drawLattice,
-  drawRungs,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 function drawValley() {
   return drawBedrock(

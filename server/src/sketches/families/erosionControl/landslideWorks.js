@@ -29,10 +29,12 @@ import {
   maskMarks,
   spreadPoints,
 } from '../../drawing/index.js';
-import {buildUSection} from '../drainage/ditches.js';
-import {drawPerforatedPipe} from '../drainage/pits.js';
-import {drawEccentricity} from '../foundations/piles.js';
-import {buildISection} from '../parts.js';
+import {
+  buildISection,
+  buildUSection,
+  drawEccentricity,
+  drawPerforatedPipe,
+} from '../../parts/index.js';
 
 function drawLandslide() {
   return [

@@ -16,6 +16,7 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
+  drawRungs,
   drawSection,
   drawSolid,
   drawThinLine,
@@ -29,14 +30,13 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildUSection} from '../drainage/ditches.js';
-import {drawPerforatedPipe} from '../drainage/pits.js';
 import {
+  buildUSection,
   drawBedding,
   drawExtrusionLength,
   drawJointedExtrusion,
-  drawRungs,
-} from '../parts.js';
+  drawPerforatedPipe,
+} from '../../parts/index.js';
 
 function drawRicePlants(left, right, y) {
   return spreadValues(left, right, 3).map(x =>

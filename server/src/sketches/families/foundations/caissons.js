@@ -17,8 +17,12 @@ import {
   maskMarks,
   spreadValues,
 } from '../../drawing/index.js';
-import {buildBlockRow, drawAdjacentGround} from '../parts.js';
-import {drawEccentricity} from './piles.js';
+import {
+  buildBlockRow,
+  drawAdjacentGround,
+  drawEccentricity,
+  drawGrabBucket,
+} from '../../parts/index.js';
 
 export function drawCaisson({isPneumatic}) {
   const [top, tip] = [44, 122];
@@ -35,16 +39,10 @@ export function drawCaisson({isPneumatic}) {
     drawThinOutline(buildRectangle(95, 30, 105, 90)),
     drawOutline(buildChamferedRectangle(87, 8, 113, 30, 6)),
   ];
-  const grabJaw = drawThinOutline([
-    [100, 92],
-    [87, 100],
-    [88, 110],
-    [96, 113],
-    [95, 102],
-  ]);
+
   const openDredging = [
     drawThinLine([CENTER_X, 16], [CENTER_X, 92]),
-    drawBothSides(grabJaw),
+    drawGrabBucket([CENTER_X, 92]),
     drawWater(70, 100, 68),
     drawThinLine([100, 68], [130, 68]),
   ];

@@ -5,14 +5,13 @@ import {
   buildWave,
   drawBedrock,
   drawBothSides,
-  drawCenterLine,
   drawDashedOutline,
-  drawDot,
   drawHeavyLine,
   drawHeight,
   drawLevelMark,
   drawLine,
   drawOutline,
+  drawRowLines,
   drawSection,
   drawSolid,
   drawThinLine,
@@ -25,7 +24,12 @@ import {
   spreadValues,
   translateMarks,
 } from '../../drawing/index.js';
-import {buildISection, drawAdjacentGround, drawRungs} from '../parts.js';
+import {
+  buildISection,
+  drawAdjacentGround,
+  drawBarRing,
+  drawEccentricity,
+} from '../../parts/index.js';
 
 // Each pile type returns its elevation, its section around the origin and, where
 // the diameter is measured, its radius.
@@ -36,13 +40,6 @@ const GROUND_Y = 40;
 
 function buildShaft(radius) {
   return buildRectangle(PILE_X - radius, PILE_TOP, PILE_X + radius, PILE_TIP);
-}
-
-/** Draws count bars in section, on a circle around center. */
-export function drawBarRing(center, radius, count) {
-  return spreadValues(0, 360, count + 1)
-    .slice(1)
-    .map(angle => drawDot(getPolarPoint(center, radius, angle), 1.8));
 }
 
 export function drawConcretePile() {
@@ -107,7 +104,7 @@ export function drawBoredPile() {
     elevation: [
       drawOutline(buildShaft(16)),
       drawThinOutline(cage),
-      drawRungs([cage[0], cage[3]], [cage[1], cage[2]], 11),
+      drawRowLines(cage, 11),
     ],
     section: [
       drawOutline(buildCircle([0, 0], 26)),
@@ -139,24 +136,6 @@ export function drawHandDugPile() {
     section: [drawSection(buildCircle([0, 0], 26), 'concrete'), flanges],
     radius: 26,
   };
-}
-
-/** Draws the design axis beside the built centre, and their distance d. */
-export function drawEccentricity([x, y], radius) {
-  const designX = x - 9;
-  const axisTop = y - radius - 5;
-  return [
-    drawCenterLine([designX, axisTop], [designX, y + radius + 4]),
-    drawDot([x, y], 1.5),
-    drawWidth(
-      'd',
-      [
-        [designX, axisTop],
-        [x, y],
-      ],
-      axisTop - 5,
-    ),
-  ];
 }
 
 export function drawPile({drawPileType}) {

@@ -24,7 +24,7 @@ import {
   drawBedding,
   drawExtrusionLength,
   drawJointedExtrusion,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 function drawPitchedRubble(bed) {
   const {left, top, right, bottom} = getBounds(bed);

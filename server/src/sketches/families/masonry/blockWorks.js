@@ -1,5 +1,6 @@
 import {
   buildRectangle,
+  buildSweptFace,
   clipMarks,
   drawBreakLine,
   drawExtrusion,
@@ -23,8 +24,13 @@ import {
   spreadPoints,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow, drawBedding, drawRungs} from '../parts.js';
-import {drawWedgeBlocks, placeOnSlope} from './facings.js';
+import {
+  buildBlockRow,
+  drawBedding,
+  drawBondedFace,
+  placeOnSlope,
+} from '../../parts/index.js';
+import {drawWedgeBlocks} from './facings.js';
 
 export function drawPlanterBlockWall() {
   const planters = spreadPoints([52, 104], [92, 32], 5).map(([x, y]) => [
@@ -61,10 +67,9 @@ export function drawPlanterBlockWall() {
 export function drawLargeBlockWall() {
   const blockDepth = 46;
   const faceJoints = spreadPoints([62, 114], [92, 30], 4);
-  const blocks = listSegments(faceJoints).map(face => [
-    ...face,
-    ...translatePoints(face, [blockDepth, 0]).reverse(),
-  ]);
+  const blocks = listSegments(faceJoints).map(face =>
+    buildSweptFace(face, [blockDepth, 0]),
+  );
   const cores = blocks.map(block =>
     scalePoints(block, 0.62, interpolatePoint(block[0], block[2], 0.5)),
   );
@@ -101,30 +106,6 @@ export function drawWallCoping() {
   ];
 }
 
-/** Draws running-bond joints on the face from toe to crest, extruded by depth. */
-export function drawBondedFace(toe, crest, depth, courseCount) {
-  const courseEdges = spreadPoints(toe, crest, courseCount + 1);
-  const headJoints = listSegments(courseEdges).map((edge, index) => {
-    const ratios =
-      index % 2 === 0
-        ? [0, 0.25, 0.5, 0.75, 1]
-        : [0, 0.125, 0.375, 0.625, 0.875, 1];
-    return ratios.map(ratio =>
-      drawThinLine(
-        ...translatePoints(edge, interpolatePoint([0, 0], depth, ratio)),
-      ),
-    );
-  });
-  return [
-    drawRungs(
-      [toe, crest],
-      translatePoints([toe, crest], depth),
-      courseCount + 1,
-    ),
-    headJoints,
-  ];
-}
-
 export function drawEndWall() {
   const endWall = [
     [118, 36],
@@ -148,28 +129,25 @@ export function drawEndWall() {
 export function drawCrossBand() {
   const band = buildRectangle(82, 84, 110, 122);
   const depth = [30, -58];
-  const leftBlocks = buildBlockRow([14, 84], [82, 84], {
-    thickness: 10,
-    count: 4,
+  const facings = [
+    {left: 14, width: 68},
+    {left: 110, width: 51},
+  ].map(({left, width}) => {
+    const toe = [left, 84];
+    const [crest] = translatePoints([toe], depth);
+    const blocks = buildBlockRow(toe, [left + width, 84], {
+      thickness: 10,
+      count: 4,
+    });
+    return [
+      drawBondedFace(toe, crest, [width, 0], 5),
+      blocks.map(drawThinOutline),
+    ];
   });
   return [
-    [14, 110].map(x =>
-      drawBondedFace(
-        [x, 84],
-        [x + depth[0], 84 + depth[1]],
-        [x === 14 ? 68 : 51, 0],
-        5,
-      ),
-    ),
-    [
-      ...leftBlocks,
-      ...buildBlockRow([110, 84], [161, 84], {thickness: 10, count: 4}),
-    ].map(drawThinOutline),
+    facings,
     drawSection(band, 'concrete'),
-    drawOutline([
-      ...band.slice(0, 2),
-      ...translatePoints(band.slice(0, 2), depth).reverse(),
-    ]),
+    drawOutline(buildSweptFace(band.slice(0, 2), depth)),
     drawGround([14, 94], [82, 94]),
     drawLevelMark([126, 26]),
     drawWidth('w', band, 131),

@@ -11,20 +11,14 @@ import {
   getAngle,
   getDistance,
   getPolarPoint,
-  rotateMarks,
   rotatePoints,
   spreadValues,
-  translateMarks,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow, buildStone} from '../parts.js';
+import {buildBlockRow, buildStone, placeOnSlope} from '../../parts/index.js';
 
 // A facing is drawn flat, with its face on y = 0 from x = 0 at the toe to
 // x = length at the crest. drawFacedSlope rotates it onto the slope.
-
-function buildFacingUnits({length, thickness}, count, gap) {
-  return buildBlockRow([0, 0], [length, 0], {thickness, count, gap});
-}
 
 export function drawWedgeBlocks({length, thickness}) {
   const pitch = length / 6;
@@ -43,16 +37,10 @@ export function drawWedgeBlocks({length, thickness}) {
   ];
 }
 
-export function drawFlatBlocks(size) {
-  return buildFacingUnits(size, 7).map(drawOutline);
-}
-
-export function drawLinkedBlocks(size) {
-  const wireY = size.thickness / 2;
-  return [
-    buildFacingUnits(size, 7, 6).map(drawOutline),
-    drawThinLine([0, wireY], [size.length, wireY]),
-  ];
+export function drawFlatBlocks({length, thickness}) {
+  return buildBlockRow([0, 0], [length, 0], {thickness, count: 7}).map(
+    drawOutline,
+  );
 }
 
 export function drawNaturalStones({length, thickness}) {
@@ -61,11 +49,6 @@ export function drawNaturalStones({length, thickness}) {
   return spreadValues(radius, length - radius, count).map((x, index) =>
     drawOutline(buildStone([x, radius], radius * 1.1, index)),
   );
-}
-
-/** Moves marks from facing coordinates onto the slope from toe to crest. */
-export function placeOnSlope(marks, toe, crest) {
-  return translateMarks(rotateMarks(marks, getAngle(toe, crest)), toe);
 }
 
 /**

@@ -15,7 +15,7 @@ import {
   spreadValues,
   transformMarks,
 } from '../../drawing/index.js';
-import {drawRoller} from '../parts.js';
+import {drawRoller} from '../../parts/index.js';
 import {drawCourse, stackCourses} from './courses.js';
 
 const SUBGRADE_Y = 120;

@@ -12,7 +12,7 @@ import {
   drawThinOutline,
   spreadValues,
 } from '../../drawing/index.js';
-import {buildBlockRow} from '../parts.js';
+import {buildBlockRow} from '../../parts/index.js';
 
 // A course has a thickness and either hatch materials or a drawTexture function.
 export const SUBBASE = {thickness: 21, materials: ['gravel']};
@@ -67,7 +67,7 @@ function drawReinforcedSlab({left, top, right, bottom}) {
 }
 
 /** The outline has a vertex on the centre line, where the camber peaks. */
-export function buildCourseOutline({left, top, right, bottom}) {
+function buildCourseOutline({left, top, right, bottom}) {
   const xValues =
     left < CENTER_X && right > CENTER_X
       ? [left, CENTER_X, right]

@@ -3,26 +3,23 @@ import {
   buildRectangle,
   drawBothSides,
   drawDashedLine,
-  drawDot,
   drawExtrusion,
   drawGround,
   drawHeavyLine,
   drawHeight,
   drawLine,
   drawSection,
-  drawThinOutline,
   drawThinSection,
   drawWidth,
-  getPolarPoint,
   maskMarks,
-  spreadValues,
 } from '../../drawing/index.js';
 import {
-  buildISection,
   drawBedding,
+  drawDeckGirders,
   drawExtrusionLength,
+  drawMillingDrum,
   drawPipeSection,
-} from '../parts.js';
+} from '../../parts/index.js';
 import {
   BINDER_COURSE,
   DENSE_SURFACE,
@@ -31,20 +28,6 @@ import {
   drawCourse,
   stackCourses,
 } from './courses.js';
-
-export function drawMillingDrum(center, radius) {
-  const teeth = spreadValues(0, 330, 12).map(angle =>
-    drawLine(
-      getPolarPoint(center, radius - 5, angle),
-      getPolarPoint(center, radius, angle + 10),
-    ),
-  );
-  return [
-    drawThinOutline(buildCircle(center, radius - 5)),
-    drawDot(center),
-    teeth,
-  ];
-}
 
 export function drawMilledSurface() {
   const cut = buildRectangle(42, 66, 150, 82);
@@ -114,11 +97,7 @@ export function drawDeckWaterproofing() {
   const lap = buildRectangle(78, 73, 118, 80);
   return [
     drawThinSection(deck, 'concrete'),
-    [48, 152].map(x =>
-      drawThinOutline(
-        buildISection({center: [x, 121], width: 22, height: 30, thickness: 3}),
-      ),
-    ),
+    drawDeckGirders([48, 152], {top: 106, height: 30}),
     drawHeavyLine([12, 80], [118, 80]),
     drawHeavyLine([78, 74], [120, 74], [128, 80], [170, 80]),
     drawPipeSection([170, 67], 13, 7),

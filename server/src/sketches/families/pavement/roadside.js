@@ -19,7 +19,7 @@ import {
   drawWidth,
   translateMarks,
 } from '../../drawing/index.js';
-import {drawExtrusionLength, drawJointedExtrusion} from '../parts.js';
+import {drawExtrusionLength, drawJointedExtrusion} from '../../parts/index.js';
 import {
   BINDER_COURSE,
   DENSE_SURFACE,

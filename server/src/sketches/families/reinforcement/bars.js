@@ -6,7 +6,6 @@ import {
   buildEllipse,
   buildRectangle,
   buildSymmetricShape,
-  closePolygon,
   drawBothSides,
   drawDashedLine,
   drawDot,
@@ -17,14 +16,16 @@ import {
   drawThinLine,
   drawThinOutline,
   drawWidth,
-  listSegments,
   mirrorPoints,
   spreadPoints,
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {drawBarRing} from '../foundations/piles.js';
-import {drawBedding} from '../parts.js';
+import {
+  drawBarRing,
+  drawBedding,
+  listPerimeterBars,
+} from '../../parts/index.js';
 
 function drawBars(positions) {
   return positions.map(position => drawDot(position, 2.8));
@@ -62,45 +63,49 @@ export function drawWallBars() {
   ];
 }
 
-/** position is 'base' for a slab on the ground or 'top' for a slab on walls. */
-export function drawSlabBars({position}) {
-  const isBase = position === 'base';
-  const baseSlab = buildSymmetricShape([
+function drawSlabBars(slab) {
+  const upperBars = spreadPoints([40, 76], [160, 76], 7);
+  return [
+    drawThinOutline(slab),
+    [72, 92].map(y => drawLine([32, y], [168, y])),
+    drawBars([...upperBars, ...translatePoints(upperBars, [0, 12])]),
+    drawWidth('d', upperBars.slice(0, 2), 48),
+    drawHeight('t', buildRectangle(32, 60, 172, 72), 186),
+  ];
+}
+
+export function drawBaseSlabBars() {
+  const slab = buildSymmetricShape([
     [22, 104],
     [22, 60],
     [86, 60],
     [86, 24],
   ]);
-  const topSlab = buildSymmetricShape([
+  const starterBar = drawLine([93, 16], [93, 96], [72, 96]);
+  return [
+    drawSlabBars(slab),
+    drawBothSides(starterBar),
+    drawBedding(slab, {thickness: 10}),
+  ];
+}
+
+export function drawTopSlabBars() {
+  const slab = buildSymmetricShape([
     [22, 60],
     [22, 140],
     [46, 140],
     [46, 116],
     [58, 104],
   ]);
-  const upperBars = spreadPoints([40, 76], [160, 76], 7);
-  const starterBar = isBase
-    ? drawLine([93, 16], [93, 96], [72, 96])
-    : drawLine([32, 72], [32, 136]);
-  return [
-    drawThinOutline(isBase ? baseSlab : topSlab),
-    isBase
-      ? drawBedding(baseSlab, {thickness: 10})
-      : drawBothSides(drawLine([34, 118], [68, 84])),
-    [72, 92].map(y => drawLine([32, y], [168, y])),
-    drawBars([...upperBars, ...translatePoints(upperBars, [0, 12])]),
-    drawBothSides(starterBar),
-    drawWidth('d', upperBars.slice(0, 2), 48),
-    drawHeight('t', buildRectangle(32, 60, 172, 72), 186),
-  ];
+  const wallBar = drawLine([32, 72], [32, 136]);
+  const haunchBar = drawLine([34, 118], [68, 84]);
+  return [drawSlabBars(slab), drawBothSides([wallBar, haunchBar])];
 }
 
 export function drawColumnBars() {
   const column = buildRectangle(48, 30, 152, 134);
   const corners = buildRectangle(65, 47, 135, 117);
-  const bars = listSegments(closePolygon(corners)).flatMap(side =>
-    spreadPoints(...side, 4).slice(1),
-  );
+  const bars = listPerimeterBars(corners, 3);
   return [
     drawThinOutline(column),
     drawOutline(buildChamferedRectangle(61, 43, 139, 121, 3)),

@@ -23,7 +23,7 @@ import {
   drawBedding,
   drawExtrusionLength,
   drawJointedExtrusion,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 const WALL_TOP = 30;
 const WALL_BOTTOM = 118;

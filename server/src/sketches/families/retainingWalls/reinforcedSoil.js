@@ -23,7 +23,7 @@ import {
   spreadPoints,
   spreadValues,
 } from '../../drawing/index.js';
-import {buildBlockRow} from '../parts.js';
+import {buildBlockRow} from '../../parts/index.js';
 
 export function drawSteelStrip(start, end) {
   const ribs = spreadPoints(start, end, 11)

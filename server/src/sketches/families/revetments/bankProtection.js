@@ -1,5 +1,5 @@
 import {
-  buildArc,
+  buildCapsule,
   buildChamferedRectangle,
   buildCircle,
   buildRectangle,
@@ -21,7 +21,7 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow, drawExtrusionLength} from '../parts.js';
+import {buildBlockRow, drawExtrusionLength} from '../../parts/index.js';
 
 export function drawGabionMattress({length, thickness}) {
   return buildBlockRow([0, 0], [length, 0], {thickness, count: 4}).map(cell =>
@@ -30,11 +30,7 @@ export function drawGabionMattress({length, thickness}) {
 }
 
 export function drawCylinderGabion({length, thickness}) {
-  const radius = thickness / 2;
-  const basket = [
-    ...buildArc([radius, radius], radius, 90, 270),
-    ...buildArc([length - radius, radius], radius, 270, 450),
-  ];
+  const basket = buildCapsule(0, 0, length, thickness);
   return [
     drawSection(basket, 'stabilized'),
     [0.2, 0.8].map(ratio =>

@@ -1,14 +1,11 @@
 import {
   CENTER_X,
-  buildChamferedRectangle,
   buildCircle,
   buildCurve,
-  buildEllipse,
   buildMember,
   buildRectangle,
   buildSymmetricShape,
   buildTrapezoid,
-  drawBothSides,
   drawDot,
   drawExtrusion,
   drawGround,
@@ -18,8 +15,8 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
+  drawRungs,
   drawSection,
-  drawSolid,
   drawThinLine,
   drawThinOutline,
   drawThinSection,
@@ -28,10 +25,13 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
+import {
+  buildStone,
+  drawExtrusionLength,
+  drawGrabBucket,
+  drawMillingDrum,
+} from '../../parts/index.js';
 import {drawCastChannel} from '../drainage/ditches.js';
-import {drawPit} from '../drainage/pits.js';
-import {buildStone, drawExtrusionLength, drawRungs} from '../parts.js';
-import {drawMillingDrum} from '../pavement/resurfacing.js';
 
 export function drawSuctionGear() {
   const cutter = [122, 102];
@@ -52,18 +52,12 @@ export function drawSuctionGear() {
 }
 
 export function drawGrabGear() {
-  const ropeX = 118;
-  const jaw = [
-    [ropeX, 84],
-    [103, 93],
-    [104, 105],
-    [114, 109],
-    [112, 96],
-  ];
+  const boomTip = [118, 10];
+  const hinge = [118, 84];
   return [
-    drawHeavyLine([62, 36], [ropeX, 10]),
-    drawThinLine([44, 26], [ropeX, 10], [ropeX, 84]),
-    drawBothSides(drawOutline(jaw), ropeX),
+    drawHeavyLine([62, 36], boomTip),
+    drawThinLine([44, 26], boomTip, hinge),
+    drawGrabBucket(hinge),
   ];
 }
 
@@ -152,20 +146,6 @@ export function drawLeveeConduit() {
     drawThinSection(buildRectangle(76, 73, 124, 99), 'sand', {holes: ducts}),
     ducts.map(drawOutline),
     drawLength('t', [110, 42], [110, 79], 0),
-  ];
-}
-
-export function drawFiberHandhole() {
-  const spareCable = [14, 19].map(radius =>
-    drawThinOutline(buildEllipse([CENTER_X, 68], radius + 4, radius)),
-  );
-  const spliceClosure = drawSolid(buildChamferedRectangle(86, 86, 114, 96, 3));
-  return [
-    drawPit({
-      cover: 'lid',
-      fittings: [spareCable, spliceClosure, drawLine([44, 91], [156, 91])],
-    }),
-    drawLevelMark([137, 34]),
   ];
 }
 

@@ -1,5 +1,5 @@
 import {
-  buildArc,
+  buildCapsule,
   buildCurve,
   buildRectangle,
   drawBothSides,
@@ -18,7 +18,7 @@ import {
   drawWidth,
   maskMarks,
 } from '../../drawing/index.js';
-import {drawBedding} from '../parts.js';
+import {drawBedding} from '../../parts/index.js';
 
 export function drawPumpStation() {
   const sump = [
@@ -59,10 +59,7 @@ export function drawPumpStation() {
 export function drawFuelTankVault() {
   const vault = buildRectangle(44, 34, 156, 118);
   const chamber = buildRectangle(54, 44, 146, 108);
-  const tank = [
-    ...buildArc([82, 78], 20, 90, 270),
-    ...buildArc([118, 78], 20, 270, 450),
-  ];
+  const tank = buildCapsule(62, 58, 138, 98);
   return [
     drawSection(vault, 'concrete', {holes: [chamber]}),
     drawHatch(chamber, 'sand', {holes: [tank]}),

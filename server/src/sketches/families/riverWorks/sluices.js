@@ -17,6 +17,8 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
+  drawRowLines,
+  drawRungs,
   drawSection,
   drawThinLine,
   drawThinOutline,
@@ -29,13 +31,13 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {drawClearance} from '../drainage/culverts.js';
 import {
   buildBlockRow,
-  drawBoltGroup,
+  buildPipeBell,
+  drawClearance,
+  drawDotGrid,
   drawExtrusionLength,
-  drawRungs,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 // A barrel function draws a conduit in profile, between the ends of BARREL.
 const BARREL = buildRectangle(18, 84, 182, 108);
@@ -54,7 +56,10 @@ export function drawPrestressedBarrel() {
   return [
     drawOutline(BARREL),
     drawThinOutline(buildRectangle(18, 77, 182, 115)),
-    drawBoltGroup(buildRectangle(22, 80.5, 178, 111.5), 24, 2),
+    drawDotGrid(buildRectangle(22, 80.5, 178, 111.5), {
+      columnCount: 24,
+      rowCount: 2,
+    }),
     drawLine([CENTER_X, 77], [CENTER_X, 115]),
   ];
 }
@@ -71,19 +76,7 @@ export function drawCorrugatedBarrel() {
 }
 
 export function drawDuctileBarrel() {
-  const bell = [
-    [0, 77],
-    [5, 77],
-    [5, 80],
-    [16, 80],
-    [22, 84],
-    [22, 108],
-    [16, 112],
-    [5, 112],
-    [5, 115],
-    [0, 115],
-  ];
-  const bells = [62, 122].map(x => translatePoints(bell, [x, 0]));
+  const bells = [62, 122].map(x => buildPipeBell([x, 96], 12));
   return [
     maskMarks(drawHeavyLine(...closePolygon(BARREL)), ...bells),
     bells.map(drawOutline),
@@ -175,7 +168,7 @@ export function drawFloodgate({measuredPart}) {
   const {top, right} = getBounds(mirrorPoints(measured));
   return [
     structure,
-    drawRungs([gate[0], gate[3]], [gate[1], gate[2]], 4),
+    drawRowLines(gate, 4),
     drawBothSides([
       drawThinLine([88, 38], [88, 66]),
       drawThinOutline(buildCircle([88, 23], 5)),

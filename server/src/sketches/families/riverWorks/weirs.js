@@ -18,7 +18,7 @@ import {
   scalePoints,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow} from '../parts.js';
+import {buildBlockRow} from '../../parts/index.js';
 
 function buildOgeeWeir() {
   return [

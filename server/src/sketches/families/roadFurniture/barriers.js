@@ -1,6 +1,5 @@
 import {
   CENTER_X,
-  buildChamferedRectangle,
   buildCircle,
   buildMember,
   buildRectangle,
@@ -14,9 +13,10 @@ import {
   drawHeavyLine,
   drawHeight,
   drawLength,
-  drawLevelMark,
   drawLine,
   drawOutline,
+  drawRowLines,
+  drawRungs,
   drawSection,
   drawSolid,
   drawThinLine,
@@ -30,14 +30,13 @@ import {
   spreadPoints,
   spreadValues,
 } from '../../drawing/index.js';
-import {buildUSection} from '../drainage/ditches.js';
-import {drawPit} from '../drainage/pits.js';
 import {
   buildStone,
+  buildUSection,
   drawAdjacentGround,
   drawExtrusionLength,
-  drawRungs,
-} from '../parts.js';
+  drawPaintRoller,
+} from '../../parts/index.js';
 
 export function drawRockfallNet() {
   const net = [
@@ -126,7 +125,7 @@ export function drawNoiseBarrier() {
   const postPositions = spreadValues(32, 176, 4);
   return [
     drawSection(wall, 'clay'),
-    drawRungs([wall[0], wall[3]], [wall[1], wall[2]], 5),
+    drawRowLines(wall, 5),
     postPositions.map(x => drawHeavyLine([x, 31], [x, 108])),
     drawThinSection(buildRectangle(26, 108, 182, 120), 'concrete'),
     drawWidth(
@@ -156,14 +155,6 @@ export function drawNoiseBarrierFooting() {
     drawWidth('w', footing, 131),
     drawHeight('h', footing, 32),
     drawExtrusionLength('L', footing[2], depth),
-  ];
-}
-
-export function drawPaintRoller([x, y]) {
-  return [
-    drawOutline(buildChamferedRectangle(x - 5, y - 15, x + 5, y + 15, 2)),
-    drawLine([x, y + 15], [x, y + 20], [x + 13, y + 20], [x + 13, y]),
-    drawHeavyLine([x + 13, y], [x + 32, y]),
   ];
 }
 
@@ -206,16 +197,5 @@ export function drawCableConduit() {
     [78, 90].map(y => drawOutline(buildRectangle(42, y, 158, y + 7))),
     drawLength('t', [CENTER_X, 36], [CENTER_X, 78], 0, {labelRatio: 0.62}),
     drawWidth('L', buildRectangle(42, 78, 158, 108), 120),
-  ];
-}
-
-export function drawCableHandhole() {
-  const ductMouths = [84, 100, 116].map(x => [
-    drawThinOutline(buildCircle([x, 74], 6)),
-    drawDot([x, 76], 2.4),
-  ]);
-  return [
-    drawPit({cover: 'lid', fittings: ductMouths}),
-    drawLevelMark([137, 34]),
   ];
 }

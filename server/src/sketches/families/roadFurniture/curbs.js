@@ -28,7 +28,7 @@ import {
   drawBedding,
   drawExtrusionLength,
   drawJointedExtrusion,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 function drawRoadEdge(left, right, y) {
   return [
@@ -37,22 +37,38 @@ function drawRoadEdge(left, right, y) {
   ];
 }
 
-export function drawCurbRun({isAsphalt}) {
+function drawCurbRun(section, {material, unitCount}) {
   const depth = [88, -48];
-  const section = isAsphalt
-    ? [[36, 112], ...buildCurve([44, 90], [58, 72], [72, 90]), [80, 112]]
-    : [
-        [44, 68],
-        [68, 68],
-        [74, 74],
-        [80, 112],
-        [44, 112],
-      ];
   return [
-    drawSection(section, isAsphalt ? 'asphalt' : 'concrete'),
-    drawJointedExtrusion(section, depth, isAsphalt ? 1 : 4),
-    drawBedding(section, isAsphalt ? {overhang: 18, material: 'binder'} : {}),
+    drawSection(section, material),
+    drawJointedExtrusion(section, depth, unitCount),
     drawExtrusionLength('L', [80, 112], depth, -19),
+  ];
+}
+
+export function drawConcreteCurb() {
+  const section = [
+    [44, 68],
+    [68, 68],
+    [74, 74],
+    [80, 112],
+    [44, 112],
+  ];
+  return [
+    drawCurbRun(section, {material: 'concrete', unitCount: 4}),
+    drawBedding(section),
+  ];
+}
+
+export function drawAsphaltCurb() {
+  const section = [
+    [36, 112],
+    ...buildCurve([44, 90], [58, 72], [72, 90]),
+    [80, 112],
+  ];
+  return [
+    drawCurbRun(section, {material: 'asphalt', unitCount: 1}),
+    drawBedding(section, {overhang: 18, material: 'binder'}),
   ];
 }
 

@@ -16,6 +16,7 @@ import {
   drawLength,
   drawLine,
   drawOutline,
+  drawRungs,
   drawSection,
   drawSolid,
   drawThinLine,
@@ -30,8 +31,7 @@ import {
   drawAdjacentGround,
   drawExtrusionLength,
   drawPipeSection,
-  drawRungs,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 // Each post function returns its marks and the y of its measured height.
 const GROUND_Y = 100;

@@ -19,8 +19,12 @@ import {
   maskMarks,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow, drawBedding, drawExtrusionLength} from '../parts.js';
-import {drawMillingDrum} from '../pavement/resurfacing.js';
+import {
+  buildBlockRow,
+  drawBedding,
+  drawExtrusionLength,
+  drawMillingDrum,
+} from '../../parts/index.js';
 
 export function drawMillAndOverlay() {
   const overlay = buildRectangle(48, 56, 150, 82);

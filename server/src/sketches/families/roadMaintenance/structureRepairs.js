@@ -2,6 +2,7 @@ import {
   buildArc,
   buildCircle,
   buildRectangle,
+  buildSweptFace,
   buildSymmetricShape,
   closePolygon,
   drawBothSides,
@@ -9,11 +10,13 @@ import {
   drawDashedLine,
   drawDot,
   drawExtrusion,
+  drawHatch,
   drawHeavyLine,
   drawHeight,
   drawLeader,
   drawLine,
   drawOutline,
+  drawRowLines,
   drawSection,
   drawSolid,
   drawThinLine,
@@ -21,18 +24,16 @@ import {
   drawThinSection,
   drawWidth,
   getPolarPoint,
-  listSegments,
   maskMarks,
-  spreadPoints,
   spreadValues,
-  translatePoints,
 } from '../../drawing/index.js';
 import {
   buildBlockRow,
   buildISection,
+  drawDeckGirders,
   drawExtrusionLength,
-  drawRungs,
-} from '../parts.js';
+  listPerimeterBars,
+} from '../../parts/index.js';
 
 export function drawGirderStrengthening() {
   const section = buildISection({
@@ -63,11 +64,7 @@ export function drawSectionRepair() {
   const depth = [48, -52];
   const repair = buildRectangle(48, 78, 108, 98);
   const repairDepth = [26, -28];
-  const repairFace = [
-    repair[0],
-    repair[1],
-    ...translatePoints([repair[1], repair[0]], repairDepth),
-  ];
+  const repairFace = buildSweptFace(repair.slice(0, 2), repairDepth);
   return [
     maskMarks(drawThinSection(member, 'concrete'), repair),
     drawExtrusion(member, depth),
@@ -83,11 +80,7 @@ export function drawCrackFilling() {
   const groove = [[66, 68], ...buildArc([80, 82], 14, 180, 0), [94, 68]];
   const member = buildRectangle(26, 68, 134, 132);
   const depth = [42, -40];
-  const seal = [
-    groove[0],
-    groove.at(-1),
-    ...translatePoints([groove.at(-1), groove[0]], depth),
-  ];
+  const seal = buildSweptFace([groove[0], groove.at(-1)], depth);
   return [
     maskMarks(drawThinSection(member, 'concrete'), groove),
     drawExtrusion(member, depth),
@@ -131,11 +124,7 @@ export function drawCarbonFiberSheets() {
   const crossStrips = [84, 108].map(y => buildRectangle(48, y, 152, y + 10));
   return [
     drawThinSection(buildRectangle(18, 14, 182, 34), 'concrete'),
-    drawBothSides(
-      drawThinOutline(
-        buildISection({center: [34, 49], width: 20, height: 30, thickness: 3}),
-      ),
-    ),
+    drawDeckGirders([34, 166], {top: 34, height: 30}),
     drawHeavyLine([48, 37], [152, 37]),
     drawLeader('t', [96, 38], [108, 52]),
     strips.map(strip => drawSection(strip, 'steel')),
@@ -148,7 +137,8 @@ export function drawCarbonFiberSheets() {
   ];
 }
 
-export function drawPierJacket({isSteel}) {
+/** Draws the existing pier in elevation and plan, and dimensions its jacket. */
+function drawJacketedPier({jacketElevation, jacketPlan, columnPlan}) {
   const pier = buildSymmetricShape(
     [
       [26, 12],
@@ -160,36 +150,40 @@ export function drawPierJacket({isSteel}) {
     ],
     60,
   );
-  const jacket = buildRectangle(isSteel ? 45 : 39, 44, isSteel ? 75 : 81, 120);
-  const planCenter = [142, 80];
-  const core = isSteel
-    ? buildCircle(planCenter, 25)
-    : buildRectangle(124, 62, 160, 98);
-  const shell = isSteel
-    ? buildCircle(planCenter, 30)
-    : buildRectangle(111, 49, 173, 111);
-  const bars = listSegments(
-    closePolygon(buildRectangle(117.5, 55.5, 166.5, 104.5)),
-  ).flatMap(side => spreadPoints(...side, 5).slice(1));
-  const steelMarks = [
-    drawOutline(jacket),
-    drawRungs([jacket[0], jacket[3]], [jacket[1], jacket[2]], 4),
-    drawDashedLine([60, 44], [60, 120]),
-    drawHeavyLine(...closePolygon(shell)),
-    drawLeader('t', getPolarPoint(planCenter, 30, 55), [172, 120]),
-  ];
-  const concreteMarks = [
-    drawSection(jacket, 'mesh'),
-    drawOutline(shell),
-    bars.map(bar => drawDot(bar, 1.8)),
-    drawWidth('t', buildRectangle(160, 98, 173, 111), 121),
-  ];
   return [
-    maskMarks(drawThinOutline(pier), jacket),
-    drawThinSection(core, 'existing'),
-    isSteel ? steelMarks : concreteMarks,
-    drawWidth('w', shell, 37),
-    drawHeight('L', jacket, 20),
+    maskMarks(drawThinOutline(pier), jacketElevation),
+    drawOutline(jacketElevation),
+    drawThinSection(columnPlan, 'existing'),
+    drawWidth('w', jacketPlan, 37),
+    drawHeight('L', jacketElevation, 20),
+  ];
+}
+
+export function drawConcreteJacket() {
+  const jacketElevation = buildRectangle(39, 44, 81, 120);
+  const jacketPlan = buildRectangle(111, 49, 173, 111);
+  const columnPlan = buildRectangle(124, 62, 160, 98);
+  const bars = listPerimeterBars(buildRectangle(117.5, 55.5, 166.5, 104.5), 4);
+  return [
+    drawJacketedPier({jacketElevation, jacketPlan, columnPlan}),
+    drawHatch(jacketElevation, 'mesh'),
+    drawOutline(jacketPlan),
+    bars.map(bar => drawDot(bar, 1.8)),
+    drawWidth('t', [columnPlan[2], jacketPlan[2]], 121),
+  ];
+}
+
+export function drawSteelJacket() {
+  const planCenter = [142, 80];
+  const jacketElevation = buildRectangle(45, 44, 75, 120);
+  const jacketPlan = buildCircle(planCenter, 30);
+  const columnPlan = buildCircle(planCenter, 25);
+  return [
+    drawJacketedPier({jacketElevation, jacketPlan, columnPlan}),
+    drawRowLines(jacketElevation, 4),
+    drawDashedLine([60, 44], [60, 120]),
+    drawHeavyLine(...closePolygon(jacketPlan)),
+    drawLeader('t', getPolarPoint(planCenter, 30, 55), [172, 120]),
   ];
 }
 
@@ -207,11 +201,7 @@ export function drawDeckThickening() {
   return [
     drawThinSection(deck, 'existing'),
     drawSection(addedLayer, 'concrete'),
-    [46, 94, 142].map(x =>
-      drawThinOutline(
-        buildISection({center: [x, 104], width: 22, height: 40, thickness: 3}),
-      ),
-    ),
+    drawDeckGirders([46, 94, 142], {top: 84, height: 40}),
     drawWidth('w', addedLayer, 30),
     drawHeight('t', addedLayer, 180),
   ];

@@ -25,14 +25,14 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildFingerPlates} from '../bridgeSuperstructure/jointsAndBearings.js';
 import {
+  buildFingerPlates,
   buildISection,
-  drawBoltGroup,
+  drawDotGrid,
   drawExtrusionLength,
   drawLattice,
   drawPipeSection,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 export function drawCastBearing() {
   const upperShoe = buildSymmetricShape([
@@ -164,7 +164,10 @@ export function drawFingerJointUnit() {
     plates.map(drawOutline),
     drawBothSides([
       anchors,
-      drawBoltGroup(buildRectangle(52, 40, 52, 112), 1, 5),
+      drawDotGrid(buildRectangle(52, 40, 52, 112), {
+        columnCount: 1,
+        rowCount: 5,
+      }),
     ]),
     drawHeight('ℓ', plates.flat(), 190),
     drawWidth('w', plates.flat(), 19),
@@ -196,7 +199,10 @@ export function drawRailingUnit() {
   const posts = [38, 100, 162].map(x => [
     drawOutline(buildRectangle(x - 5, 44, x + 5, 112)),
     drawHeavyLine([x - 13, 113], [x + 13, 113]),
-    drawBoltGroup(buildRectangle(x, 53.5, x, 81.5), 1, 2),
+    drawDotGrid(buildRectangle(x, 53.5, x, 81.5), {
+      columnCount: 1,
+      rowCount: 2,
+    }),
   ]);
   return [
     maskMarks(posts, ...rails),

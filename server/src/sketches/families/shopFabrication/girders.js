@@ -5,6 +5,7 @@ import {
   buildTrapezoid,
   drawBothSides,
   drawCenterLine,
+  drawColumnLines,
   drawDashedLine,
   drawDot,
   drawExtrusion,
@@ -26,17 +27,16 @@ import {
 } from '../../drawing/index.js';
 import {
   buildISection,
-  drawBoltGroup,
+  drawDotGrid,
   drawExtrusionLength,
-  drawRungs,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 function drawPlateGirder(outline, stiffenerCount) {
   const [topLeft, topRight, bottomRight, bottomLeft] = outline;
   return [
     drawHeavyLine(topLeft, topRight),
     drawHeavyLine(bottomLeft, bottomRight),
-    drawRungs([topLeft, topRight], [bottomLeft, bottomRight], stiffenerCount),
+    drawColumnLines(outline, stiffenerCount),
   ];
 }
 
@@ -53,11 +53,12 @@ export function drawTrialAssembly() {
   ]);
   return [
     blocks.map(block => drawPlateGirder(block, 4)),
-    soffit
-      .slice(1, 3)
-      .map(([x, y]) =>
-        drawBoltGroup(buildRectangle(x - 4, y - 21, x + 4, y - 6), 2, 4),
-      ),
+    soffit.slice(1, 3).map(([x, y]) =>
+      drawDotGrid(buildRectangle(x - 4, y - 21, x + 4, y - 6), {
+        columnCount: 2,
+        rowCount: 4,
+      }),
+    ),
     soffit.map(([x, y]) =>
       drawThinOutline(
         buildTrapezoid({
@@ -87,7 +88,13 @@ export function drawGirderMember() {
   return [
     drawSolid(section),
     drawPlateGirder(girder, 5),
-    drawBothSides(drawBoltGroup(buildRectangle(80, 58, 87, 98), 2, 6), 132),
+    drawBothSides(
+      drawDotGrid(buildRectangle(80, 58, 87, 98), {
+        columnCount: 2,
+        rowCount: 6,
+      }),
+      132,
+    ),
     drawWidth('w', section, 34),
     drawHeight('h', section, 17),
     drawWidth('ℓ', girder, 34),

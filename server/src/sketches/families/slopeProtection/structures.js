@@ -32,8 +32,7 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {placeOnSlope} from '../masonry/facings.js';
-import {buildStone} from '../parts.js';
+import {buildStone, drawGroundAnchor, placeOnSlope} from '../../parts/index.js';
 import {
   FACE_HEIGHT,
   FACE_WIDTH,
@@ -42,33 +41,39 @@ import {
   projectFacePoints,
 } from './vegetation.js';
 
-export function drawCastFrame() {
-  return listFaceCells(3, 3, 4).map(({outline}) =>
-    drawSection(outline, 'gravel'),
+function drawCastFrame() {
+  return listFaceCells({columnCount: 3, rowCount: 3, inset: 4}).map(
+    ({outline}) => drawSection(outline, 'gravel'),
   );
 }
 
-export function drawSprayedFrame() {
-  return listFaceCells(3, 3, 4).map(({outline}) => {
-    const {left, top, right, bottom} = getBounds(outline);
-    return drawSection(
-      buildChamferedRectangle(left, top, right, bottom, 4),
-      'mesh',
-    );
-  });
+function drawSprayedFrame() {
+  return listFaceCells({columnCount: 3, rowCount: 3, inset: 4}).map(
+    ({outline}) => {
+      const {left, top, right, bottom} = getBounds(outline);
+      return drawSection(
+        buildChamferedRectangle(left, top, right, bottom, 4),
+        'mesh',
+      );
+    },
+  );
 }
 
 export function drawPrecastFrame() {
-  return listFaceCells(3, 2).map(({outline, center}) => [
-    drawLine(outline[0], outline[2]),
-    drawLine(outline[1], outline[3]),
-    drawSolid(scalePoints(outline, 0.2, center)),
-  ]);
+  return listFaceCells({columnCount: 3, rowCount: 2}).map(
+    ({outline, center}) => [
+      drawLine(outline[0], outline[2]),
+      drawLine(outline[1], outline[3]),
+      drawSolid(scalePoints(outline, 0.2, center)),
+    ],
+  );
 }
 
 export function drawRopeNet() {
   const boulders = [buildStone([36, 28], 15), buildStone([76, 54], 17, 2)];
-  const anchors = listFaceCells(3, 2).map(({center}) => center);
+  const anchors = listFaceCells({columnCount: 3, rowCount: 2}).map(
+    ({center}) => center,
+  );
   return [
     boulders.map(boulder => drawThinSection(boulder, 'sand')),
     anchors.slice(0, 3).map(([x]) => drawLine([x, 0], [x, FACE_HEIGHT])),
@@ -157,16 +162,6 @@ function drawAnchorDimensions(head, tip, offset) {
     drawCenterLine(head, [x + 66, y]),
     drawAngle('θ', head, 50, 0, getAngle(head, tip)),
     drawLength('d', head, designHead, 22),
-  ];
-}
-
-/** Draws a tendon with a grouted bond length, from head to tip. */
-export function drawGroundAnchor(head, tip) {
-  const bondStart = interpolatePoint(head, tip, 0.6);
-  return [
-    drawLine(interpolatePoint(head, tip, -0.12), tip),
-    drawThinOutline(buildMember([head, bondStart], 6)),
-    drawSection(buildMember([bondStart, tip], 13), 'sand'),
   ];
 }
 

@@ -32,7 +32,7 @@ export function projectFacePoints(points) {
 }
 
 /** Returns {outline, center, row, column} for each cell of a grid on the face. */
-export function listFaceCells(columnCount, rowCount, inset = 0) {
+export function listFaceCells({columnCount, rowCount, inset = 0}) {
   const width = FACE_WIDTH / columnCount;
   const height = FACE_HEIGHT / rowCount;
   return Array.from({length: columnCount * rowCount}, (_, index) => {
@@ -71,14 +71,13 @@ export function drawSeedSpray() {
 }
 
 export function drawFullSod() {
-  return listFaceCells(4, 4).map(({outline, center}) => [
-    drawThinOutline(outline),
-    drawTuft(center),
-  ]);
+  return listFaceCells({columnCount: 4, rowCount: 4}).map(
+    ({outline, center}) => [drawThinOutline(outline), drawTuft(center)],
+  );
 }
 
 export function drawCheckerSod() {
-  return listFaceCells(5, 4)
+  return listFaceCells({columnCount: 5, rowCount: 4})
     .filter(({row, column}) => (row + column) % 2 === 0)
     .map(({outline, center}) => [
       drawSection(outline, 'sand'),
@@ -129,7 +128,7 @@ export function drawSeedMat() {
 }
 
 export function drawPlantingHoles() {
-  return listFaceCells(7, 4)
+  return listFaceCells({columnCount: 7, rowCount: 4})
     .filter(({row, column}) => (row + column) % 2 === 0)
     .map(({center: [x, y]}) => [
       drawOutline(buildEllipse([x, y + 3], 5.5, 3.5)),

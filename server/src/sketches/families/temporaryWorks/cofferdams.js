@@ -20,7 +20,7 @@ import {
   offsetPolyline,
   spreadPoints,
 } from '../../drawing/index.js';
-import {drawLinkedBlocks, placeOnSlope} from '../masonry/facings.js';
+import {drawLinkedBlocks, placeOnSlope} from '../../parts/index.js';
 
 export function drawEarthCofferdam() {
   const fill = buildTrapezoid({

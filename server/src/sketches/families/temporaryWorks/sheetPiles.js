@@ -23,8 +23,12 @@ import {
   translateMarks,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow, buildISection, drawAdjacentGround} from '../parts.js';
-import {drawGroundAnchor} from '../slopeProtection/structures.js';
+import {
+  buildBlockRow,
+  buildISection,
+  drawAdjacentGround,
+  drawGroundAnchor,
+} from '../../parts/index.js';
 
 // A plan function draws a wall along y = 0, from x = 0 to PLAN_LENGTH.
 const PLAN_LENGTH = 96;

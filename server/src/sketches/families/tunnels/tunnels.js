@@ -28,8 +28,7 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {drawPerforatedPipe} from '../drainage/pits.js';
-import {drawExtrusionLength} from '../parts.js';
+import {drawExtrusionLength, drawPerforatedPipe} from '../../parts/index.js';
 
 const ARCH_CENTER = [CENTER_X, 80];
 const FLOOR_Y = 116;

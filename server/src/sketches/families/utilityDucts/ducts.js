@@ -9,7 +9,6 @@ import {
   drawBothSides,
   drawBreakLine,
   drawDashedOutline,
-  drawDot,
   drawExtrusion,
   drawGround,
   drawHeavyLine,
@@ -26,29 +25,20 @@ import {
   mirrorPoints,
   spreadPoints,
 } from '../../drawing/index.js';
-import {drawClearance} from '../drainage/culverts.js';
-import {drawPit} from '../drainage/pits.js';
 import {
   buildBlockRow,
   drawBedding,
+  drawCableRacks,
+  drawClearance,
   drawExtrusionLength,
   drawJointedExtrusion,
-} from '../parts.js';
+} from '../../parts/index.js';
 
 const BODY = buildRectangle(40, 44, 160, 118);
 const CELLS = [
   buildChamferedRectangle(50, 54, 108, 108, 5),
   buildChamferedRectangle(116, 54, 150, 108, 5),
 ];
-
-/** Draws cable shelves that project to the left of a wall at x. */
-export function drawCableRacks(x, levels) {
-  return levels.map(y => [
-    drawThinLine([x, y], [x - 16, y], [x - 16, y - 3]),
-    drawDot([x - 5, y - 3], 2.4),
-    drawDot([x - 11, y - 3], 2.4),
-  ]);
-}
 
 function drawDuctContext() {
   return [
@@ -189,15 +179,5 @@ export function drawAccessBox() {
     drawSolid(buildRectangle(74, 24, 126, 28)),
     drawBedding(buildRectangle(39, 114, 161, 123)),
     drawLevelMark([CENTER_X, 114]),
-  ];
-}
-
-export function drawServiceHandhole() {
-  return [
-    drawPit({
-      cover: 'lid',
-      fittings: drawBothSides(drawCableRacks(130, [60, 74, 88])),
-    }),
-    drawLevelMark([CENTER_X, 102]),
   ];
 }

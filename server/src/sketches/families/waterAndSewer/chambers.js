@@ -25,8 +25,7 @@ import {
   maskMarks,
   spreadValues,
 } from '../../drawing/index.js';
-import {buildUSection} from '../drainage/ditches.js';
-import {buildBlockRow, drawBedding} from '../parts.js';
+import {buildBlockRow, buildUSection, drawBedding} from '../../parts/index.js';
 
 const SURFACE_Y = 18;
 const FLOOR_Y = 116;

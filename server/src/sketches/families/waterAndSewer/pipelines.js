@@ -18,6 +18,7 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
+  drawRowLines,
   drawSection,
   drawSolid,
   drawThinLine,
@@ -32,9 +33,12 @@ import {
   offsetPolyline,
   spreadPoints,
 } from '../../drawing/index.js';
-import {buildUSection} from '../drainage/ditches.js';
-import {drawEccentricity} from '../foundations/piles.js';
-import {buildBlockRow, drawPipeSection, drawRungs} from '../parts.js';
+import {
+  buildBlockRow,
+  buildUSection,
+  drawEccentricity,
+  drawPipeSection,
+} from '../../parts/index.js';
 
 const SURFACE_Y = 22;
 
@@ -156,7 +160,7 @@ export function drawShieldLining() {
     drawLevelMark([54, 109]),
     rings.map((ring, index) => [
       drawOutline(ring),
-      drawRungs([ring[0], ring[3]], [ring[1], ring[2]], 3 + (index % 2)),
+      drawRowLines(ring, 3 + (index % 2)),
     ]),
     drawThinSection(buildRectangle(166, 51, 186, 101), 'existing'),
     drawLine(...buildWave([189, 51], [189, 101], {amplitude: 2, waveCount: 6})),

@@ -14,6 +14,7 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
+  drawRowLines,
   drawSection,
   drawSolid,
   drawThinOutline,
@@ -21,8 +22,12 @@ import {
   drawWidth,
   maskMarks,
 } from '../../drawing/index.js';
-import {buildUSection} from '../drainage/ditches.js';
-import {buildBlockRow, drawPipeSection, drawRungs} from '../parts.js';
+import {
+  buildBlockRow,
+  buildPipeBell,
+  buildUSection,
+  drawPipeSection,
+} from '../../parts/index.js';
 
 const SURFACE_Y = 24;
 const FLOOR_Y = 118;
@@ -68,7 +73,7 @@ export function drawTrenchBackfill() {
   return [
     drawTrenchWalls(),
     drawSection(backfill, 'soil'),
-    drawRungs([backfill[0], backfill[3]], [backfill[1], backfill[2]], 4),
+    drawRowLines(backfill, 4),
     drawHatch(buildRectangle(62, 88, 138, FLOOR_Y), 'sand', {
       holes: [buildCircle(pipeCenter, 12)],
     }),
@@ -119,27 +124,17 @@ export function drawTrenchReinstatement({isPermanent}) {
   ];
 }
 
-export function drawWaterMain({isPolyethylene}) {
-  const center = [66, 106];
-  const barrel = buildCircle(center, 15);
-  const axis = isPolyethylene
-    ? buildCurve([104, 112], [150, 116], [190, 90])
-    : [
-        [104, 106],
-        [190, 106],
-      ];
-  const socket = [
-    [134, 93],
-    [140, 93],
-    [140, 96],
-    [156, 96],
-    [164, 99],
-    [164, 113],
-    [156, 116],
-    [140, 116],
-    [140, 119],
-    [134, 119],
+export function drawDuctileIronPipe(center) {
+  const bell = buildPipeBell([136, 106], 8);
+  return [
+    drawPipeSection(center, 15, 4),
+    maskMarks(drawThinOutline(buildRectangle(104, 98, 190, 114)), bell),
+    drawOutline(bell),
   ];
+}
+
+export function drawPolyethylenePipe(center) {
+  const axis = buildCurve([104, 112], [150, 116], [190, 90]);
   const coupler = buildMember(
     [
       [126, 112],
@@ -150,19 +145,24 @@ export function drawWaterMain({isPolyethylene}) {
   const fusionTerminals = [130, 146].map(x =>
     drawHeavyLine([x, 100], [x - 1, 93]),
   );
-  const joint = isPolyethylene ? coupler : socket;
+  return [
+    drawHeavyLine(...closePolygon(buildCircle(center, 15))),
+    maskMarks(drawThinOutline(buildMember(axis, 14)), coupler),
+    drawOutline(coupler),
+    fusionTerminals,
+  ];
+}
+
+/** drawPipe draws the pipe in section around a centre, with a detail of its joint. */
+export function drawWaterMain({drawPipe}) {
+  const center = [66, 106];
   return [
     drawThinSection(buildRectangle(18, 42, 146, 50), 'asphalt'),
     drawGround([18, 50], [146, 50]),
     drawThinOutline(
       buildUSection({left: 146, top: 42, right: 176, bottom: 68, thickness: 5}),
     ),
-    isPolyethylene
-      ? drawHeavyLine(...closePolygon(barrel))
-      : drawPipeSection(center, 15, 4),
-    maskMarks(drawThinOutline(buildMember(axis, 14)), joint),
-    drawOutline(joint),
-    isPolyethylene && fusionTerminals,
+    drawPipe(center),
     drawWidth('w', [center, [146, 42]], 29),
     drawHeight('H', buildRectangle(60, 42, 66, 91), 34),
   ];
