@@ -17,22 +17,26 @@ function changesDesignValue(row, point) {
   );
 }
 
-/** Counts what `mergePoints` would do with the same `item` and `rows`. */
+/**
+ * Counts what `mergePoints` would do with the same `item` and `rows`.
+ * `previousValues` maps the label of each changed row to the design value that it replaces.
+ */
 export function summarizeMerge(item, rows) {
   const pointsByKey = indexByLabel(item.points);
   let addedCount = 0;
-  let changedCount = 0;
+  const previousValues = new Map();
   for (const row of rows) {
     const point = pointsByKey.get(normalizeLabel(row.label));
     if (point === undefined) {
       addedCount += 1;
     } else if (changesDesignValue(row, point)) {
-      changedCount += 1;
+      previousValues.set(row.label, point.designValue);
     }
   }
   return {
     addedCount,
-    changedCount,
+    changedCount: previousValues.size,
+    previousValues,
     pointCount: item.points.length + addedCount,
   };
 }

@@ -49,6 +49,7 @@ test('summarizeMerge counts new points and numerically different design values',
   expect(summarizeMerge(item, rows)).toEqual({
     addedCount: 1,
     changedCount: 1,
+    previousValues: new Map([['No.2', '7000']]),
     pointCount: 3,
   });
 });

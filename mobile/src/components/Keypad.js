@@ -1,5 +1,7 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {useServices} from '../hooks/useServices.js';
 import {createStyles, RADII, SIZES, SPACING} from '../theme/index.js';
@@ -33,6 +35,31 @@ function Key({onPress, style, ...touchableProps}) {
   );
 }
 
+const NumberKeys = memo(function NumberKeys({onKey}) {
+  const {t} = useTranslation('measurements');
+  const styles = useStyles();
+  const keyLabels = {sign: t('keypad.sign'), '.': t('keypad.decimalPoint')};
+  return (
+    <View style={styles.numberKeys}>
+      {KEY_ROWS.map(keys => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map(key => (
+            <Key
+              key={key}
+              label={keyLabels[key] ?? key}
+              style={styles.numberKey}
+              onPress={() => onKey(key)}>
+              <Text isBold size="headline">
+                {key === 'sign' ? '±' : key}
+              </Text>
+            </Key>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
 /**
  * Number keys for gloved hands, with the sign key that iOS's number pad lacks.
  * `onKey` receives the keys of `applyKey`. `primaryAction` and the optional
@@ -41,27 +68,11 @@ function Key({onPress, style, ...touchableProps}) {
 export function Keypad({primaryAction, secondaryAction, onKey}) {
   const {t} = useTranslation('measurements');
   const styles = useStyles();
-  const keyLabels = {sign: t('keypad.sign'), '.': t('keypad.decimalPoint')};
+  const handleKey = useLatestCallback(onKey);
 
   return (
     <View style={styles.row}>
-      <View style={styles.numberKeys}>
-        {KEY_ROWS.map(keys => (
-          <View key={keys[0]} style={styles.row}>
-            {keys.map(key => (
-              <Key
-                key={key}
-                label={keyLabels[key] ?? key}
-                style={styles.numberKey}
-                onPress={() => onKey(key)}>
-                <Text isBold size="headline">
-                  {key === 'sign' ? '±' : key}
-                </Text>
-              </Key>
-            ))}
-          </View>
-        ))}
-      </View>
+      <NumberKeys onKey={handleKey} />
       <View style={styles.actionKeys}>
         <Key label={t('keypad.backspace')} onPress={() => onKey('backspace')}>
           <Icon name="backspace-outline" size="large" />
@@ -79,6 +90,7 @@ export function Keypad({primaryAction, secondaryAction, onKey}) {
         )}
         <Key
           label={primaryAction.title}
+          isDisabled={primaryAction.isDisabled}
           style={styles.primaryKey}
           onPress={primaryAction.onPress}>
           <Icon name={primaryAction.icon} size="hero" color="onAccent" />

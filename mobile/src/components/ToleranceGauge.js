@@ -53,21 +53,30 @@ export function ToleranceGauge({item, difference}) {
     right: formatPercent(1 - getFraction(standardMax ?? Infinity)),
   };
 
+  const ticks = bounds.map(value => ({
+    value,
+    label: formatDifference(item, value),
+  }));
+  // Off the centre, the label of zero could overlap a bound's.
+  if (start === -end && bounds.every(bound => Number(bound) !== 0)) {
+    ticks.push({value: 0, label: '0'});
+  }
+
   return (
     <View aria-hidden style={styles.gauge}>
       <View style={styles.track}>
         <View style={[styles.passingZone, passingZone]} />
       </View>
       <View style={[styles.zeroTick, getPosition(0)]} />
-      {bounds.map((bound, index) => (
+      {ticks.map(({value, label}, index) => (
         <Text
           key={index}
           size="caption"
           color="textMuted"
           align="center"
           maxFontSizeMultiplier={1}
-          style={[styles.tickLabel, getPosition(bound)]}>
-          {formatDifference(item, bound)}
+          style={[styles.tickLabel, getPosition(value)]}>
+          {label}
         </Text>
       ))}
       {difference !== null && (

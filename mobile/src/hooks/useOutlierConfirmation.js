@@ -17,7 +17,12 @@ export function useOutlierConfirmation() {
   const {confirm} = useDialogs();
   const {haptics} = useServices();
 
-  return function confirmOutlier(item, point, field) {
+  return function confirmOutlier(
+    item,
+    point,
+    field,
+    {cancelTitle = t('outlier.retype')} = {},
+  ) {
     const {difference} = evaluatePoint(item, point);
     const value = formatValue(point[field]);
     haptics.playWarning();
@@ -31,7 +36,7 @@ export function useOutlierConfirmation() {
         standard: formatStandard(item, i18n.language),
       }),
       confirmTitle: t('outlier.keep', {value}),
-      cancelTitle: t('outlier.retype'),
+      cancelTitle,
     });
   };
 }

@@ -8,6 +8,8 @@ export const MAX_TABLE_LENGTH = 1_000_000;
 const MAX_VALUE_COLUMN_COUNT = 100;
 
 const BLANK_CELL = /^[-−‐–—―ー]*$/;
+// Excel writes a negative this way, and a drawing a reference dimension.
+const PARENTHESIZED_NUMBER = /^\([\d.,]+\)$/;
 const DECIMAL_COMMA_NUMBER = /^[+−-]?(\d*|\d{1,3}(\.\d{3})+),\d+$/;
 const POINT_GROUPED_NUMBER = /^[+−-]?[1-9]\d{0,2}(\.\d{3})+$/;
 
@@ -55,7 +57,9 @@ function readPointRows({header, pointRows, valueColumns}, parseCell) {
     if (BLANK_CELL.test(text)) {
       return null;
     }
-    const {value = null, errorCode} = parseCell(text);
+    const {value = null, errorCode} = PARENTHESIZED_NUMBER.test(text)
+      ? {errorCode: 'tableParenthesizedNumber'}
+      : parseCell(text);
     if (errorCode) {
       errors.push({errorCode, rowNumber, label, columnIndex, text});
     }

@@ -26,6 +26,7 @@ test.each([
     'full-width characters',
     '測点，基準高，幅\nＮｏ．０，１２．３４５，７０００\nＮｏ．１，－０．４００，６５００',
   ],
+  ['a triangle for the minus sign', TABLE.replace('-', '▲ ')],
   ['a byte order mark', `\ufeff${TABLE}`],
   ['Windows line ends', TABLE.replaceAll('\n', '\r\n')],
   ['spaces around cells', TABLE.replaceAll(',', ' ,\u3000')],
@@ -112,6 +113,12 @@ test('does not take a first point with a bad cell for the header', () => {
   const {errors} = parsePointTable('No.0,#REF!\nNo.1,7000');
 
   expect(errors).toMatchObject([{rowNumber: 1, text: '#REF!'}]);
+});
+
+test('does not guess whether (0.425) is negative', () => {
+  const {errors} = parsePointTable(`${TABLE}No.2,(0.425),7000`);
+
+  expect(errors).toMatchObject([{errorCode: 'tableParenthesizedNumber'}]);
 });
 
 test('does not guess whether 7.000 beside decimal commas is seven thousand', () => {

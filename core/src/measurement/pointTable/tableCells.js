@@ -8,6 +8,8 @@ const DELIMITERS_BY_PRIORITY = ['\t', ';', ',', '，', '、'];
 const SAMPLE_LINE_COUNT = 100;
 const ZERO_WIDTH_CHARACTERS = /[\u200b\u200e\u200f\u2060\ufeff]/g;
 const TEXT_FORMULA = /^="(.*)"$/;
+// Japanese Excel's number formats write a negative as ▲ 0.425 or △ 0.425.
+const TRIANGLE_MINUS = /^[▲△] ?(?=[\d.,]+$)/;
 
 /** Decodes a file as a spreadsheet saves it: Shift_JIS, UTF-8 or UTF-16. */
 export function decodeTableFile(bytes) {
@@ -19,6 +21,7 @@ function cleanCell(cell) {
     .replace(ZERO_WIDTH_CHARACTERS, '')
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(TRIANGLE_MINUS, '-')
     .replace(TEXT_FORMULA, '$1');
 }
 

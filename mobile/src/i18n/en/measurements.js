@@ -21,6 +21,7 @@ export default {
     backspace: 'Backspace',
     next: 'Next',
     photograph: 'Photograph point',
+    fillDown: 'Fill down',
     hide: 'Hide keypad',
     show: 'Enter values',
     difference: 'Diff. ({{unit}})',
@@ -58,6 +59,7 @@ export default {
   },
   point: {
     actions: 'Actions for {{name}}',
+    actionsHint: 'Or tap the point’s name in the table',
     label: 'Point name',
     designValue: 'Design value',
     duplicateLabel: '{{label}} is already on this sheet.',
@@ -128,6 +130,8 @@ export default {
       'The column “{{columnName}}” is in {{columnUnit}}, but “{{itemName}}” is in {{itemUnit}}. Values are not converted.',
     problems_one: '{{count}} problem, left out',
     problems_other: '{{count}} problems, left out',
+    rowCount_one: '{{count}} row',
+    rowCount_other: '{{count}} rows',
     row: 'Row {{rowNumber}}',
     badCell: '“{{text}}”: {{cause}}',
     added: 'New points',
@@ -143,7 +147,7 @@ export default {
   },
   station: {
     title: 'By station',
-    subtitle: 'By station · {{number}} of {{total}}',
+    position: '{{number}} of {{total}}',
     previous: 'Previous station',
     next: 'Next station',
     choose: 'Go to station',
@@ -194,6 +198,8 @@ export default {
       'Row {{rowNumber}} has a quotation mark that is not closed. Remove it and try again.',
     tableAmbiguousNumber:
       'The point could be a decimal mark or group thousands. Save the table without grouping.',
+    tableParenthesizedNumber:
+      'Brackets could mean a negative. Remove them, or use a minus sign.',
     tableMissingLabel: 'The point name is missing.',
     tableLabelTooLong: 'The point name is too long.',
     tableDuplicateLabel: 'An earlier row has the same point name.',

@@ -1,33 +1,58 @@
+import {getDraftValue} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Button} from '../../../components/Button.js';
 import {DraftError} from '../../../components/DraftError.js';
 import {Keypad} from '../../../components/Keypad.js';
 import {KeypadReadout} from '../../../components/KeypadReadout.js';
 import {createStyles, RADII, SIZES, SPACING} from '../../../theme/index.js';
+import {listPointsBelow, useFillDown} from '../points/useFillDown.js';
 import {formatCellName, getRowTitle} from './cells.js';
 
-/** The keypad for the active cell of `valueEntry`, or without one a button that calls `onShow`. */
-export function EntryPanel({valueEntry, onShow, onNext, onPhotograph}) {
+/**
+ * The keypad for the active cell of `valueEntry`. On a design value with none
+ * below it, as after generating points, the main key fills it down.
+ */
+export function EntryPanel({
+  valueEntry,
+  offerUndo,
+  onNext,
+  onPhotograph,
+  getCellAfterFillDown,
+}) {
   const {t} = useTranslation('measurements');
   const styles = useStyles();
   const {bottom: bottomInset} = useSafeAreaInsets();
   const {activeCell, mode, commitAndRun, pressKey, selectCell} = valueEntry;
+  const {item, point, field, draft} = activeCell;
+  const fillDown = useFillDown(offerUndo);
 
-  if (activeCell === null) {
-    return (
-      <Button
-        title={t('keypad.show')}
-        icon="keypad"
-        style={styles.showButton}
-        onPress={onShow}
-      />
-    );
+  function getPrimaryAction() {
+    const pointsBelow =
+      field === 'designValue' ? listPointsBelow(item, point) : [];
+    const canFillDown =
+      pointsBelow.length > 0 &&
+      pointsBelow.every(({designValue}) => designValue === null);
+    if (!canFillDown) {
+      return {
+        title: t('keypad.photograph'),
+        icon: 'camera',
+        onPress: () => commitAndRun(onPhotograph),
+      };
+    }
+    const designValue = getDraftValue(draft);
+    return {
+      title: t('keypad.fillDown'),
+      icon: 'arrow-down-circle',
+      isDisabled: designValue === null,
+      onPress: () =>
+        selectCell(getCellAfterFillDown(), () =>
+          fillDown(item, {...point, designValue}),
+        ),
+    };
   }
 
-  const {item, point, field, draft} = activeCell;
   // The panel's colour continues under the home bar.
   const insetStyle = {
     marginBottom: -bottomInset,
@@ -47,11 +72,7 @@ export function EntryPanel({valueEntry, onShow, onNext, onPhotograph}) {
         />
       </View>
       <Keypad
-        primaryAction={{
-          title: t('keypad.photograph'),
-          icon: 'camera',
-          onPress: () => commitAndRun(onPhotograph),
-        }}
+        primaryAction={getPrimaryAction()}
         secondaryAction={{
           title: t('keypad.next'),
           icon: 'arrow-down',
@@ -64,7 +85,6 @@ export function EntryPanel({valueEntry, onShow, onNext, onPhotograph}) {
 }
 
 const useStyles = createStyles(colors => ({
-  showButton: {marginHorizontal: SPACING.lg, marginVertical: SPACING.md},
   panel: {
     gap: SPACING.xs,
     padding: SPACING.sm,

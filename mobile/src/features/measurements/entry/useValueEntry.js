@@ -23,7 +23,7 @@ import {formatCellName, getRowTitle} from './cells.js';
  *
  * Keys change only the draft. Wrap whatever leaves the cell in `commitAndRun`,
  * which questions an outlier first. Unmounting and going to the background
- * store the draft unquestioned, so that nothing typed is lost.
+ * store the draft at once, so that nothing typed is lost.
  */
 export function useValueEntry({mode, getInitialCell, offerUndo}) {
   const {t} = useTranslation('measurements');
@@ -38,6 +38,9 @@ export function useValueEntry({mode, getInitialCell, offerUndo}) {
   const point = item?.points.find(({id}) => id === cell.pointId);
   const draft = point && (edit?.draft ?? createDraft(point[cell.field]));
   const value = draft && getDraftValue(draft);
+  const editedPoint = edit && point && {...point, [cell.field]: value};
+  const hasChanged = editedPoint && value !== edit.initialPoint[cell.field];
+  const hasOutlier = hasChanged && isOutlier(item, editedPoint);
 
   function pressKey(key) {
     setEdit(current => ({
@@ -49,7 +52,7 @@ export function useValueEntry({mode, getInitialCell, offerUndo}) {
   /** Returns whether the store now holds the draft's value. */
   const storeDraft = useLatestCallback(() => {
     try {
-      if (edit && point && value !== point[cell.field]) {
+      if (editedPoint && value !== point[cell.field]) {
         dispatch(pointValueEntered({...cell, value, mode}));
       }
       return true;
@@ -59,11 +62,20 @@ export function useValueEntry({mode, getInitialCell, offerUndo}) {
     }
   });
 
-  useAppStateChange(storeDraft);
-  useEffect(() => storeDraft, [storeDraft]);
+  function createRestoreAction() {
+    const {itemId, field} = cell;
+    return restorePointValues({
+      itemId,
+      field,
+      previousPoints: [edit.initialPoint],
+    });
+  }
 
   function offerOverwriteUndo() {
-    const {itemId, field} = cell;
+    const {field} = cell;
+    if (edit.initialPoint[field] === null) {
+      return;
+    }
     const description = t(
       value === null ? 'overwrite.cleared' : 'overwrite.changed',
       {
@@ -72,32 +84,42 @@ export function useValueEntry({mode, getInitialCell, offerUndo}) {
         value: formatValue(value),
       },
     );
-    offerUndo(
-      description,
-      restorePointValues({itemId, field, previousPoints: [edit.initialPoint]}),
-    );
+    offerUndo(description, createRestoreAction());
   }
 
   async function commitAndRun(onCommitted) {
-    if (edit && value !== edit.initialPoint[cell.field]) {
-      const editedPoint = {...point, [cell.field]: value};
-      const isAccepted =
-        !isOutlier(item, editedPoint) ||
-        (await confirmOutlier(item, editedPoint, cell.field));
-      if (!isAccepted) {
-        setEdit({...edit, draft: createDraft(value)});
-        return;
-      }
-      if (!storeDraft()) {
-        return;
-      }
-      if (edit.initialPoint[cell.field] !== null) {
-        offerOverwriteUndo();
-      }
+    if (hasOutlier && !(await confirmOutlier(item, editedPoint, cell.field))) {
+      setEdit({...edit, draft: createDraft(value)});
+      return;
+    }
+    if (!storeDraft()) {
+      return;
+    }
+    if (hasChanged) {
+      offerOverwriteUndo();
     }
     setEdit(null);
     onCommitted();
   }
+
+  // A swipe back cannot wait for an answer, so here the question follows the write.
+  const commitOnUnmount = useLatestCallback(async () => {
+    if (!storeDraft() || !hasChanged) {
+      return;
+    }
+    const options = {cancelTitle: t('discard.confirm')};
+    if (
+      hasOutlier &&
+      !(await confirmOutlier(item, editedPoint, cell.field, options))
+    ) {
+      dispatch(createRestoreAction());
+    } else {
+      offerOverwriteUndo();
+    }
+  });
+
+  useAppStateChange(storeDraft);
+  useEffect(() => commitOnUnmount, [commitOnUnmount]);
 
   /** A null `nextCell` hides the keypad. */
   function selectCell(nextCell, onSelected) {

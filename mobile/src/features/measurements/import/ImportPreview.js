@@ -12,7 +12,7 @@ import {StatTiles} from '../../../components/StatTiles.js';
 import {SPACING} from '../../../theme/index.js';
 import {usePointMerge} from '../points/usePointMerge.js';
 import {ColumnMatcher} from './ColumnMatcher.js';
-import {ProblemRow, ValueRow} from './PreviewRows.js';
+import {ItemNameRow, ProblemRow, ValueRow} from './PreviewRows.js';
 
 /** Shows what importing `table` into `items` would change, and imports it on request. */
 export function ImportPreview({header, table, items, defaultItemId}) {
@@ -30,7 +30,7 @@ export function ImportPreview({header, table, items, defaultItemId}) {
   const errors = table.errors.filter(
     ({columnIndex}) => columnIndex === null || itemIds[columnIndex] !== null,
   );
-  const {addedCount, changedCount, limitError, applyMerges} =
+  const {addedCount, changedCount, previousValueMaps, limitError, applyMerges} =
     usePointMerge(matchedColumns);
   const hasChanges = addedCount + changedCount > 0;
 
@@ -56,7 +56,7 @@ export function ImportPreview({header, table, items, defaultItemId}) {
         />
       );
     }
-    return changedCount > 0 && <Notice message={t('import.keepsActuals')} />;
+    return null;
   }
 
   function renderRow({item: row, index, section}) {
@@ -67,7 +67,16 @@ export function ImportPreview({header, table, items, defaultItemId}) {
         {section.key === 'errors' ? (
           <ProblemRow error={row} columnName={columns[row.columnIndex]?.name} />
         ) : (
-          <ValueRow row={row} columns={matchedColumns} />
+          <>
+            {index === 0 && matchedColumns.length > 0 && (
+              <ItemNameRow columns={matchedColumns} />
+            )}
+            <ValueRow
+              row={row}
+              columns={matchedColumns}
+              previousValueMaps={previousValueMaps}
+            />
+          </>
         )}
       </CardSegment>
     );
@@ -81,7 +90,7 @@ export function ImportPreview({header, table, items, defaultItemId}) {
     },
     {
       key: 'rows',
-      title: t('pointCount', {count: table.rows.length}),
+      title: t('import.rowCount', {count: table.rows.length}),
       data: table.rows,
     },
   ];
@@ -123,6 +132,7 @@ export function ImportPreview({header, table, items, defaultItemId}) {
         ListHeaderComponent={
           <View>
             <StatTiles tiles={tiles} style={styles.tiles} />
+            {changedCount > 0 && <Notice message={t('import.keepsActuals')} />}
             <ColumnMatcher
               columns={columns}
               items={items}

@@ -1,4 +1,4 @@
-import {formatUnit, formatValue} from '@sokuten/core';
+import {appendUnit, formatUnit, formatValue} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -38,30 +38,74 @@ export function ProblemRow({error, columnName}) {
   );
 }
 
-/** A point's design values in `columns`. More than three wrap onto further lines. */
-export function ValueRow({row, columns}) {
+function TableLine({label, children}) {
   return (
     <View accessible style={styles.row}>
       <Text isBold size="small" style={styles.label}>
-        {row.label}
+        {label}
       </Text>
-      <View style={styles.values}>
-        {columns.map(({index, item}) => (
-          <Text
-            key={index}
-            color="textSecondary"
-            align="right"
-            style={styles.value}>
-            {formatValue(row.designValues[index]) || '–'}
-            {row.designValues[index] !== null && (
-              <Text
-                size="caption"
-                color="textMuted">{` ${formatUnit(item.unit)}`}</Text>
-            )}
-          </Text>
-        ))}
-      </View>
+      <View style={styles.values}>{children}</View>
     </View>
+  );
+}
+
+export function ItemNameRow({columns}) {
+  return (
+    <TableLine>
+      {columns.map(({item}) => (
+        <Text
+          key={item.id}
+          isBold
+          size="caption"
+          color="textMuted"
+          align="right"
+          numberOfLines={1}
+          style={[styles.value, styles.itemName]}>
+          {item.name}
+        </Text>
+      ))}
+    </TableLine>
+  );
+}
+
+function ValueCell({value, previousValue, unit}) {
+  return (
+    <View style={styles.value}>
+      <Text
+        isBold={Boolean(previousValue)}
+        color={previousValue ? 'warning' : 'textSecondary'}
+        align="right">
+        {formatValue(value) || '–'}
+        {value !== null && (
+          <Text size="caption" color="textMuted">{` ${formatUnit(unit)}`}</Text>
+        )}
+      </Text>
+      {Boolean(previousValue) && (
+        <Text
+          size="caption"
+          color="textMuted"
+          align="right"
+          style={styles.previousValue}>
+          {appendUnit(formatValue(previousValue), unit)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A point's design values in `columns`, each above the one that it replaces. More than three wrap onto further lines. */
+export function ValueRow({row, columns, previousValueMaps}) {
+  return (
+    <TableLine label={row.label}>
+      {columns.map((column, index) => (
+        <ValueCell
+          key={column.index}
+          value={row.designValues[column.index]}
+          previousValue={previousValueMaps[index].get(row.label)}
+          unit={column.item.unit}
+        />
+      ))}
+    </TableLine>
   );
 }
 
@@ -79,4 +123,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   value: {minWidth: '33%', paddingLeft: SPACING.xs},
+  itemName: {maxWidth: '33%'},
+  previousValue: {textDecorationLine: 'line-through'},
 });

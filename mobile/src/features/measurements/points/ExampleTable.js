@@ -18,7 +18,7 @@ const EXAMPLE_ROWS = [
 ];
 
 /** An illustration of a table of design values, in the shape that the import reads. */
-export function ExampleTable() {
+export function ExampleTable({isCompact = false}) {
   const {t} = useTranslation('measurements');
   const styles = useStyles();
   const header = [
@@ -26,9 +26,10 @@ export function ExampleTable() {
     t('example.elevation'),
     t('example.width'),
   ];
+  const rows = isCompact ? EXAMPLE_ROWS.slice(0, 1) : EXAMPLE_ROWS;
   return (
     <View aria-hidden style={styles.table}>
-      {[header, ...EXAMPLE_ROWS].map(cells => (
+      {[header, ...rows].map(cells => (
         <View
           key={cells[0]}
           style={[styles.row, cells === header ? styles.header : styles.body]}>

@@ -4,12 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button.js';
 import {Screen} from '../../../components/Screen.js';
 import {StateView} from '../../../components/StateView.js';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen.js';
 import {ExampleTable} from './ExampleTable.js';
 
 /** The empty state of a sheet, or without `itemId` and `onAddPoint` of a work type's stations. */
 export function NoPointsScreen({header, workTypeId, itemId, onAddPoint}) {
   const {t} = useTranslation('measurements');
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const footer = (
     <>
       {onAddPoint && (
@@ -40,7 +42,7 @@ export function NoPointsScreen({header, workTypeId, itemId, onAddPoint}) {
   return (
     <Screen isScrollable header={header} footer={footer}>
       <StateView
-        illustration={<ExampleTable />}
+        illustration={<ExampleTable isCompact={isShortScreen} />}
         title={t('sheet.emptyTitle')}
         message={t('sheet.emptyMessage')}
       />

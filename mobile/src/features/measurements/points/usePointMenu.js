@@ -1,18 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {appendUnit, formatValue} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
 import {useDialogs} from '../../../hooks/useDialogs.js';
-import {useErrorHandler} from '../../../hooks/useErrorHandler.js';
-import {restorePointValues} from '../../../store/points/pointThunks.js';
-import {pointsUpserted} from '../../../store/projects/itemsSlice.js';
 import {
   selectItem,
   selectPhotosByPointId,
   selectPhotosDeletedWithPoints,
   selectWorkType,
 } from '../../../store/projects/projectSelectors.js';
+import {describeFillDown, useFillDown} from './useFillDown.js';
 import {usePointDeletion} from './usePointDeletion.js';
 
 /** Returns `showPointMenu({itemId, pointId})`. `listScreenActions(point)` adds the screen's own menu actions. */
@@ -21,45 +18,19 @@ export function usePointMenu({offerUndo, listScreenActions}) {
   const navigation = useNavigation();
   const store = useStore();
   const {showMenu} = useDialogs();
-  const {showError} = useErrorHandler();
+  const fillDown = useFillDown(offerUndo);
   const confirmDeletion = usePointDeletion();
 
   function createFillDownAction(item, point) {
-    const {designValue} = point;
-    const pointsBelow = item.points.slice(item.points.indexOf(point) + 1);
-    if (designValue === null || pointsBelow.length === 0) {
+    const placeholders = describeFillDown(item, point);
+    if (point.designValue === null || placeholders.count === 0) {
       return null;
     }
-    const placeholders = {
-      value: appendUnit(formatValue(designValue), item.unit),
-      count: pointsBelow.length,
-    };
-
-    function fillDown() {
-      try {
-        store.dispatch(
-          pointsUpserted(
-            pointsBelow.map(({id, itemId}) => ({id, itemId, designValue})),
-          ),
-        );
-        offerUndo(
-          t('point.filledDown', placeholders),
-          restorePointValues({
-            itemId: item.id,
-            field: 'designValue',
-            previousPoints: pointsBelow,
-          }),
-        );
-      } catch (error) {
-        showError(error);
-      }
-    }
-
     return {
       icon: 'arrow-down-circle-outline',
       title: t('point.fillDown'),
       subtitle: t('point.fillDownHint', placeholders),
-      onPress: fillDown,
+      onPress: () => fillDown(item, point),
     };
   }
 

@@ -39,6 +39,8 @@ export function usePointMerge(merges) {
   return {
     addedCount: sumCounts('addedCount'),
     changedCount: sumCounts('changedCount'),
+    /** The `previousValues` of each of `merges`. */
+    previousValueMaps: summaries.map(summary => summary.previousValues),
     limitError: overfullItem
       ? t('errors.pointLimitExceeded', {
           name: overfullItem.name,

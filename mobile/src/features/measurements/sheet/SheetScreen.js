@@ -1,20 +1,23 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {Header} from '../../../components/Header.js';
 import {Screen} from '../../../components/Screen.js';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen.js';
 import {
   selectItem,
   selectWorkType,
 } from '../../../store/projects/projectSelectors.js';
 import {
+  createCell,
   findNextCell,
   findUnmeasuredCell,
   getDefaultCell,
+  getFirstCell,
 } from '../entry/cells.js';
 import {EntryPanel} from '../entry/EntryPanel.js';
+import {HiddenKeypadBar} from '../entry/HiddenKeypadBar.js';
 import {usePointCamera} from '../entry/usePointCamera.js';
 import {useUndo} from '../entry/useUndo.js';
 import {useValueEntry} from '../entry/useValueEntry.js';
@@ -26,13 +29,10 @@ import {MeasurementTable} from '../table/MeasurementTable.js';
 import {SheetToolbar} from './SheetToolbar.js';
 import {useSheetMenus} from './useSheetMenus.js';
 
-// Below this height the keypad and the toolbar together leave fewer than three rows.
-const MIN_HEIGHT_FOR_TOOLBAR = 640;
-
 function MeasurementSheet({item, initialPointId}) {
   const {id: itemId, workTypeId, points} = item;
   const {t} = useTranslation('measurements');
-  const {height} = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const workType = useSelector(state => selectWorkType(state, workTypeId));
   const entries = useMemo(
     () => item.points.map(point => ({item, point})),
@@ -53,7 +53,7 @@ function MeasurementSheet({item, initialPointId}) {
   const openCamera = usePointCamera(({savedPointId}) => {
     const point = points.find(({id}) => id === savedPointId);
     if (point) {
-      const cell = {itemId, pointId: point.id, field: 'actualValue'};
+      const cell = createCell(point, 'actualValue');
       selectCell(
         point.actualValue === null ? cell : findNextCell(points, cell),
       );
@@ -74,7 +74,8 @@ function MeasurementSheet({item, initialPointId}) {
   const startAddingPoint = () => setIsAddingPoint(true);
   const {showPointsMenu, showSheetMenu} = useSheetMenus({
     item,
-    stationLabel: activeCell?.point.label,
+    activeCell,
+    showPointMenu,
     undoMenuAction,
     openCamera,
     onAddPoint: startAddingPoint,
@@ -96,7 +97,7 @@ function MeasurementSheet({item, initialPointId}) {
       }}
     />
   );
-  const hasToolbar = activeCell === null || height >= MIN_HEIGHT_FOR_TOOLBAR;
+  const hasToolbar = activeCell === null || !isShortScreen;
 
   return (
     <>
@@ -121,18 +122,24 @@ function MeasurementSheet({item, initialPointId}) {
             valueEntry={valueEntry}
             onOpenMenu={showPointMenu}
           />
-          <EntryPanel
-            valueEntry={valueEntry}
-            onShow={() =>
-              selectCell(
-                findUnmeasuredCell(points) ?? getDefaultCell(points[0]),
-              )
-            }
-            onNext={() => selectCell(findNextCell(points, activeCell))}
-            onPhotograph={() =>
-              openCamera({itemId, pointId: activeCell.pointId})
-            }
-          />
+          {activeCell ? (
+            <EntryPanel
+              valueEntry={valueEntry}
+              offerUndo={offerUndo}
+              getCellAfterFillDown={() =>
+                createCell(activeCell.point, 'actualValue')
+              }
+              onNext={() => selectCell(findNextCell(points, activeCell))}
+              onPhotograph={() =>
+                openCamera({itemId, pointId: activeCell.pointId})
+              }
+            />
+          ) : (
+            <HiddenKeypadBar
+              projectId={workType.projectId}
+              onShowKeypad={() => selectCell(getFirstCell(points))}
+            />
+          )}
         </Screen>
       )}
       {isAddingPoint && (

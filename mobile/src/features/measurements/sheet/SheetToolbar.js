@@ -1,15 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatStandard} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Chip} from '../../../components/Chip.js';
+import {
+  estimateTextWidth,
+  getFontScale,
+} from '../../../components/fitTextSize.js';
+import {IconButton} from '../../../components/IconButton.js';
 import {SketchView} from '../../../components/SketchView.js';
 import {Text} from '../../../components/Text.js';
 import {Touchable} from '../../../components/Touchable.js';
 import {scaleSize, SIZES, SPACING} from '../../../theme/index.js';
 
 const SKETCH_WIDTH = scaleSize(54);
+// The gutters, the gaps and two chips with their titles.
+const CONTROLS_WIDTH = 232;
+
+function ToolbarButton({isCompact, title, ...buttonProps}) {
+  return isCompact ? (
+    <IconButton isFilled label={title} {...buttonProps} />
+  ) : (
+    <Chip title={title} {...buttonProps} />
+  );
+}
 
 /** The item's sketch and standard, each a button to its editor. */
 export function SheetToolbar({item, onOpenPointsMenu, commitAndRun}) {
@@ -17,6 +32,12 @@ export function SheetToolbar({item, onOpenPointsMenu, commitAndRun}) {
   const navigation = useNavigation();
   const standard = formatStandard(item, i18n.language);
   const standardText = standard ?? t('sheet.noStandard');
+  const {width} = useWindowDimensions();
+  const isCompact =
+    SKETCH_WIDTH +
+      estimateTextWidth(standardText, 'body') +
+      CONTROLS_WIDTH * getFontScale() >
+    width;
 
   function openScreen(name, params) {
     commitAndRun(() => navigation.navigate(name, {itemId: item.id, ...params}));
@@ -42,12 +63,14 @@ export function SheetToolbar({item, onOpenPointsMenu, commitAndRun}) {
           {standardText}
         </Text>
       </Touchable>
-      <Chip
+      <ToolbarButton
+        isCompact={isCompact}
         icon="easel-outline"
         title={t('sheet.board')}
         onPress={() => openScreen('Blackboard')}
       />
-      <Chip
+      <ToolbarButton
+        isCompact={isCompact}
         icon="add"
         title={t('sheet.points')}
         onPress={() => commitAndRun(onOpenPointsMenu)}

@@ -12,7 +12,8 @@ import {usePointDeletion} from '../points/usePointDeletion.js';
 /** The menus behind the sheet's "Points" chip and its header button. */
 export function useSheetMenus({
   item,
-  stationLabel,
+  activeCell,
+  showPointMenu,
   undoMenuAction,
   openCamera,
   onAddPoint,
@@ -84,10 +85,17 @@ export function useSheetMenus({
   }
 
   function showSheetMenu() {
+    const stationLabel = activeCell?.point.label;
     showMenu({
       title: item.name,
       actions: [
         undoMenuAction,
+        activeCell && {
+          icon: 'ellipsis-horizontal-circle-outline',
+          title: t('point.actions', {name: stationLabel}),
+          subtitle: t('point.actionsHint'),
+          onPress: () => showPointMenu(activeCell),
+        },
         {
           icon: 'location-outline',
           title: t('sheet.byStation'),

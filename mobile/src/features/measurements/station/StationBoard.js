@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {getTemplateName} from '@sokuten/core';
 import {useContext, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,14 +14,12 @@ import {DraftPointContext} from '../table/MeasurementTable.js';
 const BOARD_WIDTH_FRACTION = 0.42;
 
 /** The station's blackboard as the photo will show it, with the value being typed. */
-export function StationBoard({workTypeId, station}) {
+export function StationBoard({workTypeId, station, onOpenEditor}) {
   const {t, i18n} = useTranslation('measurements');
   const styles = useStyles();
-  const navigation = useNavigation();
   const width =
     Math.min(useWindowDimensions().width, SIZES.maxContentWidth) *
     BOARD_WIDTH_FRACTION;
-  const target = {workTypeId, stationLabel: station.label};
   // Deferred, so that a key shows its digit before the board is laid out again.
   const draftPoint = useDeferredValue(useContext(DraftPointContext));
   const {
@@ -32,25 +29,24 @@ export function StationBoard({workTypeId, station}) {
     hasFontFailed,
     isCustomTemplateLocked,
     reloadFont,
-  } = useBlackboard({...target, draftPoint});
+  } = useBlackboard({workTypeId, stationLabel: station.label, draftPoint});
   const counts = {
     shownCount: snapshot.rows.length,
     total: station.entries.length,
   };
-  const openEditor = () => navigation.navigate('Blackboard', target);
 
   return (
     <View style={styles.container}>
       {counts.shownCount < counts.total && (
         <Notice
           message={t('station.boardItemCount', counts)}
-          action={{title: t('station.chooseItems'), onPress: openEditor}}
+          action={{title: t('station.chooseItems'), onPress: onOpenEditor}}
         />
       )}
       <Touchable
         label={t('sheet.blackboard')}
         style={styles.row}
-        onPress={openEditor}>
+        onPress={onOpenEditor}>
         {displayList ? (
           <Blackboard displayList={displayList} width={width} />
         ) : (

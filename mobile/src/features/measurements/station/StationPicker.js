@@ -1,11 +1,14 @@
-import {evaluatePoint} from '@sokuten/core';
+import {evaluatePoint, getPointPhotoStatus} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {Badge} from '../../../components/Badge.js';
 import {ChoiceRow} from '../../../components/ChoiceRow.js';
 import {Sheet} from '../../../components/Sheet.js';
+import {selectPhotosByPointId} from '../../../store/projects/projectSelectors.js';
 import {SIZES, SPACING} from '../../../theme/index.js';
+import {PhotoMark} from '../table/PhotoMark.js';
 import {useRowVisibility} from '../table/useRowVisibility.js';
 
 const getRowLayout = (data, index) => ({
@@ -35,9 +38,25 @@ function StationBadge({entries}) {
   );
 }
 
+function StationStatus({entries}) {
+  const photosByPointId = useSelector(state =>
+    selectPhotosByPointId(state, entries[0].item.workTypeId),
+  );
+  const isPhotographed = entries.every(
+    ({point}) =>
+      getPointPhotoStatus(point, photosByPointId.get(point.id)) === 'current',
+  );
+  return (
+    <>
+      {isPhotographed && <PhotoMark />}
+      <StationBadge entries={entries} />
+    </>
+  );
+}
+
 export function StationPicker({stations, currentIndex, onPick, onClose}) {
   const {t} = useTranslation('measurements');
-  const listProps = useRowVisibility(getRowLayout(stations, currentIndex));
+  const {listProps} = useRowVisibility(getRowLayout(stations, currentIndex));
   return (
     <Sheet title={t('station.choose')} isScrollable={false} onClose={onClose}>
       <FlatList
@@ -51,7 +70,7 @@ export function StationPicker({stations, currentIndex, onPick, onClose}) {
             role="radio"
             title={station.label}
             isChecked={index === currentIndex}
-            trailing={<StationBadge entries={station.entries} />}
+            trailing={<StationStatus entries={station.entries} />}
             style={styles.row}
             onPress={() => onPick(station)}
           />

@@ -3,11 +3,13 @@ import {normalizeLabel} from '@sokuten/core';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 import {Header} from '../../../components/Header.js';
 import {Screen} from '../../../components/Screen.js';
 import {StateView} from '../../../components/StateView.js';
 import {useDialogs} from '../../../hooks/useDialogs.js';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen.js';
 import {selectStations} from '../../../store/points/pointSelectors.js';
 import {
   selectItems,
@@ -16,9 +18,10 @@ import {
 import {
   findNextCell,
   findUnmeasuredCell,
-  getDefaultCell,
+  getFirstCell,
 } from '../entry/cells.js';
 import {EntryPanel} from '../entry/EntryPanel.js';
+import {HiddenKeypadBar} from '../entry/HiddenKeypadBar.js';
 import {usePointCamera} from '../entry/usePointCamera.js';
 import {useUndo} from '../entry/useUndo.js';
 import {useValueEntry} from '../entry/useValueEntry.js';
@@ -29,11 +32,6 @@ import {StationBoard} from './StationBoard.js';
 import {StationStepper} from './StationStepper.js';
 
 const listPoints = station => station.entries.map(entry => entry.point);
-
-function getFirstCell(station) {
-  const points = listPoints(station);
-  return findUnmeasuredCell(points) ?? getDefaultCell(points[0]);
-}
 
 /** The index of the station `label`. Without such a station, that of the first one left to measure. */
 function findStationIndex(stations, label = '') {
@@ -54,6 +52,7 @@ function StationSheet({workType, stations, initialLabel}) {
   const workTypeId = workType.id;
   const {t} = useTranslation('measurements');
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const {showMenu} = useDialogs();
   const {offerUndo, undoMenuAction} = useUndo();
   const [selectedLabel, setSelectedLabel] = useState(
@@ -64,20 +63,35 @@ function StationSheet({workType, stations, initialLabel}) {
     [stations, selectedLabel],
   );
   const station = stations[index];
-  const board = useMemo(
-    () => <StationBoard workTypeId={workTypeId} station={station} />,
-    [workTypeId, station],
-  );
 
   const valueEntry = useValueEntry({
     mode: 'station',
-    getInitialCell: () => getFirstCell(station),
+    getInitialCell: () => getFirstCell(listPoints(station)),
     offerUndo,
   });
   const {activeCell, commitAndRun, selectCell} = valueEntry;
 
+  const openBoardEditor = useLatestCallback(() =>
+    commitAndRun(() =>
+      navigation.navigate('Blackboard', {
+        workTypeId,
+        stationLabel: station.label,
+      }),
+    ),
+  );
+  const board = useMemo(
+    () => (
+      <StationBoard
+        workTypeId={workTypeId}
+        station={station}
+        onOpenEditor={openBoardEditor}
+      />
+    ),
+    [workTypeId, station, openBoardEditor],
+  );
+
   function selectStation(nextStation) {
-    selectCell(getFirstCell(nextStation), () =>
+    selectCell(getFirstCell(listPoints(nextStation)), () =>
       setSelectedLabel(nextStation.label),
     );
   }
@@ -91,8 +105,11 @@ function StationSheet({workType, stations, initialLabel}) {
     }
   }
 
+  const findNextStationCell = () =>
+    findNextCell(listPoints(station), activeCell);
+
   function selectNextCell() {
-    const cell = findNextCell(listPoints(station), activeCell);
+    const cell = findNextStationCell();
     if (cell) {
       selectCell(cell);
     } else {
@@ -139,25 +156,29 @@ function StationSheet({workType, stations, initialLabel}) {
         {
           icon: 'easel-outline',
           title: t('sheet.blackboard'),
-          onPress: () =>
-            navigation.navigate('Blackboard', {
-              workTypeId,
-              stationLabel: station.label,
-            }),
+          onPress: openBoardEditor,
         },
       ],
     });
   }
 
+  // Without room for the stepper, the header names the station.
+  const hasStepper = activeCell === null || !isShortScreen;
+  const position = t('station.position', {
+    number: index + 1,
+    total: stations.length,
+  });
+
   return (
     <Screen
       header={
         <Header
-          title={workType.name}
-          subtitle={t('station.subtitle', {
-            number: index + 1,
-            total: stations.length,
-          })}
+          title={hasStepper ? workType.name : station.label}
+          subtitle={
+            hasStepper
+              ? `${t('station.title')} · ${position}`
+              : `${position} · ${workType.name}`
+          }
           action={{
             icon: 'ellipsis-horizontal',
             label: t('moreActions'),
@@ -165,25 +186,35 @@ function StationSheet({workType, stations, initialLabel}) {
           }}
         />
       }>
-      <StationStepper
-        stations={stations}
-        index={index}
-        onSelect={selectStation}
-      />
+      {hasStepper && (
+        <StationStepper
+          stations={stations}
+          index={index}
+          onSelect={selectStation}
+        />
+      )}
       <MeasurementTable
         entries={station.entries}
         valueEntry={valueEntry}
         footer={board}
         onOpenMenu={showPointMenu}
       />
-      <EntryPanel
-        valueEntry={valueEntry}
-        onShow={() => selectStation(station)}
-        onNext={selectNextCell}
-        onPhotograph={() =>
-          openCamera({workTypeId, stationLabel: station.label})
-        }
-      />
+      {activeCell ? (
+        <EntryPanel
+          valueEntry={valueEntry}
+          offerUndo={offerUndo}
+          getCellAfterFillDown={findNextStationCell}
+          onNext={selectNextCell}
+          onPhotograph={() =>
+            openCamera({workTypeId, stationLabel: station.label})
+          }
+        />
+      ) : (
+        <HiddenKeypadBar
+          projectId={workType.projectId}
+          onShowKeypad={() => selectStation(station)}
+        />
+      )}
     </Screen>
   );
 }

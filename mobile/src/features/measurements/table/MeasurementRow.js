@@ -1,11 +1,4 @@
-import {
-  evaluatePoint,
-  formatDifference,
-  formatStandard,
-  formatUnit,
-  formatValue,
-  getDifferenceUnit,
-} from '@sokuten/core';
+import {evaluatePoint, formatDifference, formatValue} from '@sokuten/core';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -16,24 +9,16 @@ import {JudgementBadge} from '../../../components/JudgementBadge.js';
 import {Text} from '../../../components/Text.js';
 import {Touchable} from '../../../components/Touchable.js';
 import {createStyles, SIZES, SPACING} from '../../../theme/index.js';
-import {formatCellName, getRowTitle} from '../entry/cells.js';
-import {CELL_PADDINGS, NumberCell} from './NumberCell.js';
-import {getExtraLineHeight, getRowHeight} from './rowHeights.js';
-import {PHOTO_MARK_WIDTH, RowTitle} from './RowTitle.js';
+import {formatCellName} from '../entry/cells.js';
+import {CELL_PADDINGS} from './columnLayout.js';
+import {NumberCell} from './NumberCell.js';
+import {getExtraLineHeight, getTitleWidth} from './rowLayout.js';
+import {RowTitle} from './RowTitle.js';
 
 const ACTIVE_EDGE_WIDTH = 3;
+// A heading's touch target continues into the empty title column below it.
+const HEADING_HIT_SLOP = {bottom: SIZES.control};
 const TITLE_SIZES = ['body', 'small', 'caption'];
-
-/** The item's standard, after the unit of its values when the standard is in another one. */
-function describeItem(item, language) {
-  const standard = formatStandard(item, language);
-  if (standard === null) {
-    return formatUnit(item.unit);
-  }
-  return getDifferenceUnit(item) === item.unit
-    ? standard
-    : `${formatUnit(item.unit)} · ${standard}`;
-}
 
 /**
  * One point of one item. `activeField` names the cell that the keypad edits.
@@ -42,22 +27,24 @@ function describeItem(item, language) {
 export const MeasurementRow = memo(function MeasurementRow({
   item,
   point,
+  title,
+  subtitle,
   photoStatus,
-  mode,
   layout,
-  hasHeading = false,
-  activeField = null,
+  height,
+  hasHeading,
+  activeField,
   onSelectCell,
   onOpenMenu,
 }) {
-  const {t, i18n} = useTranslation('measurements');
+  const {t} = useTranslation('measurements');
   const styles = useStyles();
   const {difference, judgement} = evaluatePoint(item, point);
-  const title = getRowTitle(mode, {item, point});
   const ids = {itemId: item.id, pointId: point.id};
   const isPhotographed = photoStatus === 'current';
-  const titleWidth =
-    layout.widths.title - (isPhotographed ? PHOTO_MARK_WIDTH : 0);
+  const titleSize = hasHeading
+    ? 'small'
+    : fitTextSize(title, getTitleWidth(layout, photoStatus), TITLE_SIZES);
   const extraLineStyle = {
     height: getExtraLineHeight(),
     paddingHorizontal: layout.gutter,
@@ -73,45 +60,48 @@ export const MeasurementRow = memo(function MeasurementRow({
     onPress: () => onSelectCell({...ids, field}),
   });
 
+  const titles = (
+    <>
+      <RowTitle
+        title={title}
+        isPhotographed={isPhotographed}
+        size={titleSize}
+      />
+      {subtitle !== '' && (
+        <Text size="caption" color="textMuted">
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+  const menuButtonProps = {
+    label: t('point.actions', {name: title}),
+    'aria-valuetext': isPhotographed ? t('photoStatus.current') : undefined,
+    onPress: () => onOpenMenu(ids),
+  };
+
   return (
     <View
       role="row"
       aria-label={title}
-      style={[
-        styles.row,
-        activeField && styles.activeRow,
-        {height: getRowHeight({hasHeading, photoStatus})},
-      ]}>
+      style={[styles.row, activeField && styles.activeRow, {height}]}>
       {activeField !== null && <View style={styles.activeEdge} />}
       {hasHeading && (
-        <RowTitle
-          title={title}
-          isPhotographed={isPhotographed}
-          size="small"
-          numberOfLines={1}
-          style={[extraLineStyle, styles.heading]}
-        />
+        <Touchable
+          style={[styles.heading, extraLineStyle]}
+          hitSlop={HEADING_HIT_SLOP}
+          {...menuButtonProps}>
+          {titles}
+        </Touchable>
       )}
       <View style={styles.cells}>
-        <Touchable
-          label={t('point.actions', {name: title})}
-          aria-valuetext={isPhotographed ? t('photoStatus.current') : undefined}
-          style={[styles.title, {paddingLeft: layout.gutter}]}
-          onPress={() => onOpenMenu(ids)}>
-          {!hasHeading && (
-            <RowTitle
-              title={title}
-              isPhotographed={isPhotographed}
-              size={fitTextSize(title, titleWidth, TITLE_SIZES)}
-              numberOfLines={mode === 'station' ? 1 : 2}
-            />
-          )}
-          {mode === 'station' && (
-            <Text size="caption" color="textMuted">
-              {describeItem(item, i18n.language)}
-            </Text>
-          )}
-        </Touchable>
+        {!hasHeading && (
+          <Touchable
+            style={[styles.title, {paddingLeft: layout.gutter}]}
+            {...menuButtonProps}>
+            {titles}
+          </Touchable>
+        )}
         <NumberCell color="textSecondary" {...getValueProps('designValue')} />
         <NumberCell isBold color="text" {...getValueProps('actualValue')} />
         {difference === null ? (
@@ -151,8 +141,18 @@ const useStyles = createStyles(colors => ({
     width: ACTIVE_EDGE_WIDTH,
     backgroundColor: colors.accent,
   },
-  heading: {paddingTop: SPACING.xs},
-  cells: {flex: 1, flexDirection: 'row'},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
+  cells: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   title: {flex: 1, justifyContent: 'center'},
   result: {
     alignItems: 'flex-end',

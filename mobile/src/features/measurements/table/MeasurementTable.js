@@ -1,15 +1,21 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {getDraftValue, getPointPhotoStatus} from '@sokuten/core';
-import {createContext, memo, useContext} from 'react';
+import {getDraftValue} from '@sokuten/core';
+import {
+  createContext,
+  memo,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {useSelector} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
-import {estimateTextWidth} from '../../../components/fitTextSize.js';
 import {selectPhotosByPointId} from '../../../store/projects/projectSelectors.js';
 import {MeasurementRow} from './MeasurementRow.js';
-import {getRowHeight} from './rowHeights.js';
-import {PHOTO_MARK_WIDTH} from './RowTitle.js';
+import {layoutRows} from './rowLayout.js';
 import {TableHeader} from './TableHeader.js';
 import {useColumnLayout} from './useColumnLayout.js';
 import {useRowVisibility} from './useRowVisibility.js';
@@ -31,28 +37,14 @@ const getItemFields = weakMapMemoize(
   }),
 );
 
-function ActiveRow(rowProps) {
-  return <MeasurementRow {...rowProps} point={useContext(DraftPointContext)} />;
-}
-
-function buildRows(entries, photosByPointId, hasHeading) {
-  let offset = 0;
-  return entries.map(({item, point}, index) => {
-    const photoStatus = getPointPhotoStatus(
-      point,
-      photosByPointId.get(point.id),
-    );
-    const rowLayout = {
-      index,
-      offset,
-      length: getRowHeight({hasHeading, photoStatus}),
-    };
-    offset += rowLayout.length;
-    return {item, point, photoStatus, rowLayout};
-  });
+/** Only the active row subscribes to the draft. */
+function LiveRow({point, ...rowProps}) {
+  const shownPoint = rowProps.activeField ? use(DraftPointContext) : point;
+  return <MeasurementRow {...rowProps} point={shownPoint} />;
 }
 
 const RowList = memo(function RowList({
+  ref,
   entries,
   mode,
   activePointId,
@@ -61,25 +53,22 @@ const RowList = memo(function RowList({
   onSelectCell,
   onOpenMenu,
 }) {
-  const items = [...new Set(entries.map(entry => entry.item))];
-  const layout = useColumnLayout(items);
+  const {language} = useTranslation().i18n;
+  const [{item: firstItem}] = entries;
+  const layout = useColumnLayout(entries);
   const photosByPointId = useSelector(state =>
-    selectPhotosByPointId(state, items[0].workTypeId),
+    selectPhotosByPointId(state, firstItem.workTypeId),
   );
-  const isNameTooWide = item =>
-    estimateTextWidth(item.name, 'caption') + PHOTO_MARK_WIDTH >
-    layout.widths.title;
-  const hasHeading = mode === 'station' && items.some(isNameTooWide);
-  const rows = buildRows(entries, photosByPointId, hasHeading);
-  const listProps = useRowVisibility(
+  const rows = layoutRows({entries, photosByPointId, layout, mode, language});
+  const {listProps, revealRow} = useRowVisibility(
     rows.find(row => row.point.id === activePointId)?.rowLayout,
   );
+  useImperativeHandle(ref, () => ({revealRow}), [revealRow]);
 
-  function renderRow({item: {item, point, photoStatus}}) {
-    const isActive = point.id === activePointId;
-    const Row = isActive ? ActiveRow : MeasurementRow;
+  function renderRow({item: {item, rowLayout, ...rowProps}}) {
     return (
-      <Row
+      <LiveRow
+        {...rowProps}
         item={getItemFields(
           item.id,
           item.name,
@@ -88,12 +77,9 @@ const RowList = memo(function RowList({
           item.standardMin,
           item.standardMax,
         )}
-        point={point}
-        photoStatus={photoStatus}
-        mode={mode}
         layout={layout}
-        hasHeading={hasHeading}
-        activeField={isActive ? activeField : null}
+        height={rowLayout.length}
+        activeField={rowProps.point.id === activePointId ? activeField : null}
         onSelectCell={onSelectCell}
         onOpenMenu={onOpenMenu}
       />
@@ -102,7 +88,7 @@ const RowList = memo(function RowList({
 
   return (
     <>
-      <TableHeader layout={layout} item={mode === 'sheet' ? items[0] : null} />
+      <TableHeader layout={layout} item={mode === 'sheet' ? firstItem : null} />
       <FlatList
         data={rows}
         keyExtractor={row => row.point.id}
@@ -119,6 +105,7 @@ const RowList = memo(function RowList({
 /** The rows of `entries`, a non-empty list of `{item, point}`. Memoize `entries` and `footer`. */
 export function MeasurementTable({entries, valueEntry, footer, onOpenMenu}) {
   const {activeCell, mode, commitAndRun, selectCell} = valueEntry;
+  const listRef = useRef(null);
   const handleSelectCell = useLatestCallback(selectCell);
   const handleOpenMenu = useLatestCallback(ids =>
     commitAndRun(() => onOpenMenu(ids)),
@@ -128,9 +115,16 @@ export function MeasurementTable({entries, valueEntry, footer, onOpenMenu}) {
     [activeCell.field]: getDraftValue(activeCell.draft),
   };
 
+  // A key brings the active row back after the user has scrolled away from it.
+  const draftText = activeCell?.draft.text;
+  useEffect(() => {
+    listRef.current.revealRow();
+  }, [draftText]);
+
   return (
     <DraftPointContext value={draftPoint}>
       <RowList
+        ref={listRef}
         entries={entries}
         mode={mode}
         activePointId={activeCell?.pointId}

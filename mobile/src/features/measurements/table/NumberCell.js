@@ -3,15 +3,8 @@ import {View} from 'react-native';
 import {fitTextSize} from '../../../components/fitTextSize.js';
 import {Text} from '../../../components/Text.js';
 import {Touchable} from '../../../components/Touchable.js';
-import {createStyles, RADII, SIZES, SPACING} from '../../../theme/index.js';
-
-/** The right padding of each column after the title, in column order. */
-export const CELL_PADDINGS = {
-  designValue: SPACING.sm,
-  actualValue: SPACING.sm,
-  difference: SPACING.xs,
-  result: SPACING.sm,
-};
+import {createStyles, RADII, SIZES} from '../../../theme/index.js';
+import {CELL_INSET, CELL_PADDINGS} from './columnLayout.js';
 
 const OUTLINE_HEIGHT = 40;
 
@@ -30,7 +23,7 @@ export function NumberCell({
   const paddingRight = CELL_PADDINGS[column];
   const size = fitTextSize(
     text,
-    width - paddingRight - SIZES.activeBorder,
+    width - (column === 'difference' ? paddingRight : CELL_INSET),
     layout.numberSizes,
   );
   const placeholder = isActive ? '' : '–';
@@ -54,7 +47,7 @@ export function NumberCell({
 }
 
 const useStyles = createStyles(colors => ({
-  cell: {justifyContent: 'center'},
+  cell: {flexShrink: 1, justifyContent: 'center'},
   outline: {
     position: 'absolute',
     left: 0,

@@ -1,30 +1,27 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {Icon} from '../../../components/Icon.js';
 import {Text} from '../../../components/Text.js';
-import {ICON_SIZES, SPACING} from '../../../theme/index.js';
-
-export const PHOTO_MARK_WIDTH = ICON_SIZES.small + SPACING.xs;
+import {SPACING} from '../../../theme/index.js';
+import {PhotoMark} from './PhotoMark.js';
 
 /** A point's or an item's name, with a camera once it is photographed. */
-export function RowTitle({title, isPhotographed, style, ...textProps}) {
-  const {t} = useTranslation('measurements');
+export function RowTitle({title, isPhotographed, size}) {
   return (
-    <View style={[styles.row, style]}>
-      <Text isBold style={styles.text} {...textProps}>
+    <View style={styles.row}>
+      <Text isBold size={size} numberOfLines={1} style={styles.text}>
         {title}
       </Text>
-      {isPhotographed && (
-        <View accessible role="img" aria-label={t('photoStatus.current')}>
-          <Icon name="camera" size="small" color="link" />
-        </View>
-      )}
+      {isPhotographed && <PhotoMark />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   text: {flexShrink: 1},
 });

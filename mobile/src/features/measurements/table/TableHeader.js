@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {Text} from '../../../components/Text.js';
 import {createStyles, SIZES, SPACING} from '../../../theme/index.js';
-import {CELL_PADDINGS} from './NumberCell.js';
+import {CELL_PADDINGS} from './columnLayout.js';
 
 /** The column titles. With `item`, the table lists that item's points, and the titles carry its units. */
 export function TableHeader({layout, item}) {
@@ -20,11 +20,18 @@ export function TableHeader({layout, item}) {
 
   return (
     <View aria-hidden style={[styles.header, {paddingLeft: layout.gutter}]}>
-      <Text isBold size="caption" color="textMuted" style={styles.title}>
+      <Text
+        isBold
+        size="caption"
+        color="textMuted"
+        numberOfLines={1}
+        style={styles.title}>
         {t(item ? 'columns.point' : 'columns.item')}
       </Text>
       {Object.entries(CELL_PADDINGS).map(([column, paddingRight]) => (
-        <View key={column} style={{width: layout.widths[column], paddingRight}}>
+        <View
+          key={column}
+          style={[styles.column, {width: layout.widths[column], paddingRight}]}>
           <Text
             isBold
             size="caption"
@@ -56,5 +63,6 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.border,
   },
   title: {flex: 1},
+  column: {flexShrink: 1},
   unit: {marginTop: -SPACING.xs},
 }));

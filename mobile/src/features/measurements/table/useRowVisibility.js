@@ -1,11 +1,12 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {SIZES} from '../../../theme/index.js';
 
 /**
- * Returns list props that keep a row in view, together with its neighbours
+ * Returns `listProps` that keep a row in view, together with its neighbours
  * when they fit. `rowLayout` is the row's `{offset, length}`, or undefined.
+ * `revealRow()` scrolls back to it.
  */
 export function useRowVisibility({offset, length} = {}) {
   const listRef = useRef(null);
@@ -13,7 +14,7 @@ export function useRowVisibility({offset, length} = {}) {
   const [viewportHeight, setViewportHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
 
-  useEffect(() => {
+  const revealRow = useCallback(() => {
     if (offset === undefined || viewportHeight === 0) {
       return;
     }
@@ -33,11 +34,14 @@ export function useRowVisibility({offset, length} = {}) {
     }
   }, [offset, length, viewportHeight, isMotionReduced]);
 
-  return {
+  useEffect(revealRow, [revealRow]);
+
+  const listProps = {
     ref: listRef,
     onLayout: event => setViewportHeight(event.nativeEvent.layout.height),
     onScroll: event => {
       scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
     },
   };
+  return {listProps, revealRow};
 }

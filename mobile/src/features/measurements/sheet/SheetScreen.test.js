@@ -1,0 +1,284 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {buildProjectData} from '../../../../../test/helpers/builders.js';
+import {
+  getActiveCell,
+  getRow,
+  listPointValues,
+  loadStoreAfterKill,
+  photographPoint,
+  pressButtons,
+  typeValue,
+} from '../../../../../test/helpers/measurementScreens.js';
+import {advanceTime, renderApp} from '../../../../../test/helpers/renderApp.js';
+import {selectItem} from '../../../store/projects/projectSelectors.js';
+
+const itemId = 'item';
+const UNMEASURED_POINT = {designValue: '500'};
+const MEASURED_POINT = {designValue: '500', actualValue: '496'};
+const METER_ITEM = {
+  unit: 'm',
+  differenceUnit: 'mm',
+  standardMin: '-0.040',
+  standardMax: '0.040',
+};
+
+/** Opens a sheet of ±10 mm on No.0, which is `point`. No.1 is unmeasured. */
+function renderSheet({point = UNMEASURED_POINT, ...itemFields} = {}) {
+  const item = {
+    id: itemId,
+    standardMin: '-10',
+    standardMax: '10',
+    points: [{id: 'first', ...point}, UNMEASURED_POINT],
+    ...itemFields,
+  };
+  return renderApp({
+    projectData: buildProjectData({items: [item]}),
+    route: ['Sheet', {itemId, pointId: 'first'}],
+  });
+}
+
+function getFirstActualValue(store) {
+  return listPointValues(store, itemId, 'actualValue')[0];
+}
+
+describe('typing', () => {
+  test('shows the difference and the result before the value is committed', async () => {
+    const {user} = await renderSheet();
+
+    await typeValue(user, '496');
+
+    expect(getRow('No.0').getByText('−4')).toBeVisible();
+    expect(getRow('No.0').getByText('Pass')).toBeVisible();
+  });
+
+  test('stores −0.5 from the keys ±, 0, point and 5', async () => {
+    const {user, store} = await renderSheet({point: {designValue: '0.0'}});
+
+    await typeValue(user, '-0.5');
+    await pressButtons(user, 'Next');
+
+    expect(getFirstActualValue(store)).toBe('-0.5');
+  });
+
+  test('refuses a fifth decimal and says why', async () => {
+    const {user} = await renderSheet();
+
+    await typeValue(user, '.12345');
+
+    expect(getActiveCell()).toHaveTextContent('0.1234');
+    expect(screen.getByText('Use 4 decimals or fewer.')).toBeVisible();
+  });
+
+  test('passes 3.150 m against 3.200 m at a minimum of −0.050 m', async () => {
+    const {user} = await renderSheet({
+      unit: 'm',
+      differenceUnit: 'm',
+      standardMin: '-0.050',
+      standardMax: null,
+      point: {designValue: '3.200'},
+    });
+
+    await typeValue(user, '3.150');
+
+    expect(getRow('No.0').getByText('−0.050')).toBeVisible();
+    expect(getRow('No.0').getByText('Pass')).toBeVisible();
+  });
+
+  test.each([
+    ['12.351', '+6', 'Pass'],
+    ['12.400', '+55', 'Fail'],
+  ])(
+    'judges %s m against 12.345 m as %s mm, %s at ±40 mm',
+    async (actualValue, difference, result) => {
+      await renderSheet({
+        ...METER_ITEM,
+        point: {designValue: '12.345', actualValue},
+      });
+
+      expect(screen.getByRole('status')).toHaveTextContent(
+        `Diff. (mm)${difference}`,
+      );
+      expect(getRow('No.0').getByText(result)).toBeVisible();
+    },
+  );
+});
+
+describe('Next', () => {
+  test('moves down the column', async () => {
+    const {user} = await renderSheet();
+
+    await pressButtons(user, 'Next');
+
+    expect(getActiveCell()).toHaveAccessibleName('No.1 · Actual');
+  });
+
+  test('moves from the last design value to the first unmeasured point', async () => {
+    const {user} = await renderSheet();
+
+    await pressButtons(user, 'No.1 · Design', 'Next');
+
+    expect(getActiveCell()).toHaveAccessibleName('No.0 · Actual');
+  });
+
+  test('closes the keypad after the last actual value', async () => {
+    const {user} = await renderSheet();
+
+    await pressButtons(user, 'Next', 'Next');
+
+    expect(screen.getByRole('button', {name: 'Enter values'})).toBeVisible();
+  });
+});
+
+describe('a draft', () => {
+  test('survives the process being killed as the camera opens', async () => {
+    const {user, services, navigationRef} = await renderSheet();
+    const restartedStore = new Promise(resolve => {
+      navigationRef.addListener('state', () =>
+        resolve(loadStoreAfterKill(services)),
+      );
+    });
+
+    await typeValue(user, '496');
+    await pressButtons(user, 'Photograph point');
+
+    expect(getFirstActualValue(await restartedStore)).toBe('496');
+  });
+
+  test('survives the process being killed in the background', async () => {
+    const {user, services} = await renderSheet();
+    await typeValue(user, '496');
+
+    await act(async () => services.device.setAppState('background'));
+
+    expect(getFirstActualValue(await loadStoreAfterKill(services))).toBe('496');
+  });
+
+  test('can still be erased after the background stored it', async () => {
+    const {user, services, store} = await renderSheet();
+    await typeValue(user, '4');
+    await act(async () => services.device.setAppState('background'));
+
+    await pressButtons(user, 'Backspace', 'Next');
+
+    expect(getFirstActualValue(store)).toBeNull();
+  });
+
+  test.each(['Back', 'No.1 · Design', 'Hide keypad'])(
+    'is committed by “%s”',
+    async buttonName => {
+      const {user, store} = await renderSheet();
+      await typeValue(user, '496');
+
+      await pressButtons(user, buttonName);
+
+      expect(getFirstActualValue(store)).toBe('496');
+    },
+  );
+});
+
+describe('an overwritten value', () => {
+  const TOAST_TIMEOUT_MS = 10_000;
+
+  test.each(['Next', 'Back'])('can be undone after “%s”', async buttonName => {
+    const {user, store} = await renderSheet({point: MEASURED_POINT});
+    await typeValue(user, '503');
+
+    await pressButtons(user, buttonName, 'Undo');
+
+    expect(getFirstActualValue(store)).toBe('496');
+  });
+
+  test('can be undone from the menu after the toast has gone', async () => {
+    const {user, store} = await renderSheet({point: MEASURED_POINT});
+    await typeValue(user, '503');
+    await pressButtons(user, 'Next');
+    await advanceTime(TOAST_TIMEOUT_MS);
+
+    await pressButtons(user, 'More actions', 'Undo');
+
+    expect(getFirstActualValue(store)).toBe('496');
+  });
+});
+
+describe('31.50 typed for 3.150', () => {
+  async function typeOutlier() {
+    const app = await renderSheet({
+      ...METER_ITEM,
+      point: {designValue: '3.150'},
+    });
+    await typeValue(app.user, '31.50');
+    return app;
+  }
+
+  test('is questioned before it is stored', async () => {
+    const {user, store} = await typeOutlier();
+
+    await pressButtons(user, 'Photograph point');
+
+    expect(screen.getByText('Is 31.50 m right?')).toBeOnTheScreen();
+    expect(getFirstActualValue(store)).toBeNull();
+  });
+
+  test('is stored once the user keeps it', async () => {
+    const {user, store} = await typeOutlier();
+
+    await pressButtons(user, 'Next', 'Keep 31.50');
+
+    expect(getFirstActualValue(store)).toBe('31.50');
+  });
+
+  test('is replaced by the next digit after “Type again”', async () => {
+    const {user} = await typeOutlier();
+
+    await pressButtons(user, 'Next', 'Type again', '3');
+
+    expect(getActiveCell()).toHaveTextContent('3');
+  });
+
+  test('can be discarded on leaving the sheet', async () => {
+    const {user, store} = await typeOutlier();
+
+    await pressButtons(user, 'Back', 'Discard');
+
+    expect(getFirstActualValue(store)).toBeNull();
+  });
+});
+
+describe('a photographed point', () => {
+  const OUTDATED_TEXT = 'Value changed since photo';
+
+  async function changeValueAfterPhoto(user) {
+    await photographPoint(user);
+    await pressButtons(user, 'No.0 · Actual');
+    await typeValue(user, '503');
+  }
+
+  test('is marked, and the next point is ready for typing', async () => {
+    const {user} = await renderSheet({point: MEASURED_POINT});
+
+    await photographPoint(user);
+
+    expect(await getRow('No.0').findByLabelText('Photographed')).toBeVisible();
+    expect(getActiveCell()).toHaveAccessibleName('No.1 · Actual');
+  });
+
+  test('shows a warning when its value changes', async () => {
+    const {user} = await renderSheet({point: MEASURED_POINT});
+
+    await changeValueAfterPhoto(user);
+    await pressButtons(user, 'Next');
+
+    expect(getRow('No.0').getByText(OUTDATED_TEXT)).toBeVisible();
+  });
+
+  test('loses the warning with a retake, and keeps both photos', async () => {
+    const {user, store} = await renderSheet({point: MEASURED_POINT});
+    await changeValueAfterPhoto(user);
+
+    await photographPoint(user);
+
+    expect(getRow('No.0').queryByText(OUTDATED_TEXT)).toBeNull();
+    expect(selectItem(store.getState(), itemId).photos).toHaveLength(2);
+  });
+});

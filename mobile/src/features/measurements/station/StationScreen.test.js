@@ -1,0 +1,116 @@
+import {screen} from '@testing-library/react-native';
+
+import {buildProjectData} from '../../../../../test/helpers/builders.js';
+import {
+  getActiveCell,
+  getRow,
+  listPointValues,
+  photographPoint,
+  pressButtons,
+  typeValue,
+} from '../../../../../test/helpers/measurementScreens.js';
+import {renderApp} from '../../../../../test/helpers/renderApp.js';
+
+const workTypeId = 'subbase';
+const POINTS = [
+  {designValue: '200', actualValue: '196'},
+  {designValue: '200'},
+  {designValue: '200'},
+];
+const ITEMS = [
+  {id: 'thickness', name: 'Thickness', points: POINTS},
+  {id: 'width', name: 'Width', points: POINTS},
+];
+
+function renderStation({items = ITEMS, stationLabel} = {}) {
+  return renderApp({
+    projectData: buildProjectData({workTypes: [{id: workTypeId, items}]}),
+    route: ['Station', {workTypeId, stationLabel}],
+  });
+}
+
+function expectStation(label) {
+  expect(
+    screen.getByRole('button', {name: 'Go to station'}),
+  ).toHaveAccessibilityValue({text: label});
+}
+
+test('opens at the first station left to measure', async () => {
+  await renderStation();
+
+  expectStation('No.1');
+});
+
+test('Next moves to the next item of the station', async () => {
+  const {user} = await renderStation();
+
+  await pressButtons(user, 'Next');
+
+  expect(getActiveCell()).toHaveAccessibleName('Width · Actual');
+});
+
+test('Next at the last item moves to the next station', async () => {
+  const {user} = await renderStation();
+
+  await pressButtons(user, 'Next', 'Next');
+
+  expectStation('No.2');
+});
+
+test('stepping to another station commits the draft to the one left', async () => {
+  const {user, store} = await renderStation();
+  await typeValue(user, '203');
+
+  await pressButtons(user, 'Next station');
+
+  expect(listPointValues(store, 'thickness', 'actualValue')).toEqual([
+    '196',
+    '203',
+    null,
+  ]);
+});
+
+test('the list of stations jumps to one', async () => {
+  const {user} = await renderStation();
+
+  await pressButtons(user, 'Go to station');
+  await user.press(screen.getByRole('radio', {name: 'No.0'}));
+
+  expectStation('No.0');
+});
+
+test('after Save the next station is ready for typing', async () => {
+  const {user} = await renderStation({stationLabel: 'No.0'});
+
+  await photographPoint(user);
+
+  expectStation('No.1');
+  expect(getActiveCell()).toHaveAccessibleName('Thickness · Actual');
+});
+
+test('one photo marks every item of the station', async () => {
+  const {user} = await renderStation({stationLabel: 'No.2'});
+
+  await photographPoint(user);
+
+  expect(screen.getAllByLabelText('Photographed')).toHaveLength(ITEMS.length);
+});
+
+test('deleting one point of a station photo keeps the photo for the other', async () => {
+  const {user} = await renderStation({stationLabel: 'No.2'});
+  await photographPoint(user);
+
+  await pressButtons(user, 'Actions for Thickness', 'Delete point', 'Delete');
+
+  expect(screen.queryByLabelText('Thickness')).toBeNull();
+  expect(getRow('Width').getByLabelText('Photographed')).toBeVisible();
+});
+
+test.each([
+  ['items', [], 'Add item'],
+  ['points', [{name: 'Width'}], 'Generate points'],
+])('without %s it offers the next step', async (_, items, buttonName) => {
+  await renderStation({items});
+
+  expect(screen.getByRole('button', {name: buttonName})).toBeVisible();
+});
