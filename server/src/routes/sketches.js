@@ -19,8 +19,10 @@ export function createSketchesRouter(dependencies) {
       // Clients see only decompressed bytes, so Content-Length cannot give them progress.
       'X-Uncompressed-Length': json.length,
     });
-    // `send` answers 304 when If-None-Match has the ETag.
-    if (request.acceptsEncodings('gzip')) {
+    // Express skips this comparison on `Cache-Control: no-cache`, which fetch adds to a conditional request.
+    if (request.get('If-None-Match') === etag) {
+      response.status(304).end();
+    } else if (request.acceptsEncodings('gzip')) {
       response.set('Content-Encoding', 'gzip').send(compressedJson);
     } else {
       response.send(json);

@@ -30,6 +30,14 @@ test('answers 304 for the current ETag', async () => {
   await getPack().set('If-None-Match', headers.etag).expect(304);
 });
 
+test('answers 304 although fetch adds Cache-Control: no-cache', async () => {
+  const {headers} = await getPack();
+
+  await getPack()
+    .set({'If-None-Match': headers.etag, 'Cache-Control': 'no-cache'})
+    .expect(304);
+});
+
 test('answers 401 without a token', async () => {
   await server.request.get('/sketches/pack').expect(401);
 });
