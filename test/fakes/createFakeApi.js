@@ -3,6 +3,7 @@ import {AppError} from '@sokuten/core';
 import {SAMPLE_SKETCHES} from '../../mobile/src/features/sketches/packSummary.js';
 import {runWithTimeout} from '../../mobile/src/services/api/runWithTimeout.js';
 import {createApiError, createFakeAccounts} from './createFakeAccounts.js';
+import {createFakeTransferReceiver} from './createFakeTransferReceiver.js';
 
 const ERROR_FACTORIES = {
   offline: () => new AppError('offline', 'The fake API is offline'),
@@ -17,6 +18,7 @@ const ERROR_FACTORIES = {
  */
 export function createFakeApi({fileSystem}) {
   const accounts = createFakeAccounts();
+  const receivePart = createFakeTransferReceiver();
 
   function createEndpoint(handleRequest) {
     return request =>
@@ -46,8 +48,9 @@ export function createFakeApi({fileSystem}) {
     accounts.requireActiveLicense(token);
     const bytes = await fileSystem.readBytes(uri);
     onProgress?.({sentByteCount: bytes.length, totalByteCount: bytes.length});
+    const transfer = await receivePart(bytes);
     api.uploads.push(bytes);
-    return {id: `transfer-${api.uploads.length}`, status: 'done'};
+    return transfer;
   }
 
   const api = {
