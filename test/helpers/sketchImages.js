@@ -11,11 +11,3 @@ const DRAWING = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600
 export function buildSketchImage() {
   return sharp(Buffer.from(DRAWING));
 }
-
-/** Taps the button `buttonName` and gives `file`, `{name, buffer}`, to the chooser that it opens. */
-export async function pickLibraryImage(page, buttonName, file) {
-  const pendingChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: buttonName}).tap();
-  const chooser = await pendingChooser;
-  await chooser.setFiles({mimeType: 'application/octet-stream', ...file});
-}

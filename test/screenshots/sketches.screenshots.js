@@ -1,6 +1,7 @@
+import {pickFiles} from '../helpers/pickFiles.js';
 import {navigateTo, tapButton} from '../helpers/preview.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
-import {buildSketchImage, pickLibraryImage} from '../helpers/sketchImages.js';
+import {buildSketchImage} from '../helpers/sketchImages.js';
 
 const PICKER_ROUTE = ['SketchPicker', {itemId: 'revetment-item'}];
 
@@ -55,9 +56,8 @@ defineScreenshots(
     await tapButton(page, t('back'));
 
     const buffer = await buildSketchImage().png().toBuffer();
-    await pickLibraryImage(page, t('sketches:fromLibrary'), {
-      name: 'wall.png',
-      buffer,
+    await pickFiles(page, () => tapButton(page, t('sketches:fromLibrary')), {
+      'wall.png': buffer,
     });
     for (const edge of ['left', 'left', 'right', 'right', 'top']) {
       await tapButton(
@@ -77,5 +77,22 @@ defineScreenshots(
     await saveScreenshot('sketches-mine-enlarged');
     await tapButton(page, t('sketches:rename'));
     await saveScreenshot('sketches-rename');
+  },
+);
+
+defineScreenshots(
+  'sketches with long names',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({
+      sample: 'long',
+      account: 'unlicensed',
+      camera: 'denied',
+      route: ['SketchPicker', {itemId: 'ditch-height'}],
+    });
+    await page.getByRole('textbox').waitFor();
+    await saveScreenshot('sketches-attached');
+
+    await tapButton(page, t('sketches:sketchCamera'));
+    await saveScreenshot('sketches-camera-denied');
   },
 );

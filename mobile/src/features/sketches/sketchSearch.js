@@ -43,17 +43,21 @@ function createMatcher(query) {
   return text => words.every(word => text.includes(word));
 }
 
+/** Keeps the order within the preferred sketches and within the others. */
+export function moveToFront(sketches, isPreferred) {
+  return [
+    ...sketches.filter(isPreferred),
+    ...sketches.filter(sketch => !isPreferred(sketch)),
+  ];
+}
+
 /** Finds pack sketches in either language: matches in the title first, then in the category or a measured item. */
 export function searchPackSketches(sketches, query) {
   const isMatch = createMatcher(query);
   const matches = sketches.filter(sketch =>
     isMatch(getSearchTexts(sketch).all),
   );
-  const isTitleMatch = sketch => isMatch(getSearchTexts(sketch).title);
-  return [
-    ...matches.filter(isTitleMatch),
-    ...matches.filter(sketch => !isTitleMatch(sketch)),
-  ];
+  return moveToFront(matches, sketch => isMatch(getSearchTexts(sketch).title));
 }
 
 export function searchUserSketches(sketches, query) {

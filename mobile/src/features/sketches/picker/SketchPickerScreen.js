@@ -1,33 +1,24 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {Header} from '../../../components/Header.js';
 import {Screen} from '../../../components/Screen.js';
-import {SectionLabel} from '../../../components/SectionLabel.js';
-import {Sheet} from '../../../components/Sheet.js';
 import {StateView} from '../../../components/StateView.js';
+import {useTileGrid} from '../../../hooks/useTileGrid.js';
 import {
   selectItem,
   selectWorkType,
 } from '../../../store/projects/projectSelectors.js';
-import {SIZES, SPACING} from '../../../theme/index.js';
+import {SPACING} from '../../../theme/index.js';
 import {CategoryList} from './CategoryList.js';
+import {CategorySheet} from './CategorySheet.js';
 import {PickerControls} from './PickerControls.js';
 import {isPackSketch} from './pickerSketches.js';
 import {SketchPreviewSheet} from './SketchPreviewSheet.js';
 import {SketchTile} from './SketchTile.js';
 import {useSketchPicker} from './useSketchPicker.js';
-
-const MIN_WIDTH_FOR_THREE_COLUMNS = 600;
-
-function useGridLayout() {
-  const width = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
-  const columnCount = width < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3;
-  const spacingWidth = 2 * SPACING.lg + (columnCount - 1) * SPACING.md;
-  return {columnCount, tileWidth: (width - spacingWidth) / columnCount};
-}
 
 function EmptyState({query}) {
   const {t} = useTranslation('sketches', {
@@ -50,7 +41,7 @@ export function SketchPickerScreen({route: {params: target}}) {
     selectWorkType(state, item?.workTypeId),
   );
   const picker = useSketchPicker();
-  const {columnCount, tileWidth} = useGridLayout();
+  const {columnCount, tileWidth} = useTileGrid();
   const listRef = useRef(null);
   const [previewedSketch, setPreviewedSketch] = useState(null);
   const [isCategorySheetOpen, setIsCategorySheetOpen] = useState(false);
@@ -96,15 +87,7 @@ export function SketchPickerScreen({route: {params: target}}) {
         ListEmptyComponent={<EmptyState query={picker.query} />}
         ListFooterComponent={
           !picker.hasPack &&
-          !picker.isFiltered && (
-            <>
-              <SectionLabel
-                title={t('categories')}
-                style={styles.categoryLabel}
-              />
-              <CategoryList categories={picker.categories} />
-            </>
-          )
+          !picker.isFiltered && <CategoryList categories={picker.categories} />
         }
         renderItem={({item: sketch}) => (
           <SketchTile
@@ -125,14 +108,12 @@ export function SketchPickerScreen({route: {params: target}}) {
         />
       )}
       {isCategorySheetOpen && (
-        <Sheet
-          title={t('categories')}
-          onClose={() => setIsCategorySheetOpen(false)}>
-          <CategoryList
-            categories={picker.categories}
-            onSelect={selectCategory}
-          />
-        </Sheet>
+        <CategorySheet
+          categories={picker.categories}
+          packSketches={picker.packSketches}
+          onSelect={selectCategory}
+          onClose={() => setIsCategorySheetOpen(false)}
+        />
       )}
     </Screen>
   );
@@ -141,5 +122,4 @@ export function SketchPickerScreen({route: {params: target}}) {
 const styles = StyleSheet.create({
   content: {flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.xs},
   row: {gap: SPACING.md, marginTop: SPACING.md},
-  categoryLabel: {marginTop: SPACING.md},
 });

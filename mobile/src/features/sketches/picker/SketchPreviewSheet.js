@@ -7,12 +7,16 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Badge} from '../../../components/Badge.js';
 import {Button} from '../../../components/Button.js';
 import {ButtonRow} from '../../../components/ButtonRow.js';
+import {NameSheet} from '../../../components/NameSheet.js';
 import {SectionLabel} from '../../../components/SectionLabel.js';
 import {Sheet} from '../../../components/Sheet.js';
 import {useDialogs} from '../../../hooks/useDialogs.js';
 import {useErrorHandler} from '../../../hooks/useErrorHandler.js';
 import {useTask} from '../../../hooks/useTask.js';
-import {selectItemsWithSketch} from '../../../store/sketches/sketchesSlice.js';
+import {
+  selectItemsWithSketch,
+  sketchRenamed,
+} from '../../../store/sketches/sketchesSlice.js';
 import {
   deleteSketch,
   storePackSketch,
@@ -20,7 +24,6 @@ import {
 import {createStyles, RADII, SPACING} from '../../../theme/index.js';
 import {useSketchTarget} from '../useSketchTarget.js';
 import {getSketchTitle, isPackSketch} from './pickerSketches.js';
-import {RenameSheet} from './RenameSheet.js';
 import {SketchPicture} from './SketchPicture.js';
 
 function MeasuredItems({items}) {
@@ -96,7 +99,15 @@ export function SketchPreviewSheet({sketch, isLocked, target, onClose}) {
   }
 
   if (isRenaming) {
-    return <RenameSheet sketch={sketch} onClose={onClose} />;
+    return (
+      <NameSheet
+        title={t('rename')}
+        label={t('name')}
+        initialName={sketch.title}
+        onSave={title => dispatch(sketchRenamed({id: sketch.id, title}))}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Sheet

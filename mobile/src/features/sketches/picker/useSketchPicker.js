@@ -7,6 +7,7 @@ import {selectSketchPack} from '../../../store/sketches/sketchPackSlice.js';
 import {PACK_CATEGORIES, SAMPLE_SKETCHES} from '../packSummary.js';
 import {
   listCategories,
+  moveToFront,
   searchPackSketches,
   searchUserSketches,
 } from '../sketchSearch.js';
@@ -15,13 +16,30 @@ import {
 export const ALL_FILTER = 'all';
 export const USER_FILTER = 'mine';
 
-function filterSketches({userSketches, packSketches, filter, query}) {
+const COMMON_SKETCH_IDS = SAMPLE_SKETCHES.map(sketch => sketch.id);
+
+/** A work type's items usually share a sketch, so those used before come first, and the commonest subjects next. */
+function rankPackSketches(packSketches, storedSketchesById) {
+  const commonFirst = moveToFront(packSketches, ({id}) =>
+    COMMON_SKETCH_IDS.includes(id),
+  );
+  return moveToFront(commonFirst, ({id}) => id in storedSketchesById);
+}
+
+function filterSketches({
+  userSketches,
+  packSketches,
+  storedSketchesById,
+  filter,
+  query,
+}) {
   const userMatches = searchUserSketches(userSketches, query);
   if (filter === USER_FILTER) {
     return userMatches;
   }
   if (filter === ALL_FILTER) {
-    return [...userMatches, ...searchPackSketches(packSketches, query)];
+    const rankedSketches = rankPackSketches(packSketches, storedSketchesById);
+    return [...userMatches, ...searchPackSketches(rankedSketches, query)];
   }
   return packSketches.filter(sketch => sketch.categoryId === filter);
 }
@@ -33,6 +51,7 @@ export function useSketchPicker() {
     state => selectSketchPack(state).sketches,
   );
   const userSketches = useSelector(selectUserSketches);
+  const storedSketchesById = useSelector(state => state.sketches);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(ALL_FILTER);
 
@@ -43,8 +62,15 @@ export function useSketchPicker() {
     [hasPack, packSketches],
   );
   const sketches = useMemo(
-    () => filterSketches({userSketches, packSketches, filter, query}),
-    [userSketches, packSketches, filter, query],
+    () =>
+      filterSketches({
+        userSketches,
+        packSketches,
+        storedSketchesById,
+        filter,
+        query,
+      }),
+    [userSketches, packSketches, storedSketchesById, filter, query],
   );
 
   return {
@@ -52,6 +78,7 @@ export function useSketchPicker() {
     hasPack,
     hasUserSketches: userSketches.length > 0,
     categories,
+    packSketches,
     packSketchCount: categories.reduce(
       (sum, category) => sum + category.sketchCount,
       0,
