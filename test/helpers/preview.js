@@ -6,7 +6,11 @@ import {test as baseTest, expect} from '@playwright/test';
 export const test = baseTest.extend({
   async page({page}, runTest) {
     const pageErrors = [];
-    page.on('pageerror', error => pageErrors.push(error.stack));
+    page.on('pageerror', error => {
+      pageErrors.push(error.stack);
+      // Closing the page ends the test now rather than at its timeout.
+      return page.close();
+    });
     // A preview served by Metro would otherwise reload in mid-test when a file changes.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
     await runTest(page);

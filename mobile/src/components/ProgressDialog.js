@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 
+import {useKeepAwake} from '../hooks/useKeepAwake.js';
 import {useTheme} from '../theme/index.js';
 import {Button} from './Button.js';
 import {Dialog} from './Dialog.js';
@@ -17,6 +18,8 @@ export function ProgressDialog({
 }) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  // The system suspends the app, and with it the work, when the screen locks.
+  useKeepAwake();
   return (
     <Dialog title={title} message={message}>
       {progress ? (

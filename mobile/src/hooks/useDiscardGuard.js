@@ -27,7 +27,7 @@ export function useDiscardGuard(hasUnsavedChanges) {
     }
   });
 
-  return function allowLeaving() {
-    isLeavingAllowedRef.current = true;
+  return function allowLeaving(isAllowed = true) {
+    isLeavingAllowedRef.current = isAllowed;
   };
 }

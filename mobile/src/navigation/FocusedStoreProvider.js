@@ -22,9 +22,14 @@ function createFocusedStore(store, navigation) {
  * Defers store updates while its screen is covered. Otherwise each entry on the
  * sheet would rebuild the ledger and the report beneath it.
  */
-export function FocusedStoreProvider({children}) {
+function FocusedStoreProvider({children}) {
   const store = useStore();
   const navigation = useNavigation();
   const [focusedStore] = useState(() => createFocusedStore(store, navigation));
   return <Provider store={focusedStore}>{children}</Provider>;
+}
+
+/** A screen `layout` for React Navigation. */
+export function renderWithFocusedStore({children}) {
+  return <FocusedStoreProvider>{children}</FocusedStoreProvider>;
 }

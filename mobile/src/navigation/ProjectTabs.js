@@ -4,12 +4,12 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {ExportScreen} from '../features/exports/ExportScreen.js';
 import {LedgerScreen} from '../features/ledger/LedgerScreen.js';
-import {ProjectScreen} from '../features/projects/ProjectScreen.js';
+import {ProjectScreen} from '../features/projects/detail/ProjectScreen.js';
 import {ReportScreen} from '../features/reports/ReportScreen.js';
 import {SettingsScreen} from '../features/settings/SettingsScreen.js';
 import {selectProject} from '../store/projects/projectSelectors.js';
 import {updateRecoveryFiles} from '../store/recovery/recoveryThunks.js';
-import {FocusedStoreProvider} from './FocusedStoreProvider.js';
+import {renderWithFocusedStore} from './FocusedStoreProvider.js';
 import {ProjectTabBar} from './ProjectTabBar.js';
 
 const Tabs = createBottomTabNavigator();
@@ -42,9 +42,7 @@ export function ProjectTabs({route}) {
     <Tabs.Navigator
       backBehavior="none"
       screenOptions={{headerShown: false}}
-      screenLayout={({children}) => (
-        <FocusedStoreProvider>{children}</FocusedStoreProvider>
-      )}
+      screenLayout={renderWithFocusedStore}
       tabBar={props => <ProjectTabBar {...props} />}>
       {Object.entries(TAB_SCREENS).map(([name, component]) => (
         <Tabs.Screen

@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSelector} from 'react-redux';
 
 import {useAccountLifecycle} from '../features/account/useAccountLifecycle.js';
+import {UnsavedPhotoDialog} from '../features/camera/review/UnsavedPhotoDialog.js';
 import {useInterruptedExports} from '../features/exports/useInterruptedExports.js';
 import {useStorageLifecycle} from '../features/recovery/useStorageLifecycle.js';
 import {selectSettings} from '../store/settings/settingsSlice.js';
@@ -33,11 +34,7 @@ export function RootNavigator({navigationRef}) {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
-        initialRouteName={
-          hasSeenWelcome || !ROUTES.some(route => route.name === 'Welcome')
-            ? 'ProjectList'
-            : 'Welcome'
-        }
+        initialRouteName={hasSeenWelcome ? 'ProjectList' : 'Welcome'}
         screenOptions={{
           title: 'Sokuten',
           headerShown: false,
@@ -47,6 +44,7 @@ export function RootNavigator({navigationRef}) {
           <Stack.Screen key={route.name} {...route} />
         ))}
       </Stack.Navigator>
+      <UnsavedPhotoDialog />
     </NavigationContainer>
   );
 }

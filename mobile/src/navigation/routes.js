@@ -5,13 +5,20 @@ import {deliveryRoutes} from '../features/delivery/routes.js';
 import {exportRoutes} from '../features/exports/routes.js';
 import {ledgerRoutes} from '../features/ledger/routes.js';
 import {measurementRoutes} from '../features/measurements/routes.js';
+import {ProjectListScreen} from '../features/projects/list/ProjectListScreen.js';
 import {projectRoutes} from '../features/projects/routes.js';
 import {settingsRoutes} from '../features/settings/routes.js';
 import {sketchRoutes} from '../features/sketches/routes.js';
+import {renderWithFocusedStore} from './FocusedStoreProvider.js';
 import {ProjectTabs} from './ProjectTabs.js';
 
 /** The root stack's screens, each as `{name, component, options}`. */
 export const ROUTES = [
+  {
+    name: 'ProjectList',
+    component: ProjectListScreen,
+    layout: renderWithFocusedStore,
+  },
   {name: 'Project', component: ProjectTabs},
   ...accountRoutes,
   ...blackboardRoutes,

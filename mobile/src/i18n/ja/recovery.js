@@ -12,6 +12,9 @@ export default {
   confirmMessage:
     '復旧用コピーは、最後に工事またはアプリを閉じた時点のものです。その後に入力した値を確認してください。',
   confirm: '戻す',
+  offerTitle: '「{{name}}」を復元できます',
+  offerMessage:
+    '一覧にはありませんが、{{date}} の復旧用コピーが端末に残っています。',
   updateTitle: 'アプリを更新してください',
   updateMessage:
     '記録は新しいバージョンで保存されています。内容はそのまま残っており、更新すると開けます。',
