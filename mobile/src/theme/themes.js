@@ -1,6 +1,6 @@
 import {COLOR_TOKENS} from '@sokuten/core';
 
-const TINT_ALPHA = '1F';
+const TINT_ALPHA = '1C';
 const OUTLINE_ALPHA = '66';
 
 function createTheme(name) {
