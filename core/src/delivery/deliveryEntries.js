@@ -122,9 +122,25 @@ function createEntry({photo, workType, sketches}, getConvertedText) {
   return {photo, fields, references, forbiddenCharacters, isTruncated};
 }
 
+/** Sets `hasSubstitute` on each entry: whether it has a problem and all its points have a photo without one. */
+function markSubstitutes(entries) {
+  const coveredPointIds = new Set(
+    entries
+      .filter(entry => entry.problems.length === 0)
+      .flatMap(entry => entry.photo.pointIds),
+  );
+  for (const entry of entries) {
+    const {pointIds} = entry.photo;
+    entry.hasSubstitute =
+      entry.problems.length > 0 &&
+      pointIds.length > 0 &&
+      pointIds.every(id => coveredPointIds.has(id));
+  }
+}
+
 /**
  * Prepares and checks every photo of a project for delivery, in date order:
- * `[{photo, fields, references, problems, forbiddenCharacters, isTruncated}]`.
+ * `[{photo, fields, references, problems, forbiddenCharacters, isTruncated, hasSubstitute}]`.
  * `fields` holds the texts as PHOTO.XML will, and `references` the sketches.
  * The check trusts each record's `tamperState`, so verify the files first.
  */
@@ -143,19 +159,26 @@ export function listDeliveryEntries(projectData) {
     return resultsByText.get(text);
   }
 
-  return listPhotosByCaptureTime(projectData).map(source => {
+  const entries = listPhotosByCaptureTime(projectData).map(source => {
     const sketches = [...source.sketchIds]
       .filter(sketchId => sketchesById.has(sketchId))
       .map(sketchId => sketchesById.get(sketchId));
     const entry = createEntry({...source, sketches}, getConvertedText);
     return {...entry, problems: listProblems(entry, pointsById)};
   });
+  markSubstitutes(entries);
+  return entries;
 }
 
-/** Keeps the entries whose problems are all among `acceptedProblems` and acceptable. */
+/**
+ * Keeps the entries whose problems are all among `acceptedProblems` and acceptable.
+ * Accepting a problem does not bring back a photo that has been retaken.
+ */
 export function filterDeliverableEntries(entries, acceptedProblems = []) {
   const isAccepted = problem =>
     acceptedProblems.includes(problem) &&
     ACCEPTABLE_DELIVERY_PROBLEMS.includes(problem);
-  return entries.filter(entry => entry.problems.every(isAccepted));
+  return entries.filter(
+    entry => !entry.hasSubstitute && entry.problems.every(isAccepted),
+  );
 }

@@ -135,6 +135,19 @@ describe('filterDeliverableEntries', () => {
     expect(filterDeliverableEntries(entries, ['outdated'])).toEqual(entries);
   });
 
+  test('leaves out a retaken photo although its problem was accepted', () => {
+    const projectData = buildPhotographedProject({
+      photos: [{mode: 'standard'}],
+    });
+    const [newPhoto] = addPointPhotoRecords(projectData);
+
+    const entries = filterDeliverableEntries(listDeliveryEntries(projectData), [
+      'standardSize',
+    ]);
+
+    expect(entries.map(entry => entry.photo)).toEqual([newPhoto]);
+  });
+
   test('never keeps an altered photo', () => {
     const entries = [{problems: ['altered']}];
 

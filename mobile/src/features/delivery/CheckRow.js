@@ -20,9 +20,9 @@ function ActionText({title}) {
   );
 }
 
-function ProblemHeading({row: {problem, photoCount}, actions}) {
+function ProblemHeading({row, actions}) {
   const {t} = useTranslation('delivery');
-  const isAccepted = actions.isAccepted(problem);
+  const {problem, acceptedCount, leftOutCount, canAccept} = row;
   const title = t(`problems.${problem}.title`);
   return (
     <>
@@ -31,23 +31,31 @@ function ProblemHeading({row: {problem, photoCount}, actions}) {
           <Text role="heading" isBold size="large" style={styles.title}>
             {title}
           </Text>
-          <Badge
-            tone={isAccepted ? 'info' : 'warning'}
-            title={t(isAccepted ? 'acceptedCount' : 'leftOutCount', {
-              count: photoCount,
-            })}
-          />
+          <View style={styles.badges}>
+            {acceptedCount > 0 && (
+              <Badge
+                tone="info"
+                title={t('acceptedCount', {count: acceptedCount})}
+              />
+            )}
+            {leftOutCount > 0 && (
+              <Badge
+                tone="warning"
+                title={t('leftOutCount', {count: leftOutCount})}
+              />
+            )}
+          </View>
         </View>
         <Text size="small" color="textSecondary">
           {t(`problems.${problem}.message`)}
         </Text>
       </View>
-      {ACCEPTABLE_DELIVERY_PROBLEMS.includes(problem) && (
+      {canAccept && (
         <SwitchRow
           title={t('accept')}
           label={`${title}: ${t('accept')}`}
           subtitle={t('acceptHint')}
-          isOn={isAccepted}
+          isOn={actions.isAccepted(problem)}
           style={styles.switchRow}
           onChange={isOn => actions.setAccepted(problem, isOn)}
         />
@@ -162,6 +170,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   title: {flexShrink: 1},
+  badges: {flexDirection: 'row', gap: SPACING.xs},
   switchRow: {paddingTop: 0},
   character: {minWidth: SIZES.chip},
 });

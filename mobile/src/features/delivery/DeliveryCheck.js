@@ -118,10 +118,11 @@ export function DeliveryCheck({header, projectData, onExported}) {
     () =>
       listCheckRows({
         entries,
+        includedEntries,
         replacements: deliveryReplacements ?? {},
         unfoldedProblems,
       }),
-    [entries, deliveryReplacements, unfoldedProblems],
+    [entries, includedEntries, deliveryReplacements, unfoldedProblems],
   );
 
   const actions = {

@@ -10,6 +10,7 @@ import {LicenseLock} from '../../components/LicenseLock.js';
 import {ProgressBar} from '../../components/ProgressBar.js';
 import {Screen} from '../../components/Screen.js';
 import {StateView} from '../../components/StateView.js';
+import {useKeepAwake} from '../../hooks/useKeepAwake.js';
 import {useTask} from '../../hooks/useTask.js';
 import {selectIsLicenseActive} from '../../store/license/licenseSelectors.js';
 import {verifyPhotos} from '../../store/photos/verifyPhotos.js';
@@ -22,6 +23,7 @@ function PhotoVerification({header, projectData, onVerified, onCancel}) {
   const dispatch = useDispatch();
   const task = useTask({hasInlineError: true});
   const [photos] = useState(() => listPhotos(projectData));
+  useKeepAwake(task.isRunning);
 
   function startVerification() {
     task.run(async ({onProgress, signal}) => {

@@ -1,7 +1,27 @@
-import {DELIVERY_PROBLEMS, summarizeForbiddenCharacters} from '@sokuten/core';
+import {
+  ACCEPTABLE_DELIVERY_PROBLEMS,
+  DELIVERY_PROBLEMS,
+  summarizeForbiddenCharacters,
+} from '@sokuten/core';
 
 // A longer list is folded, so that it does not hide the problems below it.
 const FOLDED_PHOTO_COUNT = 3;
+
+function createHeadingRow(problem, entries, includedEntrySet) {
+  const acceptedCount = entries.filter(entry =>
+    includedEntrySet.has(entry),
+  ).length;
+  return {
+    type: 'problem',
+    id: 'heading',
+    problem,
+    acceptedCount,
+    leftOutCount: entries.length - acceptedCount,
+    canAccept:
+      ACCEPTABLE_DELIVERY_PROBLEMS.includes(problem) &&
+      entries.some(entry => !entry.hasSubstitute),
+  };
+}
 
 function listCharacterRows(entries) {
   return summarizeForbiddenCharacters(entries).map(summary => ({
@@ -11,18 +31,16 @@ function listCharacterRows(entries) {
   }));
 }
 
-function listPhotoRows({problem, entries, coveredPointIds, isUnfolded}) {
+function listPhotoRows({problem, entries, isUnfolded}) {
   const shownEntries = isUnfolded
     ? entries
     : entries.slice(0, FOLDED_PHOTO_COUNT);
-  const rows = shownEntries.map(({photo}) => ({
+  const rows = shownEntries.map(({photo, hasSubstitute}) => ({
     type: 'photo',
     id: photo.id,
     problem,
     photo,
-    hasSubstitute:
-      photo.pointId !== null &&
-      photo.pointIds.every(id => coveredPointIds.has(id)),
+    hasSubstitute,
   }));
   if (shownEntries.length < entries.length) {
     rows.push({
@@ -46,12 +64,13 @@ function createCard(cardId, rows) {
 }
 
 /** The rows of the delivery check: a card for each problem found, then one of the replacements in use. */
-export function listCheckRows({entries, replacements, unfoldedProblems}) {
-  const coveredPointIds = new Set(
-    entries
-      .filter(entry => entry.problems.length === 0)
-      .flatMap(entry => entry.photo.pointIds),
-  );
+export function listCheckRows({
+  entries,
+  includedEntries,
+  replacements,
+  unfoldedProblems,
+}) {
+  const includedEntrySet = new Set(includedEntries);
 
   const problemRows = DELIVERY_PROBLEMS.flatMap(problem => {
     const problemEntries = entries.filter(entry =>
@@ -60,19 +79,13 @@ export function listCheckRows({entries, replacements, unfoldedProblems}) {
     if (problemEntries.length === 0) {
       return [];
     }
-    const heading = {
-      type: 'problem',
-      id: 'heading',
-      problem,
-      photoCount: problemEntries.length,
-    };
+    const heading = createHeadingRow(problem, problemEntries, includedEntrySet);
     const rows =
       problem === 'forbiddenCharacters'
         ? listCharacterRows(problemEntries)
         : listPhotoRows({
             problem,
             entries: problemEntries,
-            coveredPointIds,
             isUnfolded: unfoldedProblems.includes(problem),
           });
     return createCard(problem, [heading, ...rows]);

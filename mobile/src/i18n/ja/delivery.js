@@ -20,7 +20,7 @@ export default {
     message: '改ざん・画素数・撮影後の値の変更・使用文字を確認しました。',
   },
   truncated: {
-    title_other: '写真{{count}}枚の記載を短縮します',
+    title: '写真{{count}}枚の記載を短縮します',
     message:
       'PHOTO.XMLの各項目は全角127文字までです。黒板の記載は変わりません。',
   },
@@ -90,7 +90,7 @@ export default {
     message:
       '提出前に発注者のチェックシステムで確認してください。改ざん検知はJ-COMSIAの認定を受けていないため、発注者の承諾が必要です。',
   },
-  export_other: '写真{{count}}枚を出力',
+  export: '写真{{count}}枚を出力',
   progress: 'PHOTOフォルダを作成中…',
   ready: {
     title: '納品データができました',
