@@ -14,6 +14,7 @@ export function ExportedFilesView({
   mimeType,
   title,
   message,
+  children,
   onDone,
 }) {
   const {t} = useTranslation();
@@ -31,6 +32,7 @@ export function ExportedFilesView({
         title={title}
         message={message}
       />
+      {children}
       <ArchiveList sharing={sharing} />
     </Screen>
   );

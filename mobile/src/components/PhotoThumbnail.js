@@ -12,13 +12,15 @@ const LIST_THUMBNAIL_WIDTH = 64;
 export function PhotoThumbnail({
   photo,
   width = LIST_THUMBNAIL_WIDTH,
+  style,
   children,
+  onLoadError,
 }) {
   const styles = useStyles();
   const {fileSystem} = useServices();
   const height = Math.round(width / THUMBNAIL_ASPECT_RATIO);
   return (
-    <View style={[styles.frame, {width, height}]}>
+    <View style={[styles.frame, {width, height}, style]}>
       {photo.isFileMissing ? (
         <Icon name="image-outline" size="large" color="textMuted" />
       ) : (
@@ -28,7 +30,10 @@ export function PhotoThumbnail({
           source={{uri: fileSystem.getDocumentUri(photo.fileUri)}}
           cachePolicy="none"
           contentFit="contain"
+          // iOS otherwise decodes every pixel of the photo before it scales.
+          enforceEarlyResizing
           style={StyleSheet.absoluteFill}
+          onError={onLoadError}
         />
       )}
       {children}

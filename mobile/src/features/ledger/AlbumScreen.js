@@ -18,16 +18,18 @@ import {SectionLabel} from '../../components/SectionLabel.js';
 import {StateView} from '../../components/StateView.js';
 import {useTask} from '../../hooks/useTask.js';
 import {selectIsLicenseActive} from '../../store/license/licenseSelectors.js';
+import {selectLedgerEntries} from '../../store/photos/ledgerSelectors.js';
 import {
   countAlbumFiles,
-  PHOTOS_PER_ALBUM_FILE,
   writeAlbumFiles,
 } from '../../store/photos/writeAlbumFiles.js';
 import {selectProjectData} from '../../store/projects/projectSelectors.js';
 import {SPACING} from '../../theme/index.js';
+import {AlbumPreview} from './album/AlbumPreview.js';
 
 function AlbumList({albums, workTypeId, onSelect}) {
   const {t} = useTranslation('ledger');
+  const selectedAlbum = albums.find(({workType}) => workType.id === workTypeId);
 
   function renderAlbum({item: {workType, entries}, index}) {
     const counts = [
@@ -57,11 +59,7 @@ function AlbumList({albums, workTypeId, onSelect}) {
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <>
-          <Notice
-            icon="book-outline"
-            title={t('album.layout')}
-            message={t('album.limits', {photoCount: PHOTOS_PER_ALBUM_FILE})}
-          />
+          <AlbumPreview entries={selectedAlbum.entries} />
           <SectionLabel title={t('album.workType')} style={styles.label} />
         </>
       }
@@ -69,7 +67,27 @@ function AlbumList({albums, workTypeId, onSelect}) {
   );
 }
 
-function AlbumForm({header, albums}) {
+function AlbumWarning({projectId, workTypeId}) {
+  const {t} = useTranslation('ledger');
+  const entries = useSelector(state =>
+    selectLedgerEntries(state, projectId, 'attention'),
+  );
+  const printedEntries = entries.filter(
+    ({item, photo}) => item.workTypeId === workTypeId && !photo.originalPhotoId,
+  );
+  if (printedEntries.length === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={t('album.warningTitle', {count: printedEntries.length})}
+      message={t('album.warningMessage')}
+    />
+  );
+}
+
+function AlbumForm({header, projectId, albums}) {
   const {t, i18n} = useTranslation('ledger');
   const dispatch = useDispatch();
   const task = useTask({hasInlineError: true});
@@ -93,8 +111,9 @@ function AlbumForm({header, albums}) {
         mimeType="application/pdf"
         title={t('album.readyTitle')}
         message={t('album.readyMessage')}
-        onDone={() => setFiles(null)}
-      />
+        onDone={() => setFiles(null)}>
+        <AlbumWarning projectId={projectId} workTypeId={workTypeId} />
+      </ExportedFilesView>
     );
   }
   const footer = (
@@ -131,10 +150,9 @@ function AlbumForm({header, albums}) {
 }
 
 export function AlbumScreen({route}) {
+  const {projectId} = route.params;
   const {t} = useTranslation('ledger');
-  const projectData = useSelector(state =>
-    selectProjectData(state, route.params.projectId),
-  );
+  const projectData = useSelector(state => selectProjectData(state, projectId));
   const isLicenseActive = useSelector(selectIsLicenseActive);
   const albums = useMemo(() => listAlbumEntries(projectData), [projectData]);
   const header = (
@@ -164,7 +182,7 @@ export function AlbumScreen({route}) {
       </Screen>
     );
   }
-  return <AlbumForm header={header} albums={albums} />;
+  return <AlbumForm header={header} projectId={projectId} albums={albums} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {Button} from '../../components/Button.js';
@@ -12,10 +12,9 @@ import {ProjectHeader} from '../../components/ProjectHeader.js';
 import {Screen} from '../../components/Screen.js';
 import {StateView} from '../../components/StateView.js';
 import {
-  LEDGER_FILTERS,
-  listDistinctEntries,
   selectLedgerCounts,
-  selectLedgerGroups,
+  selectLedgerEntries,
+  selectLedgerSections,
 } from '../../store/photos/ledgerSelectors.js';
 import {SPACING} from '../../theme/index.js';
 import {LedgerGrid} from './grid/LedgerGrid.js';
@@ -23,6 +22,28 @@ import {useLedgerGrid} from './grid/useLedgerGrid.js';
 import {usePhotoSelection} from './grid/usePhotoSelection.js';
 import {LedgerMenu} from './LedgerMenu.js';
 import {usePhotoDeletion} from './usePhotoDeletion.js';
+
+const MIN_WIDTH_FOR_FULL_TITLES = 360;
+
+function FilterChips({counts, filter, onChange}) {
+  const {t} = useTranslation('ledger');
+  const {width} = useWindowDimensions();
+  const context = width < MIN_WIDTH_FOR_FULL_TITLES ? 'narrow' : undefined;
+  const options = Object.entries(counts).map(([value, count]) => ({
+    value,
+    title: `${t(`filters.${value}`, {context})} ${count}`,
+  }));
+  return (
+    <ChipGroup
+      isScrollable
+      label={t('filterLabel')}
+      options={options}
+      value={filter}
+      style={styles.filters}
+      onChange={onChange}
+    />
+  );
+}
 
 function SelectionHeader({selection, entries, selectedCount}) {
   const {t} = useTranslation('ledger');
@@ -64,17 +85,16 @@ function SelectionActions({isDisabled, onExport, onDelete}) {
   );
 }
 
-function Ledger({projectId, groups, deletion, navigation}) {
+function Ledger({projectId, counts, deletion, navigation}) {
   const {t} = useTranslation('ledger');
-  const counts = useSelector(state => selectLedgerCounts(state, projectId));
+  const sections = useSelector(state => selectLedgerSections(state, projectId));
   const [filter, setFilter] = useState('all');
   const selection = usePhotoSelection();
-  const grid = useLedgerGrid(groups, filter);
+  const grid = useLedgerGrid(sections, filter);
   const listRef = useRef(null);
 
-  const entries = useMemo(
-    () => listDistinctEntries(groups, LEDGER_FILTERS[filter]),
-    [groups, filter],
+  const entries = useSelector(state =>
+    selectLedgerEntries(state, projectId, filter),
   );
   // A photo that the filter hides is never exported or deleted unseen.
   const selectedPhotos = entries
@@ -135,22 +155,12 @@ function Ledger({projectId, groups, deletion, navigation}) {
   return (
     <Screen header={header} footer={footer}>
       <View style={styles.toolbar}>
-        <ChipGroup
-          isScrollable
-          label={t('filterLabel')}
-          options={Object.entries(counts).map(([value, count]) => ({
-            value,
-            title: `${t(`filters.${value}`)} ${count}`,
-          }))}
-          value={filter}
-          style={styles.filters}
-          onChange={setFilter}
-        />
+        <FilterChips counts={counts} filter={filter} onChange={setFilter} />
         <LedgerMenu
           projectId={projectId}
           rows={grid.rows}
-          onScrollToRow={({offset}) =>
-            listRef.current.scrollToOffset({offset, animated: false})
+          onScrollToRow={row =>
+            listRef.current.scrollToItem({item: row, animated: false})
           }
           onCheckFailure={() => setFilter('attention')}
         />
@@ -196,17 +206,17 @@ function EmptyLedger({projectId, navigation}) {
 export function LedgerScreen({route, navigation}) {
   const {projectId} = route.params;
   const {t} = useTranslation('ledger');
-  const groups = useSelector(state => selectLedgerGroups(state, projectId));
+  const counts = useSelector(state => selectLedgerCounts(state, projectId));
   const deletion = usePhotoDeletion(projectId);
 
   return (
     <>
-      {groups.length === 0 ? (
+      {counts.all === 0 ? (
         <EmptyLedger projectId={projectId} navigation={navigation} />
       ) : (
         <Ledger
           projectId={projectId}
-          groups={groups}
+          counts={counts}
           deletion={deletion}
           navigation={navigation}
         />

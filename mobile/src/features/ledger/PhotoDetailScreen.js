@@ -27,7 +27,7 @@ import {ReimportOverlay} from './ReimportOverlay.js';
 import {usePhotoDeletion} from './usePhotoDeletion.js';
 import {useReimport} from './useReimport.js';
 
-function PhotoActions({photo, check}) {
+function PhotoActions({photo, check, onReimport}) {
   const {t} = useTranslation('ledger');
   const dispatch = useDispatch();
   const shareTask = useTask();
@@ -44,12 +44,15 @@ function PhotoActions({photo, check}) {
 
   return (
     <ButtonRow>
-      <Button
-        icon="share-outline"
-        title={t('share')}
-        isDisabled={photo.isFileMissing}
-        onPress={() => shareTask.run(() => dispatch(sharePhoto(photo)))}
-      />
+      {photo.isFileMissing ? (
+        <Button title={t('notices.repair')} onPress={onReimport} />
+      ) : (
+        <Button
+          icon="share-outline"
+          title={t('share')}
+          onPress={() => shareTask.run(() => dispatch(sharePhoto(photo)))}
+        />
+      )}
       <Button
         variant="secondary"
         title={t('check.again')}
@@ -123,7 +126,11 @@ function PhotoDetail({
   return (
     <Screen
       header={header}
-      footer={!isExpanded && <PhotoActions photo={photo} check={check} />}>
+      footer={
+        !isExpanded && (
+          <PhotoActions photo={photo} check={check} onReimport={onReimport} />
+        )
+      }>
       <PhotoViewer
         photo={photo}
         label={label}
@@ -134,8 +141,7 @@ function PhotoDetail({
       {!isExpanded && (
         <ScrollView contentContainerStyle={styles.content}>
           <PhotoNotices entry={pager.entry} onReimport={onReimport} />
-          {point &&
-            rows.map(row => <BoardValues key={row.pointId} row={row} />)}
+          {point && <BoardValues entry={pager.entry} />}
           <PhotoProperties photo={photo} check={check} />
           {!photo.originalPhotoId && (
             <PhotoOptions photo={photo} onReimport={onReimport} />
@@ -164,7 +170,7 @@ export function PhotoDetailScreen({route, navigation}) {
     });
   }
 
-  // The last photo was deleted, and the screen is on its way out.
+  // The last photo was deleted, and the screen is closing.
   if (!pager.entry) {
     return <Screen />;
   }
@@ -176,7 +182,9 @@ export function PhotoDetailScreen({route, navigation}) {
         isExpanded={isExpanded}
         onToggleExpanded={() => setIsExpanded(!isExpanded)}
         onDelete={deletePhoto}
-        onReimport={() => reimport.pickAndReimport(photoId)}
+        onReimport={() =>
+          reimport.pickAndReimport(pager.entry.photo.originalPhotoId ?? photoId)
+        }
       />
       <ReimportOverlay reimport={reimport} onOpenPhoto={navigation.setParams} />
     </>

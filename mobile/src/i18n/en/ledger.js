@@ -3,7 +3,12 @@ export default {
   share: 'Share',
   transfer: 'Share / export to PC',
   filterLabel: 'Photos to show',
-  filters: {all: 'All', failed: 'Failed', attention: 'Needs attention'},
+  filters: {
+    all: 'All',
+    failed: 'Failed',
+    attention: 'Needs attention',
+    attention_narrow: 'Attention',
+  },
   warnings: {
     fileMissing: 'File missing',
     altered: 'Altered',
@@ -88,6 +93,7 @@ export default {
     design: 'Design ({{unit}})',
     actual: 'Actual ({{unit}})',
     difference: 'Difference ({{unit}})',
+    current: 'Now {{value}}',
   },
   location: {gnss: 'GPS', network: 'Network', none: 'No location recorded'},
   representative: {
@@ -175,6 +181,10 @@ export default {
     progress: 'Creating the album…',
     readyTitle: 'The album is ready',
     readyMessage: 'Share each PDF to print it or send it to the office.',
+    warningTitle_one: '{{count}} photo is printed with a warning',
+    warningTitle_other: '{{count}} photos are printed with a warning',
+    warningMessage:
+      'See “Needs attention” in the photo ledger before you submit the album.',
     emptyMessage: 'Each work type gets an album once it has a photo.',
     lockedTitle: 'An album for each work type',
     lockedMessage:

@@ -3,7 +3,12 @@ export default {
   share: '共有',
   transfer: '共有・PCへ出力',
   filterLabel: '表示する写真',
-  filters: {all: 'すべて', failed: '不合格', attention: '要確認'},
+  filters: {
+    all: 'すべて',
+    failed: '不合格',
+    attention: '要確認',
+    attention_narrow: '要確認',
+  },
   warnings: {
     fileMissing: 'ファイルなし',
     altered: '改ざんあり',
@@ -46,9 +51,9 @@ export default {
   deletion: {
     action: '写真を削除',
     photoTitle: '{{label}}のこの写真を削除しますか？',
-    title_other: '写真{{count}}枚を削除しますか？',
+    title: '写真{{count}}枚を削除しますか？',
     message: '元に戻せません。測定値は残ります。',
-    lastPhotoMessage_other:
+    lastPhotoMessage:
       '{{count}}測点の写真がなくなります。元に戻せません。不可視部分は撮り直せないため、よく確認してください。',
     progress: '写真を削除中…',
   },
@@ -60,8 +65,8 @@ export default {
     readFailed: 'ファイルを読み込めません',
     progress: '写真を確認中…',
     photoPassed: 'この写真に改ざんはありません',
-    passed_other: '写真{{count}}枚に改ざんはありません',
-    failed_other: '改ざんまたはファイルの欠落が{{count}}枚あります',
+    passed: '写真{{count}}枚に改ざんはありません',
+    failed: '改ざんまたはファイルの欠落が{{count}}枚あります',
   },
   viewer: {
     photoOf: '{{label}}の写真',
@@ -83,6 +88,7 @@ export default {
     design: '設計値 ({{unit}})',
     actual: '実測値 ({{unit}})',
     difference: '差 ({{unit}})',
+    current: '現在 {{value}}',
   },
   location: {gnss: 'GPS', network: 'ネットワーク', none: '位置情報なし'},
   representative: {
@@ -160,15 +166,17 @@ export default {
   },
   album: {
     title: '工事写真帳',
-    layout: 'A4縦・表紙付き・1ページ3枚',
+    layout: 'A4縦・表紙付き\n1ページ3枚',
     limits:
       '写真は縮小して載せ、{{photoCount}}枚ごとにPDFを分けます。原本は変更しません。',
     workType: '工種',
-    fileCount_other: 'PDF {{count}}個',
+    fileCount: 'PDF {{count}}個',
     create: 'PDFを作成',
     progress: '写真帳を作成中…',
     readyTitle: '写真帳ができました',
     readyMessage: 'PDFを共有して、印刷または事務所へ送付してください。',
+    warningTitle: '写真{{count}}枚に警告が印字されます',
+    warningMessage: '提出前に、写真台帳の「要確認」を確認してください。',
     emptyMessage: '写真を撮影すると、工種ごとに写真帳を作成できます。',
     lockedTitle: '工種ごとの写真帳',
     lockedMessage:

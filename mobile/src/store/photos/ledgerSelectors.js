@@ -38,31 +38,8 @@ function createEntry({item, point, photo}, pointsById) {
   return {item, point, photo, row, difference, judgement, isOutdated, warning};
 }
 
-// Cached per work type, so that a change to one photo regroups only its own.
-const listWorkTypeGroups = weakMapMemoize((workType, items) => {
-  const pointsById = indexById(items.flatMap(item => item.points));
-  return groupPhotosByItem({workTypes: [workType], items}).map(
-    ({item, entries}) => ({
-      workType,
-      item,
-      entries: entries.map(({point, photo}) =>
-        createEntry({item, point, photo}, pointsById),
-      ),
-    }),
-  );
-});
-
-/** The project's photos as `[{workType, item, entries}]`, in ledger order. */
-export const selectLedgerGroups = createSelector(
-  [selectProjectSections],
-  sections =>
-    sections.flatMap(({workType, items}) =>
-      listWorkTypeGroups(workType, items),
-    ),
-);
-
 /** The first entry of each photo that `isIncluded`. A photo of several points has one entry per item. */
-export function listDistinctEntries(groups, isIncluded = LEDGER_FILTERS.all) {
+export function listDistinctEntries(groups, isIncluded) {
   const entriesByPhoto = new Map();
   for (const {entries} of groups) {
     for (const entry of entries) {
@@ -74,14 +51,58 @@ export function listDistinctEntries(groups, isIncluded = LEDGER_FILTERS.all) {
   return [...entriesByPhoto.values()];
 }
 
+/** Returns an object with `getValue(filter)` for each of LEDGER_FILTERS. */
+function mapFilters(getValue) {
+  return Object.fromEntries(
+    Object.keys(LEDGER_FILTERS).map(filter => [filter, getValue(filter)]),
+  );
+}
+
+// The ledger tab stays mounted while values are entered. Caching per work type
+// keeps the cost of one change independent of the project's photo count.
+const createSection = weakMapMemoize((workType, items) => {
+  const pointsById = indexById(items.flatMap(item => item.points));
+  const groups = groupPhotosByItem({workTypes: [workType], items}).map(
+    ({item, entries}) => ({
+      item,
+      entries: entries.map(({point, photo}) =>
+        createEntry({item, point, photo}, pointsById),
+      ),
+    }),
+  );
+  const entriesByFilter = mapFilters(filter =>
+    listDistinctEntries(groups, LEDGER_FILTERS[filter]),
+  );
+  return {workType, groups, entriesByFilter};
+});
+
+/** The project's photos as `[{workType, groups: [{item, entries}], entriesByFilter}]`, in ledger order. */
+export const selectLedgerSections = createSelector(
+  [selectProjectSections],
+  sections =>
+    sections.map(({workType, items}) => createSection(workType, items)),
+);
+
+/** One entry for each photo under `filter`, in ledger order. */
+export const selectLedgerEntries = createSelector(
+  [
+    (state, projectId) => selectLedgerSections(state, projectId),
+    (state, projectId, filter) => filter,
+  ],
+  (sections, filter) =>
+    sections.flatMap(section => section.entriesByFilter[filter]),
+);
+
 /** The number of photos under each of LEDGER_FILTERS. */
-export const selectLedgerCounts = createSelector([selectLedgerGroups], groups =>
-  Object.fromEntries(
-    Object.entries(LEDGER_FILTERS).map(([filter, isIncluded]) => [
-      filter,
-      listDistinctEntries(groups, isIncluded).length,
-    ]),
-  ),
+export const selectLedgerCounts = createSelector(
+  [selectLedgerSections],
+  sections =>
+    mapFilters(filter =>
+      sections.reduce(
+        (count, section) => count + section.entriesByFilter[filter].length,
+        0,
+      ),
+    ),
 );
 
 /** The number of points that have no photo left once `photos` are deleted. */

@@ -8,6 +8,7 @@ import {
 } from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {
   JudgementBadge,
@@ -15,12 +16,13 @@ import {
 } from '../../../components/JudgementBadge.js';
 import {StatTiles} from '../../../components/StatTiles.js';
 import {Text} from '../../../components/Text.js';
+import {selectItems} from '../../../store/projects/projectSelectors.js';
 import {SPACING, TONES} from '../../../theme/index.js';
 
 const EMPTY_VALUE = '–';
 
-/** One `row` of a blackboard snapshot: its item, standard and result above its values. */
-export function BoardValues({row}) {
+/** One `row` of a blackboard snapshot, compared with `currentPoint` when given. */
+function RowValues({row, currentPoint = row}) {
   const {t, i18n} = useTranslation('ledger');
   const {difference, judgement} = evaluatePoint(row, row);
   const standard = formatStandard(row, i18n.language);
@@ -28,6 +30,15 @@ export function BoardValues({row}) {
     title: t(`values.${name}`, {unit: formatUnit(unit)}),
     value: value || EMPTY_VALUE,
   });
+
+  function createValueTile(name, field) {
+    const value = formatValue(row[field]);
+    const currentValue = formatValue(currentPoint[field]);
+    const note =
+      currentValue !== value &&
+      t('values.current', {value: currentValue || EMPTY_VALUE});
+    return {...createTile(name, value, row.unit), note};
+  }
 
   return (
     <View style={styles.container}>
@@ -46,8 +57,8 @@ export function BoardValues({row}) {
       </View>
       <StatTiles
         tiles={[
-          createTile('design', formatValue(row.designValue), row.unit),
-          createTile('actual', formatValue(row.actualValue), row.unit),
+          createValueTile('design', 'designValue'),
+          createValueTile('actual', 'actualValue'),
           {
             ...createTile(
               'difference',
@@ -60,6 +71,19 @@ export function BoardValues({row}) {
       />
     </View>
   );
+}
+
+/** The values on the blackboard of a ledger entry's photo, with the current value under each outdated one. */
+export function BoardValues({entry: {item, photo, isOutdated}}) {
+  const items = useSelector(state => selectItems(state, item.workTypeId));
+  const currentPoints = isOutdated ? items.flatMap(({points}) => points) : [];
+  return photo.blackboardSnapshot.rows.map(row => (
+    <RowValues
+      key={row.pointId}
+      row={row}
+      currentPoint={currentPoints.find(({id}) => id === row.pointId)}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

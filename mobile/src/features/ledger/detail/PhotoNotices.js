@@ -4,7 +4,7 @@ import {Notice} from '../../../components/Notice.js';
 import {useRetake} from '../../../hooks/useRetake.js';
 import {PHOTO_WARNINGS} from '../photoWarnings.js';
 
-/** What is wrong with a ledger entry's photo, each with the action that mends it. */
+/** The warnings of a ledger entry's photo, each with its corrective action. The viewer shows a missing file. */
 export function PhotoNotices({
   entry: {photo, warning, isOutdated},
   onReimport,
@@ -23,11 +23,11 @@ export function PhotoNotices({
   }
   return (
     <>
-      {warning && warning !== 'outdated' && (
+      {warning === 'altered' && (
         <Notice
-          {...PHOTO_WARNINGS[warning]}
-          title={t(`notices.${warning}.title`)}
-          message={t(`notices.${warning}.message`)}
+          {...PHOTO_WARNINGS.altered}
+          title={t('notices.altered.title')}
+          message={t('notices.altered.message')}
           action={{title: t('notices.repair'), onPress: onReimport}}
         />
       )}

@@ -13,17 +13,20 @@ const PAN_DIRECTIONS = [
 ];
 const CENTERING_MARGIN = -SIZES.touchTarget / 2;
 
-/** One arrow at each edge of the parent, for moving a zoomed photo without a drag. */
-export function PanButtons({onPan}) {
+/** One arrow at each edge that the zoomed photo overflows, for panning without a drag. */
+export function PanButtons({zoom}) {
   const {t} = useTranslation('ledger');
-  return PAN_DIRECTIONS.map(direction => (
+  const directions = PAN_DIRECTIONS.filter(({x}) =>
+    x === 0 ? zoom.canPanVertically : zoom.canPanHorizontally,
+  );
+  return directions.map(direction => (
     <IconButton
       key={direction.name}
       isFilled
       icon={direction.icon}
       label={t(`viewer.pan.${direction.name}`)}
       style={[styles.panButton, styles[direction.name]]}
-      onPress={() => onPan(direction)}
+      onPress={() => zoom.panToward(direction)}
     />
   ));
 }

@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {
   LEDGER_FILTERS,
   listDistinctEntries,
-  selectLedgerGroups,
+  selectLedgerSections,
 } from '../../../store/photos/ledgerSelectors.js';
 
 /**
@@ -14,13 +14,13 @@ import {
  */
 export function usePhotoPager({projectId, photoId, filter = 'all'}) {
   const navigation = useNavigation();
-  const groups = useSelector(state => selectLedgerGroups(state, projectId));
+  const sections = useSelector(state => selectLedgerSections(state, projectId));
 
   return useMemo(() => {
     const isCurrent = entry => entry.photo.id === photoId;
     // The open photo stays when a repair takes it out of the filter.
     const entries = listDistinctEntries(
-      groups,
+      sections.flatMap(section => section.groups),
       entry => LEDGER_FILTERS[filter](entry) || isCurrent(entry),
     );
     const index = entries.findIndex(isCurrent);
@@ -33,5 +33,5 @@ export function usePhotoPager({projectId, photoId, filter = 'all'}) {
       showPrevious: createHandler(entries[index - 1]),
       showNext: createHandler(entries[index + 1]),
     };
-  }, [groups, photoId, filter, navigation]);
+  }, [sections, photoId, filter, navigation]);
 }

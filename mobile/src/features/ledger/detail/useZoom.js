@@ -32,11 +32,20 @@ export function useZoom({viewportSize, contentSize}) {
   const transformRef = useRef({zoomLevel: MIN_ZOOM, offsetX: 0, offsetY: 0});
   const [isZoomedIn, setIsZoomedIn] = useState(false);
   const [canZoomIn, setCanZoomIn] = useState(true);
+  const [canPanHorizontally, setCanPanHorizontally] = useState(false);
+  const [canPanVertically, setCanPanVertically] = useState(false);
 
+  // Runs on every frame of a gesture. Boolean states render only when they change.
   function handleTransform(transform) {
+    const {zoomLevel} = transform;
+    const overflowsViewport = dimension =>
+      contentSize[dimension] * (zoomLevel - ZOOM_TOLERANCE) >
+      viewportSize[dimension];
     transformRef.current = transform;
-    setIsZoomedIn(transform.zoomLevel > MIN_ZOOM + ZOOM_TOLERANCE);
-    setCanZoomIn(transform.zoomLevel < MAX_ZOOM - ZOOM_TOLERANCE);
+    setIsZoomedIn(zoomLevel > MIN_ZOOM + ZOOM_TOLERANCE);
+    setCanZoomIn(zoomLevel < MAX_ZOOM - ZOOM_TOLERANCE);
+    setCanPanHorizontally(overflowsViewport('width'));
+    setCanPanVertically(overflowsViewport('height'));
   }
 
   function multiplyZoom(factor) {
@@ -68,6 +77,8 @@ export function useZoom({viewportSize, contentSize}) {
     viewRef,
     isZoomedIn,
     canZoomIn,
+    canPanHorizontally,
+    canPanVertically,
     handleTransform,
     panToward,
     zoomIn: () => multiplyZoom(ZOOM_FACTOR),

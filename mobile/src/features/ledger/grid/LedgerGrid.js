@@ -1,10 +1,13 @@
-import {memo} from 'react';
+import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
 
 import {Button} from '../../../components/Button.js';
 import {SectionLabel} from '../../../components/SectionLabel.js';
 import {Text} from '../../../components/Text.js';
+import {useServices} from '../../../hooks/useServices.js';
+import {verifyPhotos} from '../../../store/photos/verifyPhotos.js';
 import {SPACING} from '../../../theme/index.js';
 import {PhotoTile} from './PhotoTile.js';
 import {TILE_GAP} from './useLedgerGrid.js';
@@ -12,11 +15,11 @@ import {TILE_GAP} from './useLedgerGrid.js';
 // In screen heights. Each mounted tile holds a decoded bitmap.
 const RENDERED_WINDOW_SIZE = 5;
 
-function ItemHeading({row: {item, entries, length}, selection}) {
+function ItemHeading({row: {item, entries}, height, selection}) {
   const {t} = useTranslation('ledger');
   const action = entries.every(selection.isSelected) ? 'clear' : 'selectAll';
   return (
-    <View style={[styles.itemHeading, {height: length}]}>
+    <View style={[styles.itemHeading, {height}]}>
       <Text
         role="heading"
         isBold
@@ -41,9 +44,9 @@ function ItemHeading({row: {item, entries, length}, selection}) {
   );
 }
 
-const PhotoRow = memo(function PhotoRow({row, ...tileProps}) {
+const PhotoRow = memo(function PhotoRow({row, height, ...tileProps}) {
   return (
-    <View style={[styles.photoRow, {height: row.length}]}>
+    <View style={[styles.photoRow, {height}]}>
       {row.entries.map(entry => (
         <PhotoTile key={entry.photo.id} entry={entry} {...tileProps} />
       ))}
@@ -59,25 +62,39 @@ export function LedgerGrid({
   headingActions,
   onOpenPhoto,
 }) {
-  function renderRow({item: row}) {
+  const dispatch = useDispatch();
+  const {crashReporter} = useServices();
+  // A tile that fails to load gets its warning without waiting for "Check all".
+  const verifyPhoto = useCallback(
+    photo =>
+      dispatch(verifyPhotos({photos: [photo]})).catch(error =>
+        crashReporter.recordError(error),
+      ),
+    [dispatch, crashReporter],
+  );
+
+  function renderRow({item: row, index}) {
+    const height = grid.heights[row.type];
     if (row.type === 'workType') {
       return (
         <SectionLabel
           title={row.workType.name}
-          actions={row.index === 0 ? headingActions : []}
-          style={[styles.workTypeHeading, {height: row.length}]}
+          actions={index === 0 ? headingActions : []}
+          style={[styles.workTypeHeading, {height}]}
         />
       );
     }
     if (row.type === 'item') {
-      return <ItemHeading row={row} selection={selection} />;
+      return <ItemHeading row={row} height={height} selection={selection} />;
     }
     return (
       <PhotoRow
         row={row}
+        height={height}
         width={grid.tileWidth}
         selection={selection}
         onOpen={onOpenPhoto}
+        onLoadError={verifyPhoto}
       />
     );
   }
@@ -87,7 +104,11 @@ export function LedgerGrid({
       ref={ref}
       data={grid.rows}
       renderItem={renderRow}
-      getItemLayout={(rows, index) => rows[index]}
+      getItemLayout={(rows, index) => ({
+        index,
+        offset: grid.offsets[index],
+        length: grid.heights[rows[index].type],
+      })}
       windowSize={RENDERED_WINDOW_SIZE}
       contentContainerStyle={styles.content}
     />

@@ -33,7 +33,7 @@ function SelectionMark({isSelected}) {
   );
 }
 
-export function PhotoTile({entry, width, selection, onOpen}) {
+export function PhotoTile({entry, width, selection, onOpen, onLoadError}) {
   const {t} = useTranslation('ledger');
   const styles = useStyles();
   const {item, point, photo, row, difference, judgement, warning} = entry;
@@ -60,7 +60,10 @@ export function PhotoTile({entry, width, selection, onOpen}) {
       style={{width}}
       onLongPress={toggleEntry}
       {...modeProps}>
-      <PhotoThumbnail photo={photo} width={width}>
+      <PhotoThumbnail
+        photo={photo}
+        width={width}
+        onLoadError={() => onLoadError(photo)}>
         <View style={styles.marks}>
           {warning && (
             <View style={styles.opaqueBacking}>

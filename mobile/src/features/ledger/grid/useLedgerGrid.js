@@ -2,7 +2,6 @@ import {useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 
 import {THUMBNAIL_ASPECT_RATIO} from '../../../components/PhotoThumbnail.js';
-import {LEDGER_FILTERS} from '../../../store/photos/ledgerSelectors.js';
 import {SIZES, SPACING} from '../../../theme/index.js';
 import {layoutLedgerRows} from './layoutLedgerRows.js';
 
@@ -11,8 +10,8 @@ export const TILE_CAPTION_HEIGHT = SIZES.chip;
 const MIN_COLUMN_COUNT = 2;
 const PREFERRED_TILE_WIDTH = 200;
 
-/** Lays out the entries of `groups` under `filter` for the window's width. */
-export function useLedgerGrid(groups, filter) {
+/** Lays out the entries of `sections` under `filter` for the window's width. */
+export function useLedgerGrid(sections, filter) {
   const {width} = useWindowDimensions();
 
   return useMemo(() => {
@@ -23,16 +22,12 @@ export function useLedgerGrid(groups, filter) {
     );
     const tileWidth = (gridWidth - (columnCount - 1) * TILE_GAP) / columnCount;
     const thumbnailHeight = Math.round(tileWidth / THUMBNAIL_ASPECT_RATIO);
-    const rows = layoutLedgerRows({
-      groups,
-      isIncluded: LEDGER_FILTERS[filter],
-      columnCount,
-      heights: {
-        workType: SIZES.touchTarget,
-        item: SIZES.touchTarget,
-        photos: thumbnailHeight + TILE_CAPTION_HEIGHT + SPACING.xs,
-      },
-    });
-    return {rows, tileWidth};
-  }, [groups, filter, width]);
+    const heights = {
+      workType: SIZES.touchTarget,
+      item: SIZES.touchTarget,
+      photos: thumbnailHeight + TILE_CAPTION_HEIGHT + SPACING.xs,
+    };
+    const layout = layoutLedgerRows({sections, filter, columnCount, heights});
+    return {...layout, heights, tileWidth};
+  }, [sections, filter, width]);
 }
