@@ -13,6 +13,7 @@ const NEW_FIELD_SIZE = {width: 224, height: 36};
 const NEW_SKETCH_SIZE = {width: 160, height: 120};
 const FIRST_COLUMN = {rowCount: 3, labelSize: 30, height: 138};
 const NEW_COLUMN_WIDTH = 96;
+const FULL_WIDTH_FIELD_KEYS = ['projectName', 'workTypeName', 'contractor'];
 
 export const BLANK_TEMPLATE = {
   ...DEFAULT_BOARD_SIZE,
@@ -64,9 +65,12 @@ function findFreeBox(template, size) {
 }
 
 function addField(template, identity) {
+  const {width} = FULL_WIDTH_FIELD_KEYS.includes(identity.key)
+    ? getFrameBox(template)
+    : NEW_FIELD_SIZE;
   const field = {
     ...identity,
-    ...findFreeBox(template, NEW_FIELD_SIZE),
+    ...findFreeBox(template, {...NEW_FIELD_SIZE, width}),
     labelPosition: 'left',
     labelSize: LABEL_SIZES.left,
     fontSize: DEFAULT_FONT_SIZE,

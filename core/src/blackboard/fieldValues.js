@@ -28,7 +28,8 @@ const ROW_FORMATTERS = {
   itemName: row => ({text: row.itemName}),
   standard: (row, language) => {
     const text = formatStandard(row, language);
-    return text === null ? MISSING_VALUE : {text};
+    // The text already has its unit, which Japanese puts in the middle.
+    return text === null ? MISSING_VALUE : {text, unitText: ''};
   },
   designValue: row => formatQuantity(formatValue(row.designValue), row.unit),
   actualValue: row => formatQuantity(formatValue(row.actualValue), row.unit),

@@ -19,11 +19,15 @@ export {layoutSketch} from './layout/layoutSketch.js';
 export {BLACKBOARD_LIMITS} from './limits.js';
 export {
   getTableRowCount,
-  isStationTemplate,
+  hasTable,
   resolveTemplate,
 } from './resolveTemplate.js';
 export {buildBlackboardSnapshot, listManualFields} from './snapshot.js';
 export {listBoardItems, listStationEntries} from './stationEntries.js';
 export {LABEL_POSITIONS} from './templates/defineTemplate.js';
-export {BLACKBOARD_TEMPLATES, findBuiltInTemplate} from './templates/index.js';
+export {
+  BLACKBOARD_TEMPLATES,
+  findBuiltInTemplate,
+  listStationTemplates,
+} from './templates/index.js';
 export {getBlackboardTerm, getFieldLabel, getTemplateName} from './terms.js';

@@ -1,7 +1,6 @@
 import {applyBlackboardEdits, pickColorEdits} from './edits.js';
-import {BLACKBOARD_LIMITS} from './limits.js';
-import {findBuiltInTemplate} from './templates/index.js';
-import {getStationTableId} from './templates/tableTemplates.js';
+import {findBuiltInTemplate, listStationTemplates} from './templates/index.js';
+import {findTableVariant} from './templates/tableTemplates.js';
 
 const DEFAULT_ITEM_TEMPLATE_ID = 'sketch-left';
 
@@ -10,24 +9,20 @@ export function getTableRowCount(template) {
   return Math.max(0, ...template.fields.map(field => field.rowCount ?? 0));
 }
 
-/** A station needs a table. A plain table that is too short gives way to a longer one. */
-export function isStationTemplate(template, rowCount) {
-  const tableRowCount = getTableRowCount(template);
-  if (template.id === getStationTableId(tableRowCount)) {
-    return tableRowCount >= Math.min(rowCount, BLACKBOARD_LIMITS.maxRowCount);
-  }
-  return tableRowCount > 0;
+export function hasTable(template) {
+  return getTableRowCount(template) > 0;
 }
 
-function getDefaultTemplate(stationRowCount) {
+function findUsableTemplate(template, stationRowCount) {
   if (stationRowCount === null) {
-    return findBuiltInTemplate(DEFAULT_ITEM_TEMPLATE_ID);
+    return template ?? findBuiltInTemplate(DEFAULT_ITEM_TEMPLATE_ID);
   }
-  const rowCount = Math.max(
-    BLACKBOARD_LIMITS.minRowCount,
-    Math.min(stationRowCount, BLACKBOARD_LIMITS.maxRowCount),
-  );
-  return findBuiltInTemplate(getStationTableId(rowCount));
+  if (!template || !hasTable(template)) {
+    return listStationTemplates(stationRowCount)[0];
+  }
+  return template.source === 'builtin'
+    ? findTableVariant(template, stationRowCount)
+    : template;
 }
 
 /**
@@ -44,22 +39,21 @@ export function resolveTemplate({
   isLicenseActive,
   stationRowCount,
 }) {
+  const {blackboardTemplateId, blackboardEdits} = owner;
   const isCustomTemplateLocked = Boolean(customTemplate) && !isLicenseActive;
   const chosenTemplate =
-    customTemplate ?? findBuiltInTemplate(owner.blackboardTemplateId);
-  const isUsable =
-    chosenTemplate &&
-    !isCustomTemplateLocked &&
-    (stationRowCount === null ||
-      isStationTemplate(chosenTemplate, stationRowCount));
+    customTemplate ?? findBuiltInTemplate(blackboardTemplateId);
+  const template = findUsableTemplate(
+    isCustomTemplateLocked ? null : chosenTemplate,
+    stationRowCount,
+  );
+  const edits =
+    template.id === blackboardTemplateId
+      ? blackboardEdits
+      : pickColorEdits(blackboardEdits);
 
   return {
-    template: isUsable
-      ? applyBlackboardEdits(chosenTemplate, owner.blackboardEdits)
-      : applyBlackboardEdits(
-          getDefaultTemplate(stationRowCount),
-          pickColorEdits(owner.blackboardEdits),
-        ),
+    template: applyBlackboardEdits(template, edits),
     isCustomTemplateLocked,
   };
 }

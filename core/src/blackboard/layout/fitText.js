@@ -74,5 +74,5 @@ export function fitQuantity(font, {text, unitText}, {box, maxFontSize, align}) {
       width: unitWidth * fontSize,
       height: unitFontSize,
     },
-  ];
+  ].filter(run => run.text !== '');
 }

@@ -65,7 +65,7 @@ function fitValue(field, value, {font, cell}) {
     maxFontSize: field.fontSize,
     align: field.align,
   };
-  return value.unitText
+  return 'unitText' in value
     ? fitQuantity(font, value, style)
     : fitText(font, value.text, style);
 }

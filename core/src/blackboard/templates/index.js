@@ -1,23 +1,36 @@
 import {GENERAL_TEMPLATES} from './generalTemplates.js';
 import {INSPECTION_TEMPLATES} from './inspectionTemplates.js';
-import {EXTENDED_TABLES, STATION_TABLES} from './tableTemplates.js';
+import {
+  findTableVariant,
+  TABLE_TEMPLATES,
+  TABLE_VARIANTS,
+} from './tableTemplates.js';
 import {TRADE_TEMPLATES} from './tradeTemplates.js';
 import {VALUE_TEMPLATES} from './valueTemplates.js';
 
-const TEMPLATES_BY_CATEGORY = {
-  value: VALUE_TEMPLATES,
-  inspection: INSPECTION_TEMPLATES,
-  trade: TRADE_TEMPLATES,
-  general: GENERAL_TEMPLATES,
-  table: [...STATION_TABLES, ...EXTENDED_TABLES],
-};
+function addCategory(category, templates) {
+  return templates.map(template => ({...template, category}));
+}
 
-export const BLACKBOARD_TEMPLATES = Object.entries(
-  TEMPLATES_BY_CATEGORY,
-).flatMap(([category, templates]) =>
-  templates.map(template => ({...template, category})),
-);
+export const BLACKBOARD_TEMPLATES = [
+  ...addCategory('value', VALUE_TEMPLATES),
+  ...addCategory('inspection', INSPECTION_TEMPLATES),
+  ...addCategory('trade', TRADE_TEMPLATES),
+  ...addCategory('general', GENERAL_TEMPLATES),
+  ...TABLE_TEMPLATES,
+];
 
 export function findBuiltInTemplate(templateId) {
-  return BLACKBOARD_TEMPLATES.find(template => template.id === templateId);
+  return [...BLACKBOARD_TEMPLATES, ...TABLE_VARIANTS].find(
+    template => template.id === templateId,
+  );
+}
+
+/** Returns the built-in tables for a station of `itemCount` items. */
+export function listStationTemplates(itemCount) {
+  return [
+    ...new Set(
+      TABLE_TEMPLATES.map(template => findTableVariant(template, itemCount)),
+    ),
+  ];
 }

@@ -1,3 +1,5 @@
+// A table family is one layout in each of its row counts.
+import {BLACKBOARD_LIMITS} from '../limits.js';
 import {
   defineColumns,
   defineField,
@@ -15,8 +17,7 @@ import {
 } from './sections.js';
 
 const TABLE_ROW_HEIGHT = 36;
-// The frame margins, the header, the column titles and the footer.
-const HEIGHT_WITHOUT_ROWS = 176;
+const ROW_COUNTS = [2, 3, 4, 5, 6, 7, 8];
 
 function defineTable(rowCount, valueKeys = VALUE_KEYS) {
   const style = {rowCount, labelPosition: 'above', labelSize: 30};
@@ -33,34 +34,39 @@ function defineTable(rowCount, valueKeys = VALUE_KEYS) {
   ]);
 }
 
-export function getStationTableId(rowCount) {
-  return `station-table-${rowCount}`;
+/** `minRowCount` is the length below which the table does not shrink for a small station. */
+function defineTableTemplate(family, rowCount) {
+  const {familyId, minRowCount, header, valueKeys, footer = [FOOTER]} = family;
+  const template = defineTemplate({
+    id: `${familyId}-${rowCount}`,
+    names: family.names,
+    width: family.width,
+    height: family.heightWithoutRows + rowCount * TABLE_ROW_HEIGHT,
+    rows: [...header, defineTable(rowCount, valueKeys), ...footer],
+  });
+  return {...template, familyId, minRowCount, rowCount};
 }
 
-function describeStationTable(rowCount) {
-  return {
-    id: getStationTableId(rowCount),
-    names: {
-      en: `Station table, ${rowCount} rows`,
-      ja: `測点一覧 ${rowCount}行`,
+const PLAIN_TABLES = ROW_COUNTS.map(rowCount =>
+  defineTableTemplate(
+    {
+      familyId: 'station-table',
+      names: {en: `Table, ${rowCount} rows`, ja: `測点一覧 ${rowCount}行`},
+      minRowCount: rowCount,
+      heightWithoutRows: 176,
+      header: HEADER,
     },
-    height: HEIGHT_WITHOUT_ROWS + rowCount * TABLE_ROW_HEIGHT,
-    rows: [...HEADER, defineTable(rowCount), FOOTER],
-  };
-}
+    rowCount,
+  ),
+);
 
-/** The plain tables, which differ in their number of rows. */
-export const STATION_TABLES = [2, 3, 4, 5, 6, 7, 8]
-  .map(describeStationTable)
-  .map(defineTemplate);
-
-/** Tables with further columns or sections. */
-export const EXTENDED_TABLES = [
+const EXTENDED_FAMILIES = [
   {
-    id: 'station-sketch',
+    familyId: 'station-sketch',
     names: {en: 'Table with sketch', ja: '測点一覧 略図付き'},
-    height: 370,
-    rows: [
+    minRowCount: 3,
+    heightWithoutRows: 262,
+    header: [
       defineTextRow('projectName'),
       defineColumns(
         [
@@ -75,25 +81,49 @@ export const EXTENDED_TABLES = [
         ],
         {size: 154},
       ),
-      defineTable(3),
-      FOOTER,
     ],
   },
   {
-    id: 'station-result',
+    familyId: 'station-result',
     names: {en: 'Table with results', ja: '測点一覧 判定付き'},
+    minRowCount: 3,
     width: 590,
-    height: 286,
-    rows: [
-      ...COMPACT_HEADER,
-      defineTable(4, ['standard', ...VALUE_KEYS, 'judgement']),
-      FOOTER,
-    ],
+    heightWithoutRows: 142,
+    header: COMPACT_HEADER,
+    valueKeys: ['standard', ...VALUE_KEYS, 'judgement'],
   },
   {
-    id: 'station-witness',
+    familyId: 'station-witness',
     names: {en: 'Table with witness', ja: '測点一覧 立会'},
-    height: 320,
-    rows: [...COMPACT_HEADER, defineTable(4), defineTextRow('witness'), FOOTER],
+    minRowCount: 3,
+    heightWithoutRows: 176,
+    header: COMPACT_HEADER,
+    footer: [defineTextRow('witness'), FOOTER],
   },
-].map(defineTemplate);
+];
+
+const EXTENDED_TABLES = EXTENDED_FAMILIES.flatMap(family =>
+  ROW_COUNTS.filter(rowCount => rowCount >= family.minRowCount).map(rowCount =>
+    defineTableTemplate(family, rowCount),
+  ),
+);
+
+/** Every family in every row count, shortest first. */
+export const TABLE_VARIANTS = [...PLAIN_TABLES, ...EXTENDED_TABLES].map(
+  template => ({...template, category: 'table'}),
+);
+
+export const TABLE_TEMPLATES = TABLE_VARIANTS.filter(
+  ({rowCount, minRowCount}) => rowCount === minRowCount,
+);
+
+/** Returns the variant of a built-in table that has a row for each of `itemCount` items, or the longest one. */
+export function findTableVariant({familyId, minRowCount}, itemCount) {
+  const rowCount = Math.min(
+    Math.max(minRowCount, itemCount),
+    BLACKBOARD_LIMITS.maxRowCount,
+  );
+  return TABLE_VARIANTS.find(
+    variant => variant.familyId === familyId && variant.rowCount === rowCount,
+  );
+}

@@ -113,6 +113,8 @@ export default {
     save: 'Save blackboard',
     name: 'Blackboard name',
     nameHint: 'You can use it in any project.',
+    replacementHint:
+      'It replaces the layout used here. You can use it in any project.',
     edit: 'Edit fields and lines',
     rename: 'Rename',
     duplicate: 'Duplicate',

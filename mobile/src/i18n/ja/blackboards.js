@@ -113,6 +113,7 @@ export default {
     save: '黒板を保存',
     name: '黒板の名前',
     nameHint: 'どの工事でも使えます。',
+    replacementHint: '今の黒板から切り替わります。他の工事でも使えます。',
     edit: '欄と罫線を編集',
     rename: '名前を変更',
     duplicate: '複製',

@@ -7,7 +7,7 @@ import {
   BOUND_FIELD_KEYS,
   convertToColumn,
   getBlackboardTerm,
-  getTableRowCount,
+  hasTable,
   listElements,
   ROW_FIELD_KEYS,
 } from '@sokuten/core';
@@ -43,7 +43,7 @@ export function AddElementSheet({editor, isStation, onClose}) {
   );
   const hasMaxFields = template.fields.length >= BLACKBOARD_LIMITS.fieldCount;
   const hasMaxRules = template.rules.length >= BLACKBOARD_LIMITS.ruleCount;
-  const hasTable = isStation || getTableRowCount(template) > 0;
+  const usesColumns = isStation || hasTable(template);
 
   function commitElement(key, changedTemplate) {
     onClose();
@@ -56,7 +56,7 @@ export function AddElementSheet({editor, isStation, onClose}) {
     const field = listElements(changedTemplate).find(
       element => element.key === key,
     );
-    const isColumn = hasTable && ROW_FIELD_KEYS.includes(key);
+    const isColumn = usesColumns && ROW_FIELD_KEYS.includes(key);
     commitElement(
       key,
       isColumn ? convertToColumn(changedTemplate, field) : changedTemplate,
@@ -102,7 +102,7 @@ export function AddElementSheet({editor, isStation, onClose}) {
       )}
       <ChipSection title={t('otherElements')}>
         <Chip
-          icon="pencil-outline"
+          icon="create-outline"
           title={t('manualField')}
           isDisabled={hasMaxFields}
           onPress={() => setIsNamingField(true)}

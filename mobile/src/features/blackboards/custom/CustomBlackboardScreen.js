@@ -63,7 +63,9 @@ function CustomBlackboardEditor({preview, initialTemplate}) {
         <NameSheet
           title={t('custom.save')}
           label={t('custom.name')}
-          hint={t('custom.nameHint')}
+          hint={t(
+            isTableMissing ? 'custom.nameHint' : 'custom.replacementHint',
+          )}
           onSave={saveTemplate}
           onClose={closeSheet}
         />

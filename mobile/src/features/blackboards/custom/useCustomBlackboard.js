@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {isStationTemplate} from '@sokuten/core';
+import {hasTable} from '@sokuten/core';
 import {useDispatch} from 'react-redux';
 
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard.js';
@@ -8,7 +8,10 @@ import {customBlackboardStored} from '../../../store/customBlackboards/customBla
 import {useEditor} from '../editor/useEditor.js';
 import {useHistory} from '../useHistory.js';
 
-/** The draft of a custom blackboard. A new one has no name yet, and saving it makes it the board of the preview's owner. */
+/**
+ * The draft of a custom blackboard. A new one has no name yet, and saving it
+ * makes it the board of the preview's owner.
+ */
 export function useCustomBlackboard(preview, initialTemplate) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -23,8 +26,7 @@ export function useCustomBlackboard(preview, initialTemplate) {
   });
   const allowLeaving = useDiscardGuard(history.canUndo);
   const isNew = template.name === '';
-  const isTableMissing =
-    preview.isStation && !isStationTemplate(template, preview.stationRowCount);
+  const isTableMissing = preview.isStation && !hasTable(template);
 
   function saveTemplate(name) {
     try {

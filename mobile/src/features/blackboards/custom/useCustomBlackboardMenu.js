@@ -73,7 +73,7 @@ export function useCustomBlackboardMenu(target) {
             navigation.navigate('CustomBlackboard', {target, template}),
         },
         {
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           title: t('custom.rename'),
           onPress: () => requestName(t('custom.rename'), template),
         },

@@ -1,4 +1,8 @@
-import {BLACKBOARD_TEMPLATES, isStationTemplate} from '@sokuten/core';
+import {
+  BLACKBOARD_TEMPLATES,
+  hasTable,
+  listStationTemplates,
+} from '@sokuten/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -32,16 +36,21 @@ export function TemplatePicker({preview, choice}) {
   const {columnCount, tileWidth} = useTileGrid();
   const {nameSheetProps, openMenu} = useCustomBlackboardMenu(preview.target);
   const [filter, setFilter] = useState('all');
-
-  const isSuitable = template =>
-    !preview.isStation || isStationTemplate(template, preview.stationRowCount);
-  const builtInTemplates = BLACKBOARD_TEMPLATES.filter(isSuitable);
-  const filters = preview.isStation ? STATION_FILTERS : ITEM_FILTERS;
+  // Fixed at mount, so that a tap does not reorder the tiles.
   const [firstTemplateId] = useState(choice.template.id);
+
+  const isSuitable = template => !preview.isStation || hasTable(template);
+  const builtInTemplates = preview.isStation
+    ? listStationTemplates(preview.stationRowCount)
+    : BLACKBOARD_TEMPLATES;
+  const filters = preview.isStation ? STATION_FILTERS : ITEM_FILTERS;
   const rows = listPickerRows({
     filter,
     builtInTemplates,
-    customTemplates,
+    customTemplates:
+      filter === 'custom'
+        ? customTemplates
+        : customTemplates.filter(isSuitable),
     firstTemplateId,
     columnCount,
   });

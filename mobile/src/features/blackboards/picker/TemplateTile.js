@@ -109,7 +109,6 @@ const styles = StyleSheet.create({
   thumbnail: {alignItems: 'center', justifyContent: 'center'},
   dimmed: {opacity: OPACITIES.disabled},
   caption: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     padding: SPACING.xs,

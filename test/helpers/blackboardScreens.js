@@ -1,0 +1,36 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {buildProjectData} from './builders.js';
+import {advanceTime, renderApp} from './renderApp.js';
+
+const POINTS = [{designValue: '500', actualValue: '496'}];
+
+/** Opens the blackboard of the item `width`. The other options are renderApp's. */
+export function openItemBlackboard({item, ...options} = {}) {
+  return renderApp({
+    projectData: buildProjectData({
+      items: [{id: 'width', points: POINTS, ...item}],
+    }),
+    route: ['Blackboard', {itemId: 'width'}],
+    ...options,
+  });
+}
+
+/** Opens the blackboard of the work type `culvert`, whose items have the ids and names t1, t2, ... */
+export function openStationBlackboard({itemCount, ...options}) {
+  const names = Array.from({length: itemCount}, (_, index) => `t${index + 1}`);
+  const items = names.map(name => ({id: name, name, points: POINTS}));
+  return renderApp({
+    projectData: buildProjectData({workTypes: [{id: 'culvert', items}]}),
+    route: ['Blackboard', {workTypeId: 'culvert'}],
+    ...options,
+  });
+}
+
+/** Presses the controls of `role` that have `names`, in order. */
+export async function pressControls(role, ...names) {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole(role, {name}));
+    await advanceTime();
+  }
+}
