@@ -1,4 +1,5 @@
 import {formatValue} from '../../measurement/index.js';
+import {listDrawnToleranceLines} from './listDrawnToleranceLines.js';
 
 const VERTICAL_PADDING_RATIO = 0.08;
 
@@ -119,10 +120,10 @@ export function layoutDifferenceChart({
     markers: listMarkers(columns),
     linePath: formatLinePath(columns),
     zeroY: getY(0),
-    // The 80% and 50% lines of a bound of zero would cover the bound's own.
-    toleranceLines: report.toleranceLines
-      .filter(({percent, value}) => percent === 100 || value !== 0)
-      .map(({percent, value}) => ({percent, y: getY(value)})),
+    toleranceLines: listDrawnToleranceLines(report).map(({percent, value}) => ({
+      percent,
+      y: getY(value),
+    })),
     innerBand: layoutInnerBand(report.toleranceLines, getY, height),
     axisLabels: layoutAxisLabels(axisValues, getY, labelHeight),
   };

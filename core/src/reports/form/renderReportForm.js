@@ -4,13 +4,16 @@ import {
   formatValue,
   getDifferenceUnit,
 } from '../../measurement/index.js';
-import {fitText, truncateStart} from '../print/fitText.js';
+import {fitNumber, fitText, truncateStart} from '../print/fitText.js';
 import {renderPrintDocument} from '../print/renderPrintDocument.js';
 import {renderTemplate} from '../print/renderTemplate.js';
 import {REPORT_TEXTS} from '../reportTexts.js';
 import {splitIntoChunks} from '../splitIntoChunks.js';
 import {layoutDifferenceChart} from './layoutDifferenceChart.js';
+import {listDrawnToleranceLines} from './listDrawnToleranceLines.js';
+import {listStatistics} from './listStatistics.js';
 import {
+  AXIS_CHARACTER_WIDTH,
   PLOT_AREA,
   REPORT_FORM_PAGE_TEMPLATE,
   REPORT_FORM_STYLES,
@@ -19,36 +22,45 @@ import {
 const ROWS_PER_TABLE = 10;
 const TABLES_PER_PAGE = 3;
 const ROWS_PER_PAGE = ROWS_PER_TABLE * TABLES_PER_PAGE;
-const BLANK_ROW = {};
+// In characters. The slanted label of the first point reaches under the axis labels.
+const MIN_AXIS_LENGTH = 7;
 
 /** How many half-width characters fit on one line of each kind of cell. */
 const CAPACITY = {
   project: 72,
   name: 26,
   code: 17,
-  label: 13,
-  number: 8,
+  label: 12,
+  value: 8,
+  difference: 7,
   chartLabel: 12,
 };
 
 function buildRowView({point, difference, judgement, pendingReason}, texts) {
   return {
     label: fitText(point.label, CAPACITY.label),
-    design: fitText(formatValue(point.designValue), CAPACITY.number),
-    actual: fitText(formatValue(point.actualValue), CAPACITY.number),
-    difference: fitText(difference.text, CAPACITY.number),
+    design: fitNumber(formatValue(point.designValue), CAPACITY.value),
+    actual: fitNumber(formatValue(point.actualValue), CAPACITY.value),
+    difference: fitNumber(difference.text, CAPACITY.difference),
     result: texts.results[pendingReason ?? judgement],
     resultClass: judgement === 'fail' ? 'failed' : '',
   };
 }
 
 function buildTableViews(rows, texts) {
-  const rowViews = Array.from({length: ROWS_PER_PAGE}, (_, index) =>
-    index < rows.length ? buildRowView(rows[index], texts) : BLANK_ROW,
-  );
-  return splitIntoChunks(rowViews, ROWS_PER_TABLE).map(tableRows => ({
-    rows: tableRows,
-  }));
+  const rowsByTable = splitIntoChunks(rows, ROWS_PER_TABLE);
+  return Array.from({length: TABLES_PER_PAGE}, (_, tableIndex) => {
+    const tableRows = rowsByTable[tableIndex] ?? [];
+    return {
+      rows: tableRows.map(row => buildRowView(row, texts)),
+      blankRows: Array(ROWS_PER_TABLE - tableRows.length).fill({}),
+    };
+  });
+}
+
+function measureAxisWidth(axisLabels) {
+  const lengths = axisLabels.map(({text}) => text.length + 1);
+  return Math.max(MIN_AXIS_LENGTH, ...lengths) * AXIS_CHARACTER_WIDTH;
 }
 
 function buildChartView(report, rows) {
@@ -59,8 +71,11 @@ function buildChartView(report, rows) {
     columnCount,
     ...PLOT_AREA,
   });
+  const axisWidth = measureAxisWidth(chart.axisLabels);
   return {
     ...chart,
+    axisWidth,
+    width: axisWidth + PLOT_AREA.width + AXIS_CHARACTER_WIDTH,
     columns: chart.columns.map(({x, label}) => ({
       x,
       label: truncateStart(label, CAPACITY.chartLabel),
@@ -70,9 +85,11 @@ function buildChartView(report, rows) {
 
 /** The part of the view that every page of the item repeats. */
 function buildItemView({project, report, language}) {
-  const {workType, item, statistics, toleranceLines} = report;
+  const {workType, item} = report;
   const texts = REPORT_TEXTS[language];
-  const percents = [...new Set(toleranceLines.map(line => line.percent))];
+  const percents = [
+    ...new Set(listDrawnToleranceLines(report).map(line => line.percent)),
+  ];
   return {
     texts,
     project: fitText(project.name, CAPACITY.project),
@@ -89,10 +106,7 @@ function buildItemView({project, report, language}) {
       percent,
       text: texts.tolerances[percent],
     })),
-    statistics: Object.entries(statistics).map(([key, {text}]) => ({
-      name: texts.statistics[key],
-      text,
-    })),
+    statistics: listStatistics(report, texts),
   };
 }
 

@@ -39,6 +39,24 @@ test('repeats the header on a further page', () => {
   );
 });
 
+test('gives the statistics the unit of the differences', () => {
+  const html = renderForm({unit: 'm', differenceUnit: 'mm'});
+
+  expect(html).toMatch(/Points measured<.*Mean \(mm\)/s);
+});
+
+test('sets a long number smaller to keep it on one line', () => {
+  const html = renderForm({points: [{designValue: '12345.6789'}]});
+
+  expect(html).toContain('font-size: 80%">12345.6789<');
+});
+
+test('omits the 80% and 50% lines of a bound of zero from the legend', () => {
+  const html = renderForm({standardMin: '0', standardMax: null});
+
+  expect(html).not.toContain('% of standard');
+});
+
 test('names the measurer', () => {
   const project = buildProject({measurerName: '髙橋 健'});
 

@@ -4,6 +4,7 @@ const colors = COLOR_TOKENS.daylight;
 
 /** The chart's plot area in SVG units. Its labels lie left of it and below it. */
 export const PLOT_AREA = {width: 690, height: 204, labelHeight: 10};
+export const AXIS_CHARACTER_WIDTH = 6;
 
 export const REPORT_FORM_STYLES = `
 .page { gap: 2.5mm; padding: 12mm 12mm 5mm; }
@@ -32,7 +33,7 @@ export const REPORT_FORM_STYLES = `
 .points thead tr { height: 8mm; }
 .points th { padding: 0; line-height: 1.1; }
 .points td { padding: 0 1mm; }
-.points .number { text-align: right; }
+.points .number { text-align: right; white-space: nowrap; }
 .points .result { padding: 0; font-size: 7.5pt; text-align: center; }
 `;
 
@@ -56,7 +57,7 @@ const SUMMARY_TEMPLATE = `
 </table>`;
 
 const CHART_TEMPLATE = `
-<svg class="chart" viewBox="-42 -2 736 258">
+<svg class="chart" viewBox="-{{chart.axisWidth}} -2 {{chart.width}} 258">
   {{#chart.columns}}
     <path class="grid-line" d="M{{x}} 0V${PLOT_AREA.height}"/>
     <text transform="translate({{x}} ${PLOT_AREA.height}) rotate(-45)" x="-4" y="9">{{label}}</text>
@@ -87,12 +88,13 @@ const POINT_TABLE_TEMPLATE = `
   {{#rows}}
     <tr>
       <td class="{{label.sizeClass}}">{{label.text}}</td>
-      <td class="number {{design.sizeClass}}">{{design.text}}</td>
-      <td class="number {{actual.sizeClass}}">{{actual.text}}</td>
-      <td class="number {{difference.sizeClass}} {{resultClass}}">{{difference.text}}</td>
+      <td class="number" style="font-size: {{design.sizePercent}}%">{{design.text}}</td>
+      <td class="number" style="font-size: {{actual.sizePercent}}%">{{actual.text}}</td>
+      <td class="number {{resultClass}}" style="font-size: {{difference.sizePercent}}%">{{difference.text}}</td>
       <td class="result {{resultClass}}">{{result}}</td>
     </tr>
   {{/rows}}
+  {{#blankRows}}<tr><td></td><td></td><td></td><td></td><td></td></tr>{{/blankRows}}
 </table>`;
 
 export const REPORT_FORM_PAGE_TEMPLATE = `

@@ -22,6 +22,12 @@ export function fitText(text, capacity) {
   };
 }
 
+/** Returns `{text, sizePercent}`. A number wider than `capacity` is set smaller, never wrapped. */
+export function fitNumber(text, capacity) {
+  const scale = Math.min(capacity / text.length, 1);
+  return {text, sizePercent: Math.floor(scale * 100)};
+}
+
 /** Keeps the end of a text wider than `capacity`: the labels of a series differ there. */
 export function truncateStart(text, capacity) {
   if (measureTextWidth(text) <= capacity) {

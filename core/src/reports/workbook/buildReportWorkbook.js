@@ -9,6 +9,8 @@ import {CHART_COLUMN_COUNT, COLUMN_COUNT, SHEET_ROWS} from './sheetLayout.js';
 
 const MAX_SHEET_NAME_LENGTH = 31;
 const MAX_WORK_TYPE_NAME_LENGTH = 14;
+// One line of full-width characters across A4.
+const MAX_MARGIN_TEXT_LENGTH = 50;
 const SHEET_NAME_FORBIDDEN_CHARACTERS =
   /[\u0000-\u001f[\]:*?/\\'［］：＊？／＼￥]/g;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
@@ -27,6 +29,15 @@ function formatSheetName({workType, item}, sheetIndex) {
     SHEET_NAME_FORBIDDEN_CHARACTERS,
     '_',
   );
+}
+
+/** In a printed page's header or footer, a single `&` starts a formatting code. */
+function formatMarginText(text) {
+  const line =
+    text.length > MAX_MARGIN_TEXT_LENGTH
+      ? `${truncateText(text, MAX_MARGIN_TEXT_LENGTH)}…`
+      : text;
+  return line.replace(/&/g, '&&');
 }
 
 function buildSketchImage(jpegBytes) {
@@ -60,7 +71,8 @@ export async function buildReportWorkbook({
   sketchJpegs = {},
 }) {
   const sheets = reports.map((report, sheetIndex) => {
-    const sketchJpeg = sketchJpegs[report.item.sketchId];
+    const {workType, item} = report;
+    const sketchJpeg = sketchJpegs[item.sketchId];
     return {
       sheet: formatSheetName(report, sheetIndex),
       data: buildSheetData({project, report, language}),
@@ -68,8 +80,13 @@ export async function buildReportWorkbook({
       images: sketchJpeg && [buildSketchImage(sketchJpeg)],
       orientation: 'portrait',
       showGridLines: false,
-      printedPageFooter: {left: '&A', right: '&P / &N'},
+      printedPageHeader: {left: formatMarginText(project.name)},
+      printedPageFooter: {
+        left: formatMarginText(`${workType.name} · ${item.name}`),
+        right: '&P / &N',
+      },
       report,
+      language,
     };
   });
   const workbook = writeExcelFile(sheets, {

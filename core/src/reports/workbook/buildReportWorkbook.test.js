@@ -5,6 +5,7 @@ import {buildProject} from '../../../../test/helpers/builders.js';
 import {buildReport} from '../../../../test/helpers/buildReport.js';
 import {buildJpeg} from '../../../../test/helpers/buildSavedPhoto.js';
 import {buildReportWorkbook} from './buildReportWorkbook.js';
+import {COLUMN_COUNT} from './sheetLayout.js';
 
 function buildWorkbook(reports, options) {
   return buildReportWorkbook({
@@ -21,7 +22,12 @@ async function readSheets(reports) {
 
 async function readRowAfter(firstCell, reportFields) {
   const [{data}] = await readSheets([buildReport(reportFields)]);
-  return data[data.findIndex(row => row[0] === firstCell) + 1];
+  const rowIndex = data.findIndex(row => row[0] === firstCell) + 1;
+  return data[rowIndex].slice(0, COLUMN_COUNT);
+}
+
+async function readPartXml(partName, reports, options) {
+  return strFromU8(unzipSync(await buildWorkbook(reports, options))[partName]);
 }
 
 test('stores the values of a point as numbers', async () => {
@@ -71,11 +77,33 @@ test('charts the cells that hold the differences', async () => {
   const [{data}] = await readSheets(reports);
   const firstRowNumber = data.findIndex(row => row[0] === 'No.0') + 1;
 
-  const files = unzipSync(await buildWorkbook(reports));
+  const chartXml = await readPartXml('xl/charts/chart1.xml', reports);
 
-  expect(strFromU8(files['xl/charts/chart1.xml'])).toContain(
-    `!$D$${firstRowNumber}:$D$${firstRowNumber + 1}`,
-  );
+  expect(chartXml).toContain(`!$D$${firstRowNumber}:$D$${firstRowNumber + 1}`);
+});
+
+test('holds the values of the 80% and 50% lines right of the form', async () => {
+  const [{data}] = await readSheets([buildReport({differences: [-4]})]);
+
+  expect(data.at(-1).slice(COLUMN_COUNT)).toEqual([null, 32, -32, 20, -20]);
+});
+
+test('prints only the columns of the form', async () => {
+  const xml = await readPartXml('xl/workbook.xml', [
+    buildReport({differences: [-4, 6]}),
+  ]);
+
+  expect(xml).toMatch(/Print_Area[^<]*!\$A\$1:\$H\$12</);
+});
+
+test('heads each printed page with a project name that contains an ampersand', async () => {
+  const project = buildProject({name: 'R&D Road'});
+
+  const xml = await readPartXml('xl/worksheets/sheet1.xml', [buildReport()], {
+    project,
+  });
+
+  expect(xml).toContain('<oddHeader>&amp;LR&amp;&amp;D Road</oddHeader>');
 });
 
 test('embeds the sketch of the item', async () => {

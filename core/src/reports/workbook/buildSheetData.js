@@ -5,25 +5,35 @@ import {
   formatUnit,
   getDifferenceUnit,
 } from '../../measurement/index.js';
+import {listStatistics} from '../form/listStatistics.js';
 import {measureTextWidth} from '../print/fitText.js';
 import {REPORT_TEXTS} from '../reportTexts.js';
-import {CHART_COLUMN_COUNT, COLUMN_COUNT} from './sheetLayout.js';
+import {
+  CHART_COLUMN_COUNT,
+  COLUMN_COUNT,
+  listInnerLines,
+} from './sheetLayout.js';
 
 /** In half-width characters. */
 export const COLUMN_WIDTH = 15;
+const INDENT_WIDTH = 2;
+// In a number format, leaves the width of a digit before the cell's right border.
+const RIGHT_PADDING_CODE = '_0';
 
 const SUMMARY_COLUMN_SPAN = 3;
-const HEIGHTS_PT = {title: 44, line: 22, gap: 10, figures: 240};
+const HEIGHTS_PT = {title: 44, row: 22, furtherLine: 15, gap: 10, figures: 240};
 
 const colors = COLOR_TOKENS.daylight;
 const CELL_STYLE = {
   borderStyle: 'thin',
   borderColor: colors.textMuted,
   alignVertical: 'center',
-  height: HEIGHTS_PT.line,
+  height: HEIGHTS_PT.row,
 };
 const HEADER_STYLE = {align: 'center', backgroundColor: colors.background};
 const FIGURE_STYLE = {align: 'center', fontWeight: 'bold'};
+const TEXT_STYLE = {align: 'left', indent: 1};
+const CHART_SOURCE_STYLE = {align: 'right', textColor: colors.textMuted};
 const FAILED_STYLE = {textColor: colors.danger, fontWeight: 'bold'};
 const GAP_ROW = [{height: HEIGHTS_PT.gap}];
 
@@ -37,10 +47,16 @@ function buildNumberCell(value, style) {
     return CELL_STYLE;
   }
   const [, fractionDigits] = value.split('.');
-  const format = fractionDigits
+  const digitCodes = fractionDigits
     ? `0.${'0'.repeat(fractionDigits.length)}`
     : '0';
-  return {...CELL_STYLE, type: Number, format, value: Number(value), ...style};
+  return {
+    ...CELL_STYLE,
+    type: Number,
+    format: digitCodes + RIGHT_PADDING_CODE,
+    value: Number(value),
+    ...style,
+  };
 }
 
 function spanColumns(cell, columnSpan) {
@@ -50,11 +66,13 @@ function spanColumns(cell, columnSpan) {
 /** Spreadsheets do not fit a row to wrapped text when they open a file, so its height is set here. */
 function buildWrappedCell(text, columnSpan = 1) {
   const lineCount = Math.ceil(
-    measureTextWidth(text ?? '') / (COLUMN_WIDTH * columnSpan),
+    measureTextWidth(text ?? '') / (COLUMN_WIDTH * columnSpan - INDENT_WIDTH),
   );
   return buildTextCell(text, {
+    ...TEXT_STYLE,
     wrap: true,
-    height: Math.max(lineCount, 1) * HEIGHTS_PT.line,
+    height:
+      HEIGHTS_PT.row + Math.max(lineCount - 1, 0) * HEIGHTS_PT.furtherLine,
   });
 }
 
@@ -89,7 +107,11 @@ function buildSummaryRows({project, report: {workType, item}, language}) {
 }
 
 function buildFiguresRow(texts) {
-  const style = {alignVertical: 'top', height: HEIGHTS_PT.figures};
+  const style = {
+    ...TEXT_STYLE,
+    alignVertical: 'top',
+    height: HEIGHTS_PT.figures,
+  };
   return [
     ...spanColumns(buildTextCell(null, style), CHART_COLUMN_COUNT),
     ...spanColumns(
@@ -99,54 +121,63 @@ function buildFiguresRow(texts) {
   ];
 }
 
-function buildStatisticsRows(statistics, texts) {
+function buildStatisticsRows(report, texts) {
+  const statistics = listStatistics(report, texts);
   return [
-    Object.keys(statistics).map(key =>
-      buildTextCell(texts.statistics[key], HEADER_STYLE),
-    ),
-    Object.values(statistics).map(figure =>
-      buildNumberCell(figure.value, FIGURE_STYLE),
-    ),
+    statistics.map(({name}) => buildTextCell(name, HEADER_STYLE)),
+    statistics.map(({value}) => buildNumberCell(value, FIGURE_STYLE)),
   ];
 }
 
-function buildTableRows({item, rows}, texts) {
-  const unit = formatUnit(item.unit);
-  const differenceUnit = formatUnit(getDifferenceUnit(item));
+function buildChartSourceCells(values) {
+  return [null, ...values.map(value => ({value, ...CHART_SOURCE_STYLE}))];
+}
+
+function buildTableHeaderRow(report, texts) {
+  const unit = formatUnit(report.item.unit);
+  const differenceUnit = formatUnit(getDifferenceUnit(report.item));
   const columnNames = [
     texts.point,
     `${texts.design} (${unit})`,
     `${texts.actual} (${unit})`,
     `${texts.difference} (${differenceUnit})`,
-    texts.standardMin,
-    texts.standardMax,
+    `${texts.standardMin} (${differenceUnit})`,
+    `${texts.standardMax} (${differenceUnit})`,
     texts.result,
     texts.remarks,
   ];
+  return [
+    ...columnNames.map(name => buildTextCell(name, HEADER_STYLE)),
+    ...buildChartSourceCells(
+      listInnerLines(report).map(line => `${line.percent}%`),
+    ),
+  ];
+}
+
+function buildPointRows(report, texts) {
+  const {item, rows} = report;
   const boundCells = [item.standardMin, item.standardMax].map(bound =>
     buildNumberCell(convertToDifferenceUnit(item, bound)),
   );
-  const pointRows = rows.map(
-    ({point, difference, judgement, pendingReason}) => {
-      const resultStyle = judgement === 'fail' ? FAILED_STYLE : {};
-      return [
-        buildWrappedCell(point.label),
-        buildNumberCell(point.designValue),
-        buildNumberCell(point.actualValue),
-        buildNumberCell(difference.value, resultStyle),
-        ...boundCells,
-        buildTextCell(texts.results[pendingReason ?? judgement], {
-          align: 'center',
-          ...resultStyle,
-        }),
-        CELL_STYLE,
-      ];
-    },
+  const chartSourceCells = buildChartSourceCells(
+    listInnerLines(report).map(line => line.value),
   );
-  return [
-    columnNames.map(name => buildTextCell(name, HEADER_STYLE)),
-    ...pointRows,
-  ];
+  return rows.map(({point, difference, judgement, pendingReason}) => {
+    const resultStyle = judgement === 'fail' ? FAILED_STYLE : {};
+    return [
+      buildWrappedCell(point.label),
+      buildNumberCell(point.designValue),
+      buildNumberCell(point.actualValue),
+      buildNumberCell(difference.value, resultStyle),
+      ...boundCells,
+      buildTextCell(texts.results[pendingReason ?? judgement], {
+        align: 'center',
+        ...resultStyle,
+      }),
+      CELL_STYLE,
+      ...chartSourceCells,
+    ];
+  });
 }
 
 /** Builds the cells of one item's worksheet, in the rows and columns of `sheetLayout.js`. */
@@ -163,8 +194,9 @@ export function buildSheetData({project, report, language}) {
     spanColumns(titleCell, COLUMN_COUNT),
     ...buildSummaryRows({project, report, language}),
     buildFiguresRow(texts),
-    ...buildStatisticsRows(report.statistics, texts),
+    ...buildStatisticsRows(report, texts),
     GAP_ROW,
-    ...buildTableRows(report, texts),
+    buildTableHeaderRow(report, texts),
+    ...buildPointRows(report, texts),
   ];
 }

@@ -5,21 +5,24 @@ import {
 } from 'write-excel-file/utility';
 
 import {formatSheetReference} from './formatSheetReference.js';
-import {SHEET_ROWS} from './sheetLayout.js';
+import {getLastRowNumber, SHEET_COLUMNS, SHEET_ROWS} from './sheetLayout.js';
 
 const FIT_TO_PAGE_XML = '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>';
 const ONE_PAGE_WIDE = {fitToWidth: 1, fitToHeight: 0};
 
-function renderPrintTitles({sheet}, sheetIndex) {
+function renderPrintRanges({sheet, report}, sheetIndex) {
   const {tableHeader} = SHEET_ROWS;
-  const reference = formatSheetReference(
-    sheet,
-    `$${tableHeader}:$${tableHeader}`,
-  );
-  return `<definedName name="_xlnm.Print_Titles" localSheetId="${sheetIndex}">${sanitizeTextContent(reference)}</definedName>`;
+  const rangesByName = {
+    Print_Area: `$A$1:$${SHEET_COLUMNS.remarks}$${getLastRowNumber(report)}`,
+    Print_Titles: `$${tableHeader}:$${tableHeader}`,
+  };
+  return Object.entries(rangesByName).map(([name, range]) => {
+    const reference = sanitizeTextContent(formatSheetReference(sheet, range));
+    return `<definedName name="_xlnm.${name}" localSheetId="${sheetIndex}">${reference}</definedName>`;
+  });
 }
 
-/** A write-excel-file feature: prints each sheet one page wide, with the table's header on every page. */
+/** A write-excel-file feature: prints each sheet's form one page wide, with the table's header on every page. */
 export const printSetupFeature = {
   files: {
     transform: {
@@ -38,7 +41,7 @@ export const printSetupFeature = {
       'xl/workbook.xml': {
         transformElementContent: (tagName, content, _, sheets) =>
           tagName === 'definedNames'
-            ? sheets.map(renderPrintTitles).join('')
+            ? sheets.flatMap(renderPrintRanges).join('')
             : content,
       },
     },
