@@ -1,15 +1,12 @@
 // Renders contact sheets of the reference sketches and prints layout defects.
 // Usage: node dev/scripts/renderSketchSheets.js [categoryId...]
-import {mkdir, readdir} from 'node:fs/promises';
+import {mkdir} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
 import {buildCategorySketches} from '../../server/src/sketches/buildCategorySketches.js';
+import {CATEGORIES} from '../../server/src/sketches/catalog/index.js';
 import {findDefects} from '../../server/src/sketches/drawing/findDefects.js';
 
-const CATALOG_DIRECTORY = new URL(
-  '../../server/src/sketches/catalog/',
-  import.meta.url,
-);
 const OUTPUT_DIRECTORY = new URL('../../output/sketches/', import.meta.url);
 const COLUMN_COUNT = 5;
 const SKETCHES_PER_SHEET = 25;
@@ -47,7 +44,8 @@ async function writeSheet(sketches, fileName) {
   const height = Math.ceil(sketches.length / COLUMN_COUNT) * CELL_HEIGHT;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
     width="${width * PIXELS_PER_UNIT}" height="${height * PIXELS_PER_UNIT}"
-    font-family="Noto Sans JP, Noto Sans CJK JP, sans-serif" stroke-linejoin="round" stroke-linecap="round">
+    font-family="Noto Sans JP, Noto Sans CJK JP, sans-serif" font-weight="bold"
+    stroke-linejoin="round" stroke-linecap="round">
     <rect width="${width}" height="${height}"/>
     ${sketches.map(renderCell).join('')}
   </svg>`;
@@ -56,11 +54,7 @@ async function writeSheet(sketches, fileName) {
   console.log(outputPath);
 }
 
-async function renderCategory(moduleName) {
-  const catalogModule = await import(
-    new URL(`${moduleName}.js`, CATALOG_DIRECTORY)
-  );
-  const category = catalogModule[moduleName];
+async function renderCategory(category) {
   const sketches = buildCategorySketches(category);
   for (const sketch of sketches) {
     for (const defect of findDefects(sketch)) {
@@ -77,19 +71,21 @@ async function renderCategory(moduleName) {
   }
 }
 
-async function listModuleNames(categoryIds) {
-  if (categoryIds.length > 0) {
-    return categoryIds.map(id =>
-      id.replace(/-(.)/g, (_, letter) => letter.toUpperCase()),
+function getCategory(categoryId) {
+  const category = CATEGORIES.find(({id}) => id === categoryId);
+  if (!category) {
+    const knownIds = CATEGORIES.map(({id}) => id).join(', ');
+    throw new Error(
+      `Unknown categoryId "${categoryId}". Expected one of: ${knownIds}`,
     );
   }
-  const fileNames = await readdir(CATALOG_DIRECTORY);
-  return fileNames
-    .map(fileName => fileName.replace('.js', ''))
-    .filter(name => name !== 'index');
+  return category;
 }
 
+const categoryIds = process.argv.slice(2);
+const categories =
+  categoryIds.length > 0 ? categoryIds.map(getCategory) : CATEGORIES;
 await mkdir(OUTPUT_DIRECTORY, {recursive: true});
-for (const moduleName of await listModuleNames(process.argv.slice(2))) {
-  await renderCategory(moduleName);
+for (const category of categories) {
+  await renderCategory(category);
 }

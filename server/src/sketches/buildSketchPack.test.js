@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {UNITS} from '@sokuten/core';
 import {buildSketchPack} from './buildSketchPack.js';
 import {
   findFrameDefects,
@@ -7,7 +8,6 @@ import {
   findSymbolDefects,
 } from './drawing/findDefects.js';
 
-const UNITS = ['mm', 'cm', 'm', 'm2', 'm3', 'deg', '%'];
 const {sketches} = buildSketchPack();
 
 function listDuplicateIds(getKey) {

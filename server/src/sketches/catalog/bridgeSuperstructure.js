@@ -1,6 +1,7 @@
 import {
   drawBoxGirder,
   drawGirderSegment,
+  drawLaunchedBoxGirder,
   drawPostTensionedGirder,
   drawPrebeamGirder,
   drawPretensionedSlab,
@@ -84,9 +85,9 @@ export const bridgeSuperstructure = {
       '歯咬み合い部の横方向間隔',
       'mm',
     ),
-    barCover: defineItem(null, 'Rebar cover', '鉄筋のかぶり', 'mm'),
-    barSpacing: defineItem(null, 'Rebar spacing', '鉄筋間隔', 'mm'),
-    effectiveDepth: defineItem(null, 'Effective depth', '鉄筋の有効高さ', 'mm'),
+    barCover: defineItem('c', 'Rebar cover', '鉄筋のかぶり', 'mm'),
+    barSpacing: defineItem('a', 'Rebar spacing', '鉄筋間隔', 'mm'),
+    effectiveDepth: defineItem('d', 'Effective depth', '鉄筋の有効高さ', 'mm'),
     movementAllowance: defineItem(
       'δ',
       'Movement allowance',
@@ -102,7 +103,7 @@ export const bridgeSuperstructure = {
       'mm',
     ),
     anchorageLength: defineItem(
-      null,
+      'L',
       'Anchorage length',
       'アンカーボルト定着長',
       'mm',
@@ -174,7 +175,6 @@ export const bridgeSuperstructure = {
         'girderLength',
       ],
       draw: drawBoxGirder,
-      parameters: {isLaunched: false},
     },
     {
       id: 'launched-box-girder',
@@ -188,8 +188,7 @@ export const bridgeSuperstructure = {
         'innerHeight:h2',
         'girderLength',
       ],
-      draw: drawBoxGirder,
-      parameters: {isLaunched: true},
+      draw: drawLaunchedBoxGirder,
     },
     {
       id: 'prebeam-girder',

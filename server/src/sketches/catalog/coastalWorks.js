@@ -16,10 +16,11 @@ import {
   drawWaveDissipatingBlocks,
 } from '../families/coastalWorks/mounds.js';
 import {
+  drawBlockToe,
+  drawCastToe,
   drawConcreteCover,
   drawCrestCover,
   drawFilterMat,
-  drawSeawallToe,
   drawStuddedBlocks,
   drawWaveReturnWall,
 } from '../families/coastalWorks/seawalls.js';
@@ -45,7 +46,7 @@ export const coastalWorks = {
       'バラストの基準高',
       'm',
     ),
-    footingHeight: defineItem(null, 'Footing height', 'フーチング高さ', 'mm'),
+    footingHeight: defineItem('h2', 'Footing height', 'フーチング高さ', 'mm'),
   },
   rows: [
     {
@@ -53,16 +54,14 @@ export const coastalWorks = {
       en: 'Seawall toe (cast in place)',
       ja: '海岸護岸基礎工（場所打コンクリート）',
       items: ['elevation', 'width', 'height', 'totalLength'],
-      draw: drawSeawallToe,
-      parameters: {isBlock: false},
+      draw: drawCastToe,
     },
     {
       id: 'seawall-block-toe',
       en: 'Seawall toe (concrete blocks)',
       ja: '海岸護岸基礎工（コンクリートブロック）',
       items: ['elevation', 'thickness', 'width:w1', 'width:w2', 'totalLength'],
-      draw: drawSeawallToe,
-      parameters: {isBlock: true},
+      draw: drawBlockToe,
     },
     {
       id: 'seawall-block-facing',
@@ -125,7 +124,7 @@ export const coastalWorks = {
     },
     {
       id: 'filter-mat',
-      en: 'Scour protection mat',
+      en: 'Filter mat',
       ja: '吸出し防止工',
       items: ['width', 'totalLength'],
       draw: drawFilterMat,
@@ -166,7 +165,7 @@ export const coastalWorks = {
         'ballastElevation',
         'wallThickness:t1',
         'width',
-        'height',
+        'height:h1',
         'length',
         'baseSlabThickness:t2',
         'footingHeight',

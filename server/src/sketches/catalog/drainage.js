@@ -135,8 +135,8 @@ export const drainage = {
       items: [
         'elevation',
         'topSlabThickness:t1',
-        'wallThickness:t2',
-        'wallThickness:t3',
+        'sideWallThickness:t2',
+        'sideWallThickness:t3',
         'baseSlabThickness:t4',
         'innerWidth',
         'innerHeight',
@@ -152,7 +152,7 @@ export const drainage = {
       items: [
         'elevation',
         'topSlabThickness:t1',
-        'wallThickness:t2',
+        'sideWallThickness:t2',
         'centerWallThickness',
         'baseSlabThickness:t4',
         'innerWidth',

@@ -1,9 +1,10 @@
 import {
   drawCheckDamProfile,
   drawCheckDamSideWall,
-  drawClosedCheckDam,
+  drawConcreteCheckDam,
   drawErectionTower,
   drawOpenCheckDam,
+  drawSteelCribCheckDam,
   drawSteelSideWall,
 } from '../families/erosionControl/checkDams.js';
 import {
@@ -12,7 +13,7 @@ import {
   drawDrainageWell,
   drawHillsideDrain,
 } from '../families/erosionControl/landslideWorks.js';
-import {drawFishwayChannel} from '../families/riverWorks/channelWorks.js';
+import {drawBoulderFishway} from '../families/riverWorks/fishways.js';
 import {drawApron} from '../families/riverWorks/weirs.js';
 import {defineItem} from '../measuredItems.js';
 import {CAST_CHANNEL_ITEMS} from './itemSets.js';
@@ -40,8 +41,7 @@ export const erosionControl = {
       en: 'Concrete check dam',
       ja: 'コンクリート堰堤本体工',
       items: CLOSED_DAM_ITEMS,
-      draw: drawClosedCheckDam,
-      parameters: {isSteel: false},
+      draw: drawConcreteCheckDam,
     },
     {
       id: 'check-dam-side-wall',
@@ -63,8 +63,7 @@ export const erosionControl = {
       en: 'Steel check dam (closed)',
       ja: '鋼製堰堤本体工（不透過型）',
       items: CLOSED_DAM_ITEMS,
-      draw: drawClosedCheckDam,
-      parameters: {isSteel: true},
+      draw: drawSteelCribCheckDam,
     },
     {
       id: 'open-steel-check-dam',
@@ -105,8 +104,7 @@ export const erosionControl = {
       en: 'Torrent fishway',
       ja: '魚道工（砂防）',
       items: CAST_CHANNEL_ITEMS,
-      draw: drawFishwayChannel,
-      parameters: {hasBoulders: true},
+      draw: drawBoulderFishway,
     },
     {
       id: 'hillside-drain',

@@ -12,8 +12,10 @@ import {
   drawSteelPipePile,
 } from '../families/foundations/piles.js';
 import {
+  drawCastRevetmentFooting,
   drawFoundationBed,
-  drawRevetmentFooting,
+  drawLevelingConcrete,
+  drawPrecastRevetmentFooting,
 } from '../families/foundations/shallow.js';
 
 const PILE_ITEMS = [
@@ -42,7 +44,7 @@ export const foundations = {
       ja: '切込砂利基礎',
       items: ['width', 'thickness', 'totalLength'],
       draw: drawFoundationBed,
-      parameters: {material: 'gravel'},
+      parameters: {material: 'gravel', structure: 'ditch'},
     },
     {
       id: 'crushed-stone-bed',
@@ -50,7 +52,7 @@ export const foundations = {
       ja: '砕石基礎工',
       items: ['width', 'thickness', 'totalLength'],
       draw: drawFoundationBed,
-      parameters: {material: 'crushedStone'},
+      parameters: {material: 'crushedStone', structure: 'footing'},
     },
     {
       id: 'rubble-bed',
@@ -58,31 +60,28 @@ export const foundations = {
       ja: '割ぐり石基礎工',
       items: ['width', 'thickness', 'totalLength'],
       draw: drawFoundationBed,
-      parameters: {material: 'pitchedRubble'},
+      parameters: {material: 'pitchedRubble', structure: 'gravityWall'},
     },
     {
       id: 'leveling-concrete',
       en: 'Levelling concrete',
       ja: '均しコンクリート',
       items: ['width', 'thickness:t1', 'foundationThickness:t2', 'totalLength'],
-      draw: drawFoundationBed,
-      parameters: {material: 'crushedStone', hasLevelingConcrete: true},
+      draw: drawLevelingConcrete,
     },
     {
       id: 'cast-revetment-footing',
       en: 'Revetment footing (cast in place)',
       ja: '護岸基礎工（現場打）',
       items: ['elevation', 'width', 'height', 'totalLength'],
-      draw: drawRevetmentFooting,
-      parameters: {isPrecast: false},
+      draw: drawCastRevetmentFooting,
     },
     {
       id: 'precast-revetment-footing',
       en: 'Revetment footing (precast)',
       ja: '護岸基礎工（プレキャスト）',
       items: ['elevation', 'totalLength'],
-      draw: drawRevetmentFooting,
-      parameters: {isPrecast: true},
+      draw: drawPrecastRevetmentFooting,
     },
     {
       id: 'precast-concrete-pile',

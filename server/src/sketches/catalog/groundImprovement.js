@@ -79,9 +79,14 @@ export const groundImprovement = {
       id: 'board-drain',
       en: 'Prefabricated vertical drain',
       ja: 'ペーパードレーン工',
-      items: ['spacing:w', 'pileDiameter', 'drivenLength'],
+      items: ['spacing:w', 'drivenLength'],
       draw: drawImprovedColumns,
-      parameters: {drawColumn: drawBoardDrain, radius: 2, hasSandMat: true},
+      parameters: {
+        drawColumn: drawBoardDrain,
+        radius: 2,
+        hasSandMat: true,
+        hasDiameter: false,
+      },
     },
     {
       id: 'packed-sand-drain',

@@ -5,7 +5,7 @@ import {dams} from './dams.js';
 import {drainage} from './drainage.js';
 import {earthwork} from './earthwork.js';
 import {erosionControl} from './erosionControl.js';
-import {farmlandAndParks} from './farmlandAndParks.js';
+import {farmland} from './farmland.js';
 import {foundations} from './foundations.js';
 import {groundImprovement} from './groundImprovement.js';
 import {masonry} from './masonry.js';
@@ -48,5 +48,5 @@ export const CATEGORIES = [
   coastalWorks,
   erosionControl,
   dams,
-  farmlandAndParks,
+  farmland,
 ];

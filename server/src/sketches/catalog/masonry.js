@@ -1,5 +1,6 @@
 import {
-  drawCrestProtection,
+  drawCrestBlocks,
+  drawCrestEdgeBeam,
   drawCrossBand,
   drawEndWall,
   drawLargeBlockWall,
@@ -59,8 +60,7 @@ export const masonry = {
       en: 'Crest protection blocks',
       ja: '天端保護ブロック',
       items: ['elevation', 'width', 'totalLength'],
-      draw: drawCrestProtection,
-      parameters: {measuredPart: 'blocks'},
+      draw: drawCrestBlocks,
     },
     {
       id: 'planter-block-wall',
@@ -105,14 +105,14 @@ export const masonry = {
     },
     {
       id: 'masonry-end-wall',
-      en: 'End wall',
-      ja: '小口止',
+      en: 'Masonry end wall',
+      ja: '小口止工',
       items: ['elevation', 'width', 'height', 'thickness'],
       draw: drawEndWall,
     },
     {
       id: 'revetment-cross-band',
-      en: 'Cross band',
+      en: 'Revetment cross band',
       ja: '横帯工',
       items: ['elevation', 'width', 'height'],
       draw: drawCrossBand,
@@ -122,8 +122,7 @@ export const masonry = {
       en: 'Crest edge beam',
       ja: '巻止コンクリート',
       items: ['elevation', 'width', 'height', 'totalLength'],
-      draw: drawCrestProtection,
-      parameters: {measuredPart: 'edgeBeam'},
+      draw: drawCrestEdgeBeam,
     },
   ],
 };

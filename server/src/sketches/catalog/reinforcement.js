@@ -17,9 +17,9 @@ export const reinforcement = {
   items: {
     barSpacing: defineItem('d', 'Average spacing', '平均間隔', 'mm'),
     cover: defineItem('t', 'Cover', 'かぶり', 'mm'),
-    lapLength: defineItem('L', 'Lap length', '継手長', 'mm'),
-    bulgeDiameter: defineItem('D', 'Bulge diameter', 'ふくらみ径', 'mm'),
-    bulgeLength: defineItem('ℓ', 'Bulge length', 'ふくらみ長さ', 'mm'),
+    lapLength: defineItem('L', 'Lap length', '重ね継手長', 'mm'),
+    bulgeDiameter: defineItem('D', 'Bulge diameter', 'ふくらみの直径', 'mm'),
+    bulgeLength: defineItem('ℓ', 'Bulge length', 'ふくらみの長さ', 'mm'),
   },
   rows: [
     {

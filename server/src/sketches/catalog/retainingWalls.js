@@ -28,7 +28,7 @@ const CANTILEVER_WALL_ITEMS = [
   'elevation',
   'baseSlabThickness',
   'topWidth',
-  'baseWidth',
+  'baseSlabWidth',
   'height',
   'totalLength',
 ];
@@ -118,7 +118,7 @@ export const retainingWalls = {
         'baseSlabThickness:t1',
         'backfillThickness',
         'topWidth',
-        'baseWidth',
+        'baseSlabWidth',
         'height',
         'totalLength',
       ],

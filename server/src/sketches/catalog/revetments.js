@@ -44,7 +44,7 @@ export const revetments = {
     },
     {
       id: 'bank-steps',
-      en: 'Steps',
+      en: 'Bank steps',
       ja: '階段工',
       items: ['width', 'riserHeight', 'treadLength'],
       draw: drawBankSteps,

@@ -1,13 +1,17 @@
 import {drawFiberHandhole} from '../families/drainage/pits.js';
 import {
   drawDredging,
-  drawFishwayChannel,
   drawGrabGear,
   drawLeveeConduit,
   drawPileGroyne,
   drawRevetmentPartition,
   drawSuctionGear,
 } from '../families/riverWorks/channelWorks.js';
+import {drawPoolFishway} from '../families/riverWorks/fishways.js';
+import {
+  drawFloodgate,
+  drawNavigationLock,
+} from '../families/riverWorks/gates.js';
 import {
   drawFuelTankVault,
   drawPumpStation,
@@ -17,8 +21,6 @@ import {
   drawCollaredBarrel,
   drawCorrugatedBarrel,
   drawDuctileBarrel,
-  drawFloodgate,
-  drawNavigationLock,
   drawPrestressedBarrel,
   drawServiceBridgeAbutment,
   drawSluiceBox,
@@ -27,6 +29,7 @@ import {
 } from '../families/riverWorks/sluices.js';
 import {
   drawApron,
+  drawApronWithCutoff,
   drawChannelSideWalls,
   drawDropSill,
   drawFixedScourSluice,
@@ -47,11 +50,13 @@ const STRUCTURE_ITEMS = [
   'totalLength',
 ];
 
+const SLAB_ITEMS = ['elevation', 'thickness', 'width', 'totalLength'];
+
 export const riverWorks = {
   id: 'river-works',
   name: {en: 'River works and dredging', ja: '河川・浚渫'},
   items: {
-    direction: defineItem(null, 'Direction', '方向', 'deg'),
+    direction: defineItem('θ', 'Direction', '方向', 'deg'),
     weirLength: defineItem('L', 'Weir length', '堰長', 'm'),
     sillLength: defineItem('L', 'Sill length', '堤長', 'm'),
   },
@@ -74,7 +79,7 @@ export const riverWorks = {
     },
     {
       id: 'revetment-partition',
-      en: 'Revetment accessories',
+      en: 'Revetment partition wall',
       ja: '護岸付属物工',
       items: ['width', 'height'],
       draw: drawRevetmentPartition,
@@ -158,14 +163,14 @@ export const riverWorks = {
       en: 'Sluice apron',
       ja: '水叩工（樋門・樋管）',
       items: STRUCTURE_ITEMS,
-      draw: drawApron,
+      draw: drawApronWithCutoff,
       parameters: {drawUpstream: drawSluiceOutlet},
     },
     {
       id: 'floodgate-slab',
       en: 'Floodgate base slab',
       ja: '床版工（水門）',
-      items: STRUCTURE_ITEMS,
+      items: SLAB_ITEMS,
       draw: drawFloodgate,
       parameters: {measuredPart: 'slab'},
     },
@@ -189,7 +194,7 @@ export const riverWorks = {
       id: 'gate-platform',
       en: 'Gate operating platform',
       ja: 'ゲート操作台工',
-      items: STRUCTURE_ITEMS,
+      items: SLAB_ITEMS,
       draw: drawFloodgate,
       parameters: {measuredPart: 'platform'},
     },
@@ -227,8 +232,8 @@ export const riverWorks = {
       en: 'Weir apron',
       ja: '水叩工（固定堰）',
       items: STRUCTURE_ITEMS,
-      draw: drawApron,
-      parameters: {drawUpstream: drawWeirToe, hasCutoffPile: true},
+      draw: drawApronWithCutoff,
+      parameters: {drawUpstream: drawWeirToe},
     },
     {
       id: 'fixed-weir-scour-sluice',
@@ -242,8 +247,7 @@ export const riverWorks = {
       en: 'Weir fishway',
       ja: '魚道本体工',
       items: CAST_CHANNEL_ITEMS,
-      draw: drawFishwayChannel,
-      parameters: {hasBoulders: false},
+      draw: drawPoolFishway,
     },
     {
       id: 'service-bridge-abutment',
@@ -277,7 +281,7 @@ export const riverWorks = {
       id: 'settling-basin-slab',
       en: 'Settling basin slab',
       ja: 'コンクリート床版工（沈砂池）',
-      items: STRUCTURE_ITEMS,
+      items: SLAB_ITEMS,
       draw: drawSettlingBasinSlab,
     },
     {
@@ -298,7 +302,7 @@ export const riverWorks = {
       id: 'ground-sill-apron',
       en: 'Ground sill apron',
       ja: '水叩工（床止め）',
-      items: ['elevation', 'thickness', 'width', 'totalLength'],
+      items: SLAB_ITEMS,
       draw: drawApron,
       parameters: {drawUpstream: drawDropSill},
     },

@@ -45,7 +45,7 @@ export const roadFurniture = {
     paintedArea: defineItem(null, 'Painted area', '塗装面積', 'm2'),
     paintUsage: defineItem(
       null,
-      'Paint used, of the standard amount',
+      'Paint used (ratio to standard)',
       '塗料使用量（標準使用量比）',
       '%',
     ),

@@ -46,7 +46,7 @@ export const temporaryWorks = {
       ja: 'コンクリート矢板',
       items: ['elevation', 'embedmentLength', 'displacement:ℓ'],
       draw: drawSheetPile,
-      parameters: {drawPlan: drawConcretePilePlan},
+      parameters: {drawPlan: drawConcretePilePlan, material: 'concrete'},
     },
     {
       id: 'wide-sheet-pile',
@@ -110,7 +110,7 @@ export const temporaryWorks = {
     },
     {
       id: 'diaphragm-wall',
-      en: 'Diaphragm wall (panels)',
+      en: 'Diaphragm wall',
       ja: '地中連続壁工（壁式）',
       items: ['elevation', 'wallDepth', 'displacement', 'wallLength'],
       draw: drawDiaphragmWall,
@@ -118,7 +118,7 @@ export const temporaryWorks = {
     },
     {
       id: 'secant-pile-wall',
-      en: 'Diaphragm wall (columns)',
+      en: 'Secant pile wall',
       ja: '地中連続壁工（柱列式）',
       items: ['elevation', 'wallDepth', 'displacement', 'wallLength'],
       draw: drawDiaphragmWall,

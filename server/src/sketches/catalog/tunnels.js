@@ -30,7 +30,7 @@ export const tunnels = {
       'mm',
     ),
     crownElevation: defineItem('▽', 'Crown elevation', '基準高（拱頂）', 'm'),
-    boltAngle: defineItem(null, 'Angle', '角度', 'deg'),
+    boltAngle: defineItem('θ', 'Angle', '角度', 'deg'),
     holeDiameter: defineItem(null, 'Hole diameter', '孔径', 'mm'),
     projection: defineItem(null, 'Projection', '突出量', 'mm'),
     recessDepth: defineItem('d', 'Recess depth', '奥行き', 'mm'),

@@ -61,7 +61,7 @@ export const waterAndSewer = {
       id: 'trench-backfill',
       en: 'Pipe trench backfill',
       ja: '管路埋戻し',
-      items: ['elevation', 'width', 'depth'],
+      items: ['elevation', 'width', 'thickness:h'],
       draw: drawTrenchBackfill,
     },
     {
@@ -157,7 +157,7 @@ export const waterAndSewer = {
     },
     {
       id: 'house-inlet',
-      en: 'Public house inlet',
+      en: 'House connection chamber',
       ja: '公共桝',
       items: ['elevation', 'innerDiameter', 'height'],
       draw: drawHouseInlet,
@@ -211,7 +211,7 @@ export const waterAndSewer = {
     },
     {
       id: 'pipe-undercrossing',
-      en: 'Pipe undercrossing',
+      en: 'Water main undercrossing',
       ja: '伏越し配管',
       items: ['clearance', 'offset', 'totalLength'],
       draw: drawUndercrossing,

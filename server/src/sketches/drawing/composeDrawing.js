@@ -82,10 +82,10 @@ export function composeDrawing(nestedMarks) {
   const texture = maskMarks(
     marks.filter(mark => mark.isTexture),
     ...labels.map(label => getLabelBox(label, LABEL_CLEARANCE)),
-    ...marks.filter(mark => mark.erasesTexture).map(mark => mark.points),
+    ...marks.filter(mark => mark.kind === 'mask').map(mark => mark.points),
   );
   const linework = marks.filter(
-    mark => mark.kind !== 'label' && !mark.isTexture,
+    mark => ['stroke', 'fill'].includes(mark.kind) && !mark.isTexture,
   );
   return {
     width: FRAME_WIDTH,

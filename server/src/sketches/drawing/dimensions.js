@@ -8,13 +8,20 @@ import {
 } from './geometry.js';
 import {getLabelSize} from './labelMetrics.js';
 import {drawArrowhead} from './lines.js';
-import {drawDot, drawLabel, drawThinLine, drawThinOutline} from './marks.js';
-import {buildArc} from './shapes.js';
+import {
+  drawDot,
+  drawLabel,
+  drawTextureMask,
+  drawThinLine,
+  drawThinOutline,
+} from './marks.js';
+import {buildArc, buildMember} from './shapes.js';
 
-const TICK_HALF_LENGTH = 3;
+const TICK_HALF_LENGTH = 2.5;
 const MAX_ARROWHEAD_LENGTH = 6.5;
 const EXTENSION_GAP = 2.5;
-const LABEL_GAP = 3.8;
+const LABEL_GAP = 4.3;
+const TEXTURE_MASK_WIDTH = 8;
 const LEVEL_MARK_SIZE = 9;
 const COORDINATE_TOLERANCE = 0.01;
 const SIDE_ANGLES = {right: 0, below: 90, left: 180, above: 270};
@@ -63,6 +70,7 @@ function drawInnerDimensionLine(start, end) {
     drawThinLine(start, end),
     drawArrowhead(start, end, headLength),
     drawArrowhead(end, start, headLength),
+    drawTextureMask(buildMember([start, end], TEXTURE_MASK_WIDTH)),
   ];
 }
 
@@ -78,6 +86,23 @@ function findFeature(points, end, axisIndex) {
     )[0];
 }
 
+/** Draws a dimension between ends, which differ in coordinate axisIndex. */
+function drawAxisDimension(
+  symbol,
+  points,
+  {ends, axisIndex, side, labelRatio},
+) {
+  const features = ends.map(end => findFeature(points, end, axisIndex));
+  return [
+    drawDimensionLine(features, ends),
+    drawAdjacentLabel(
+      symbol,
+      interpolatePoint(...ends, labelRatio),
+      SIDE_ANGLES[side],
+    ),
+  ];
+}
+
 /**
  * Dimensions the horizontal extent of points with a line at y. The symbol is
  * on the side away from points, unless side is 'above', 'below', 'left' or
@@ -85,41 +110,23 @@ function findFeature(points, end, axisIndex) {
  */
 export function drawWidth(symbol, points, y, {side, labelRatio = 0.5} = {}) {
   const {left, right, bottom} = getBounds(points);
-  const ends = [
-    [left, y],
-    [right, y],
-  ];
-  const labelSide = side ?? (y > bottom ? 'below' : 'above');
-  const ratio = {left: 0, right: 1}[labelSide] ?? labelRatio;
-  const features = ends.map(end => findFeature(points, end, 0));
-  return [
-    drawDimensionLine(features, ends),
-    drawAdjacentLabel(
-      symbol,
-      interpolatePoint(...ends, ratio),
-      SIDE_ANGLES[labelSide],
-    ),
-  ];
+  return drawAxisDimension(symbol, points, {
+    ends: [left, right].map(x => [x, y]),
+    axisIndex: 0,
+    side: side ?? (y > bottom ? 'below' : 'above'),
+    labelRatio: {left: 0, right: 1}[side] ?? labelRatio,
+  });
 }
 
 /** Dimensions the vertical extent of points with a line at x. See drawWidth. */
 export function drawHeight(symbol, points, x, {side, labelRatio = 0.5} = {}) {
   const {left, top, bottom} = getBounds(points);
-  const ends = [
-    [x, top],
-    [x, bottom],
-  ];
-  const labelSide = side ?? (x < left ? 'left' : 'right');
-  const ratio = {above: 0, below: 1}[labelSide] ?? labelRatio;
-  const features = ends.map(end => findFeature(points, end, 1));
-  return [
-    drawDimensionLine(features, ends),
-    drawAdjacentLabel(
-      symbol,
-      interpolatePoint(...ends, ratio),
-      SIDE_ANGLES[labelSide],
-    ),
-  ];
+  return drawAxisDimension(symbol, points, {
+    ends: [top, bottom].map(y => [x, y]),
+    axisIndex: 1,
+    side: side ?? (x < left ? 'left' : 'right'),
+    labelRatio: {above: 0, below: 1}[side] ?? labelRatio,
+  });
 }
 
 /**
@@ -178,5 +185,5 @@ export function drawLevelMark(point) {
     getPolarPoint(point, LEVEL_MARK_SIZE, -120),
     getPolarPoint(point, LEVEL_MARK_SIZE, -60),
   ];
-  return {...drawThinOutline(triangle), erasesTexture: true};
+  return [drawThinOutline(triangle), drawTextureMask(triangle)];
 }

@@ -11,6 +11,8 @@ import {
   drawOutline,
   drawSection,
   drawSolid,
+  drawTextureLine,
+  drawTextureMask,
 } from './index.js';
 
 const SQUARE = buildRectangle(0, 0, 40, 40);
@@ -60,6 +62,18 @@ test('erases hatching around a label', () => {
   assert.deepEqual(findMarkDefects(marks), []);
 });
 
+test('erases hatching inside a texture mask', () => {
+  const {paths} = composeDrawing([
+    drawTextureLine([-20, 20], [60, 20]),
+    drawTextureMask(SQUARE),
+  ]);
+
+  assert.deepEqual(
+    paths.map(path => path.d),
+    ['M60 75L80 75M120 75L140 75'],
+  );
+});
+
 test('rejects an unknown hatch material', () => {
   assert.throws(() => drawHatch(SQUARE, 'glass'), /material "glass"/);
 });
@@ -73,6 +87,11 @@ for (const [name, marks, expectedDefect] of [
   [
     'a label over a line',
     [drawOutline(SQUARE), drawLabel('w', [20, 0])],
+    'label "w" overlaps a line',
+  ],
+  [
+    'a label that nearly touches a line',
+    [drawOutline(SQUARE), drawLabel('w', [20, -6.5])],
     'label "w" overlaps a line',
   ],
   [

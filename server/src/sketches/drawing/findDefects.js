@@ -3,6 +3,7 @@ import {closePolygon, doBoundsOverlap, getBounds} from './geometry.js';
 import {getLabelBox} from './labelMetrics.js';
 
 const FRAME_MARGIN = 2;
+const LABEL_MARGIN = 1;
 
 function parseSubpaths(pathData) {
   return pathData
@@ -18,7 +19,7 @@ function parseSubpaths(pathData) {
 }
 
 function overlapsPath(label, {d, strokeWidth, isFilled}) {
-  const box = getLabelBox(label, strokeWidth / 2);
+  const box = getLabelBox(label, strokeWidth / 2 + LABEL_MARGIN);
   return parseSubpaths(d).some(
     subpath =>
       clipPolyline(subpath, [box]).length > 0 ||
@@ -27,7 +28,7 @@ function overlapsPath(label, {d, strokeWidth, isFilled}) {
 }
 
 function overlapsLabel(firstLabel, secondLabel) {
-  const first = getBounds(getLabelBox(firstLabel, 1));
+  const first = getBounds(getLabelBox(firstLabel, LABEL_MARGIN));
   const second = getBounds(getLabelBox(secondLabel));
   return doBoundsOverlap(first, second);
 }

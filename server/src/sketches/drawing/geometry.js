@@ -25,11 +25,6 @@ export function interpolatePoint([startX, startY], [endX, endY], ratio) {
   return [startX + (endX - startX) * ratio, startY + (endY - startY) * ratio];
 }
 
-/** Returns the point with the given x on the line through start and end. */
-export function getPointAtX(start, end, x) {
-  return interpolatePoint(start, end, (x - start[0]) / (end[0] - start[0]));
-}
-
 /** Returns the point with the given y on the line through start and end. */
 export function getPointAtY(start, end, y) {
   return interpolatePoint(start, end, (y - start[1]) / (end[1] - start[1]));

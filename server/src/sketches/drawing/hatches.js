@@ -8,6 +8,7 @@ import {
   translatePoints,
 } from './geometry.js';
 import {drawOutline, drawTextureLine, drawThinOutline} from './marks.js';
+import {buildRectangle} from './shapes.js';
 
 // Successive multiples of the golden angle look random but are reproducible,
 // so the pack's ETag is the same on every build.
@@ -33,13 +34,15 @@ const DASH = [
 ];
 const SLASH = rotatePoints(DASH, -50);
 
+// margin is the least distance from a particle to the outline.
 const PATTERNS = {
   concrete: {
     particles: [AGGREGATE, GRAIN, GRAIN],
     spacing: [9, 8],
+    margin: 1.2,
     isIrregular: true,
   },
-  gravel: {particles: [PEBBLE], spacing: [12, 7]},
+  gravel: {particles: [PEBBLE], spacing: [12, 7], margin: 0.8},
   crushedStone: {particles: [CHIP], spacing: [10, 7.5], isIrregular: true},
   stone: {
     particles: [BOULDER],
@@ -93,6 +96,18 @@ function scatterParticles(polygon, {particles, spacing, isIrregular}) {
   );
 }
 
+function buildFootprint(particle, margin) {
+  const {left, top, right, bottom} = getBounds(particle);
+  return closePolygon(
+    buildRectangle(
+      left - margin,
+      top - margin,
+      right + margin,
+      bottom + margin,
+    ),
+  );
+}
+
 function buildPattern(region, pattern) {
   if (pattern.lineAngles) {
     return pattern.lineAngles.flatMap(angle =>
@@ -104,7 +119,12 @@ function buildPattern(region, pattern) {
     return particles.flatMap(createClipper(region));
   }
   const listOutsideParts = createClipper(region, {keepInside: false});
-  return particles.filter(particle => listOutsideParts(particle).length === 0);
+  return particles.filter(particle => {
+    const footprint = pattern.margin
+      ? buildFootprint(particle, pattern.margin)
+      : particle;
+    return listOutsideParts(footprint).length === 0;
+  });
 }
 
 /**

@@ -1,4 +1,4 @@
-// A mark is {kind: 'stroke' | 'fill' | 'label', points, ...}. Every draw
+// A mark is {kind: 'stroke' | 'fill' | 'label' | 'mask', points, ...}. Every draw
 // function returns a mark or a nested array of marks. Falsy entries are
 // ignored, so an optional part is written `hasCover && drawCover()`.
 import {createClipper} from './clipping.js';
@@ -6,12 +6,11 @@ import {
   closePolygon,
   mirrorPoints,
   rotatePoints,
-  scalePoints,
   translatePoints,
 } from './geometry.js';
 import {buildCircle} from './shapes.js';
 
-const STROKE_WIDTHS = {texture: 0.65, thin: 0.9, outline: 1.9, heavy: 3.2};
+const STROKE_WIDTHS = {texture: 0.65, thin: 1, outline: 2.1, heavy: 3.2};
 
 export function flattenMarks(marks) {
   return [marks].flat(Infinity).filter(Boolean);
@@ -38,6 +37,11 @@ export function drawTextureLine(...points) {
     strokeWidth: STROKE_WIDTHS.texture,
     isTexture: true,
   };
+}
+
+/** Keeps hatching out of polygon. The mask itself is invisible. */
+export function drawTextureMask(polygon) {
+  return {kind: 'mask', points: polygon};
 }
 
 export function drawOutline(polygon) {
@@ -76,17 +80,9 @@ export function rotateMarks(marks, angle, pivot) {
   return transformMarks(marks, points => rotatePoints(points, angle, pivot));
 }
 
-export function scaleMarks(marks, factor, origin) {
-  return transformMarks(marks, points => scalePoints(points, factor, origin));
-}
-
-export function mirrorMarks(marks, axisX) {
-  return transformMarks(marks, points => mirrorPoints(points, axisX));
-}
-
 /** Returns marks together with their mirror image. */
 export function drawBothSides(marks, axisX) {
-  return [marks, mirrorMarks(marks, axisX)];
+  return [marks, transformMarks(marks, points => mirrorPoints(points, axisX))];
 }
 
 function clipStrokes(marks, polygon, keepInside) {

@@ -9,6 +9,7 @@ import {
   getPolarPoint,
   interpolatePoint,
   listSegments,
+  maskMarks,
   spreadPoints,
   translatePoints,
 } from '../drawing/index.js';
@@ -87,4 +88,11 @@ export function drawLinkedBlocks({length, thickness}) {
     blocks.map(drawOutline),
     drawThinLine([0, thickness / 2], [length, thickness / 2]),
   ];
+}
+
+/** Draws units that touch or interlock. Each lies behind those before it. */
+export function drawStackedUnits(outlines) {
+  return outlines.map((outline, index) =>
+    maskMarks(drawOutline(outline), ...outlines.slice(0, index)),
+  );
 }

@@ -1,6 +1,7 @@
 import {
   buildCircle,
   drawDot,
+  drawHatch,
   drawLine,
   drawOutline,
   drawThinLine,
@@ -16,7 +17,7 @@ export function drawPipeSection(center, outerRadius, wallThickness) {
   );
 }
 
-export function drawPerforatedPipe(center, radius) {
+function drawPerforatedPipe(center, radius) {
   const perforations = spreadValues(200, 340, 4).map(angle =>
     drawLine(
       getPolarPoint(center, radius - 3, angle),
@@ -53,4 +54,15 @@ export function drawCableRacks(x, levels) {
     drawDot([x - 5, y - 3], 2.4),
     drawDot([x - 11, y - 3], 2.4),
   ]);
+}
+
+/** Draws a trench of filter material around a perforated pipe. */
+export function drawFilterTrench(trench, {material, pipeCenter, pipeRadius}) {
+  return [
+    drawOutline(trench),
+    drawHatch(trench, material, {
+      holes: [buildCircle(pipeCenter, pipeRadius + 1)],
+    }),
+    drawPerforatedPipe(pipeCenter, pipeRadius),
+  ];
 }

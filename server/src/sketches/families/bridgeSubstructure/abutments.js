@@ -139,20 +139,18 @@ export function drawAbutmentBody() {
     section,
     depth,
   );
+  const bearingPad = [
+    [78, 74],
+    [87, 74],
+    [94, 70],
+    [85, 70],
+  ];
   return [
     drawSection(section, 'concrete'),
     drawExtrusion(section, depth),
     [0.25, 0.7].map(ratio =>
       drawSolid(
-        translatePoints(
-          [
-            [78, 74],
-            [87, 74],
-            [94, 70],
-            [85, 70],
-          ],
-          interpolatePoint([0, 0], depth, ratio),
-        ),
+        translatePoints(bearingPad, interpolatePoint([0, 0], depth, ratio)),
       ),
     ),
     drawLevelMark(interpolatePoint(parapetFront, parapetBack, 0.7)),

@@ -1,19 +1,21 @@
 import {
   CENTER_X,
   FRAME_WIDTH,
-  buildArc,
+  buildCapsule,
   buildCircle,
   buildRectangle,
   buildSymmetricShape,
   drawBothSides,
-  drawHatch,
   drawHeight,
   drawLevelMark,
   drawLine,
   drawSection,
   drawSolid,
+  drawThinLine,
+  drawThinSection,
   drawWidth,
   getBounds,
+  maskMarks,
 } from '../../drawing/index.js';
 
 // A profile is the left half of a pier from its top down to the footing.
@@ -103,35 +105,38 @@ export function drawFramePier() {
   );
 }
 
-export function drawWallPier() {
-  const plan = [
-    ...buildArc([70, 72], 9, 90, 270),
-    ...buildArc([130, 72], 9, 270, 450),
-  ];
-  return [
-    drawPier(
-      [
-        [54, PIER_TOP],
-        [54, FOOTING_TOP],
-      ],
-      {footingLeft: 40, openings: [plan]},
+/** Shades the rounded sides of a shaft in elevation. */
+function drawRoundedSides(shaft) {
+  const {left, top, bottom} = getBounds(shaft);
+  return drawBothSides(
+    [3, 7, 13].map(inset =>
+      drawThinLine([left + inset, top], [left + inset, bottom]),
     ),
-    drawHatch(plan, 'binder'),
+  );
+}
+
+export function drawWallPier() {
+  const shaft = buildRectangle(54, 46, 146, FOOTING_TOP);
+  const revolvedSection = buildCapsule(54, 65, 146, 87);
+  return [
+    drawPier([[50, PIER_TOP], [50, 46], shaft[0], shaft[3]], {
+      footingLeft: 40,
+      openings: [shaft],
+    }),
+    maskMarks(drawRoundedSides(shaft), revolvedSection),
+    drawThinSection(revolvedSection, 'concrete'),
   ];
 }
 
 export function drawRoundPier() {
-  const plan = buildCircle([CENTER_X, 80], 19);
+  const shaft = buildRectangle(81, 50, 119, FOOTING_TOP);
+  const revolvedSection = buildCircle([CENTER_X, 78], 19);
   return [
-    drawPier(
-      [
-        [60, PIER_TOP],
-        [60, 50],
-        [81, 50],
-        [81, FOOTING_TOP],
-      ],
-      {footingLeft: 56, openings: [plan]},
-    ),
-    drawHatch(plan, 'binder'),
+    drawPier([[56, PIER_TOP], [56, 43], shaft[0], shaft[3]], {
+      footingLeft: 56,
+      openings: [shaft],
+    }),
+    maskMarks(drawRoundedSides(shaft), revolvedSection),
+    drawThinSection(revolvedSection, 'concrete'),
   ];
 }

@@ -12,7 +12,6 @@ import {
   drawExtrusion,
   drawGround,
   drawHeight,
-  drawLength,
   drawLevelMark,
   drawLine,
   drawOutline,
@@ -29,6 +28,7 @@ import {
   buildISection,
   drawDotGrid,
   drawExtrusionLength,
+  drawInnerSize,
   drawLattice,
 } from '../../parts/index.js';
 
@@ -174,51 +174,59 @@ export function drawVoidedSlab() {
   ];
 }
 
-export function drawBoxGirder({isLaunched}) {
-  const webX = isLaunched ? 66 : 56;
+/** top is the y of the deck and soffitLeft the x of the bottom left corner. */
+function drawBoxSection({top, soffitLeft}) {
   const box = buildSymmetricShape([
-    [28, 34],
-    [28, 41],
-    [56, 48],
-    [webX, 108],
+    [28, top],
+    [28, top + 7],
+    [56, top + 14],
+    [soffitLeft, 112],
   ]);
   const cell = buildChamferedRectangle(
-    webX + 10,
-    46,
-    FRAME_WIDTH - webX - 10,
-    98,
+    soffitLeft + 8,
+    top + 10,
+    FRAME_WIDTH - soffitLeft - 8,
+    103,
     5,
   );
-  const slidingBearings = drawBothSides([
-    drawSolid(buildRectangle(68, 109, 84, 113)),
-    drawThinSection(buildRectangle(70, 113, 82, 121), 'steel'),
-  ]);
-  const launchingNose = [
-    [138, 34],
-    [186, 8],
-    [186, 16],
-    [164, 34],
-  ];
   return [
     drawSection(box, 'concrete', {holes: [cell]}),
-    isLaunched
-      ? [
-          slidingBearings,
-          drawOutline(launchingNose),
-          drawLattice(
-            launchingNose.slice(0, 2),
-            [launchingNose[3], launchingNose[2]],
-            3,
-          ),
-        ]
-      : drawLevelMark([CENTER_X, 34]),
-    drawWidth('w1', box, 20),
-    drawWidth('w2', box.slice(3, 5), isLaunched ? 127 : 119),
-    drawLength('w3', [webX + 10, 66], [FRAME_WIDTH - webX - 10, 66], 0, {
-      labelRatio: 0.27,
-    }),
-    drawLength('h2', [102, 46], [102, 98], 0, {labelRatio: 0.66}),
+    drawWidth('w1', box, top - 12),
+    drawWidth('w2', box.slice(3, 5), 126),
     drawHeight('h1', box, 19),
+    drawInnerSize(cell, {widthSymbol: 'w3', heightSymbol: 'h2'}),
+  ];
+}
+
+export function drawBoxGirder() {
+  return [drawBoxSection({top: 38, soffitLeft: 56}), drawLevelMark([70, 38])];
+}
+
+/** Draws the section on sliding bearings, below an elevation with the launching nose. */
+export function drawLaunchedBoxGirder() {
+  const nose = [
+    [112, 2],
+    [156, 8],
+    [156, 12],
+    [112, 12],
+  ];
+  const elevation = [
+    buildBlockRow([28, 2], [112, 2], {thickness: 10, count: 4}).map(
+      drawOutline,
+    ),
+    drawThinOutline(nose),
+    drawLattice(nose.slice(0, 2), [nose[3], nose[2]], 4),
+    [56, 136].map(x => drawThinOutline(buildRectangle(x, 12, x + 8, 26))),
+    drawArrow([162, 8], [184, 8]),
+  ];
+  const slidingBearing = [
+    drawSolid(buildRectangle(66, 113, 84, 116)),
+    drawThinSection(buildRectangle(68, 116, 82, 122), 'steel'),
+  ];
+  return [
+    elevation,
+    drawBoxSection({top: 50, soffitLeft: 62}),
+    drawBothSides(slidingBearing),
   ];
 }
 

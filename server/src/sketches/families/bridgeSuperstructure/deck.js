@@ -2,6 +2,7 @@ import {
   buildChamferedRectangle,
   buildCircle,
   buildRectangle,
+  buildSweptFace,
   drawBothSides,
   drawDashedLine,
   drawDot,
@@ -12,44 +13,47 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
-  drawRungs,
+  drawRowLines,
   drawSection,
   drawThinLine,
   drawThinOutline,
   drawThinSection,
   drawWidth,
+  maskMarks,
+  spreadPoints,
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
 import {
   buildISection,
   drawDeckGirders,
-  drawDotGrid,
   drawPaintRoller,
 } from '../../parts/index.js';
 
 const CURB = buildRectangle(30, 86, 64, 104);
 
 export function drawDeckSlab() {
-  const girderAxes = [44, 94, 144];
+  const girderAxes = [54, 140];
   const haunches = girderAxes.flatMap(x => [
-    [x - 18, 72],
-    [x - 11, 78],
-    [x + 11, 78],
-    [x + 18, 72],
+    [x - 18, 84],
+    [x - 11, 90],
+    [x + 11, 90],
+    [x + 18, 84],
   ]);
-  const slab = [[174, 72], [174, 52], [14, 52], [14, 72], ...haunches];
+  const slab = [[168, 84], [168, 44], [26, 44], [26, 84], ...haunches];
+  const upperBars = spreadPoints([34, 55], [160, 55], 8);
+  const lowerBars = translatePoints(upperBars, [0, 17]);
   return [
     drawOutline(slab),
-    [57, 67].map(y => drawThinLine([18, y], [170, y])),
-    drawDotGrid(buildRectangle(22, 59, 166, 65), {
-      columnCount: 13,
-      rowCount: 2,
-    }),
-    drawDeckGirders(girderAxes, {top: 78, height: 42}),
-    drawLevelMark([94, 52]),
-    drawWidth('w', slab, 34),
-    drawHeight('t', slab.slice(0, 2), 184),
+    [58, 69].map(y => drawThinLine([30, y], [164, y])),
+    [...upperBars, ...lowerBars].map(bar => drawDot(bar, 2.5)),
+    drawDeckGirders(girderAxes, {top: 90, height: 42}),
+    drawLevelMark([97, 44]),
+    drawWidth('w', slab, 28),
+    drawHeight('t', slab.slice(0, 2), 178),
+    drawWidth('a', lowerBars.slice(3, 5), 96),
+    drawHeight('d', [slab[2], lowerBars[0]], 16),
+    drawHeight('c', [slab[3], [34, 74.5]], 21, {side: 'below'}),
   ];
 }
 
@@ -69,17 +73,25 @@ export function drawVehicleBarrier() {
 }
 
 export function drawHandrail() {
-  const top = [
-    [45, 37],
-    [89, 19],
+  const depth = [44, -18];
+  const panel = buildSweptFace(
+    [
+      [45, 37],
+      [45, 78],
+    ],
+    depth,
+  );
+  const [nearTop, nearBottom, farBottom, farTop] = panel;
+  const topRail = buildCircle(nearTop, 5);
+  const post = buildRectangle(42, 42, 48, 86);
+  const curbTop = buildSweptFace(CURB.slice(0, 2), depth);
+  const run = [
+    maskMarks(drawThinOutline(curbTop), panel),
+    drawRowLines(panel, 8),
+    drawLine(nearTop, farTop, [89, 68]),
+    drawLine(nearBottom, farBottom),
   ];
-  const bottom = translatePoints(top, [0, 43]);
-  return [
-    drawOutline(buildCircle(top[0], 5)),
-    drawOutline(buildRectangle(42, 42, 48, 86)),
-    [top, bottom].map(rail => drawLine(...rail)),
-    drawRungs(top, bottom, 8),
-  ];
+  return [maskMarks(run, topRail, post), [topRail, post].map(drawOutline)];
 }
 
 function drawCurbedDeck({heightSymbol, roadwaySymbol}) {

@@ -62,12 +62,12 @@ function drawCableTowers() {
 }
 
 export function drawCraneMethod() {
-  const boomTip = [104, 14];
+  const boomTip = [94, 12];
   return [
     drawGirderBlock(30, 80),
     drawLatticeBeam([72, SEAT_Y], [72, GROUND_Y], 10),
-    drawSuspendedBlock(boomTip, 56),
-    drawHeavyLine([144, 106], boomTip),
+    drawSuspendedBlock(boomTip, 62),
+    drawLatticeBeam([146, 106], boomTip, 5),
     drawOutline(buildRectangle(114, 106, 154, 116)),
     [122, 146].map(x => drawDot([x, 118], 4)),
   ];
@@ -180,6 +180,12 @@ export function drawConcreteGirderErection() {
     [100, 66],
     [144, 42],
   ];
+  const pierCap = buildSymmetricShape([
+    [30, 108],
+    [30, 118],
+    [80, 128],
+    [80, 140],
+  ]);
   return [
     positions.map(position =>
       drawSection(translatePoints(girder, position), 'sand'),
@@ -187,15 +193,7 @@ export function drawConcreteGirderErection() {
     drawThinLine([128, 42], [144, 22], [160, 42]),
     drawLine([144, 22], [144, 8]),
     positions.map(([x]) => drawSolid(buildRectangle(x - 7, 103, x + 7, 108))),
-    drawThinSection(
-      buildSymmetricShape([
-        [30, 108],
-        [30, 118],
-        [80, 128],
-        [80, 140],
-      ]),
-      'concrete',
-    ),
+    drawThinSection(pierCap, 'concrete'),
     drawWidth('B', positions.slice(0, 2), 52),
   ];
 }

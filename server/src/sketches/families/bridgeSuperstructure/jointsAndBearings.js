@@ -110,26 +110,29 @@ export function drawRestrainer() {
   const chainLinks = spreadPoints([106, 88], [150, 62], 5).map(center =>
     rotatePoints(buildEllipse(center, 8, 3.5), -30, center),
   );
+  const abutmentBracket = [
+    [84, 76],
+    [102, 84],
+    [102, 98],
+    [84, 110],
+  ];
+  const girderBracket = [
+    [144, 52],
+    [172, 52],
+    [156, 64],
+  ];
   return [
     drawThinSection(abutment, 'concrete'),
     drawThinLine([186, 18], [42, 18], [42, 52], [186, 52]),
     drawSolid(buildRectangle(54, 53, 72, 64)),
-    drawOutline([
-      [84, 76],
-      [102, 84],
-      [102, 98],
-      [84, 110],
-    ]),
-    drawOutline([
-      [144, 52],
-      [172, 52],
-      [156, 64],
-    ]),
+    drawOutline(abutmentBracket),
+    drawOutline(girderBracket),
     chainLinks.map(drawThinOutline),
     [84, 102].map(y => [
       drawHeavyLine([48, y], [88, y]),
       drawThinOutline(buildRectangle(40, y - 3.5, 84, y + 3.5)),
     ]),
+    drawWidth('L', buildRectangle(48, 84, 84, 102), 111),
     drawWidth('ℓ', buildRectangle(40, 84, 84, 106), 136),
   ];
 }

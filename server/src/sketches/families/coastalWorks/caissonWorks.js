@@ -8,6 +8,7 @@ import {
   drawExtrusion,
   drawHatch,
   drawHeight,
+  drawLength,
   drawLevelMark,
   drawOutline,
   drawSection,
@@ -33,12 +34,13 @@ export function drawCaissonFabrication() {
   ]);
   return [
     drawSection(body, 'concrete'),
-    drawBothSides(drawThinSection(buildRectangle(62, 88, 96, 106), 'sand')),
-    drawLevelMark([79, 88]),
+    drawBothSides(drawThinSection(buildRectangle(62, 84, 96, 106), 'sand')),
+    drawLevelMark([79, 84]),
     drawWidth('t1', body.slice(3, 5), 24),
     drawWidth('w', body, 128),
-    drawHeight('h', body, 24),
-    drawHeight('t2', buildRectangle(104, 106, 138, 118), 175),
+    drawHeight('h1', body, 26),
+    drawHeight('h2', body.slice(8, 10), 173),
+    drawLength('t2', [121, 106], [121, 118], 0, {side: 'start'}),
   ];
 }
 

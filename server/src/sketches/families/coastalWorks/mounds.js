@@ -22,7 +22,7 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow} from '../../parts/index.js';
+import {buildBlockRow, drawStackedUnits} from '../../parts/index.js';
 
 const SEABED_Y = 114;
 
@@ -164,7 +164,7 @@ export function drawWaveDissipatingBlocks() {
   });
   const units = rows.flat();
   return [
-    units.map(drawOutline),
+    drawStackedUnits(units.toReversed()),
     drawWater(6, 54, 78),
     drawGround([6, SEABED_Y], [176, SEABED_Y]),
     drawLevelMark([81, 43]),

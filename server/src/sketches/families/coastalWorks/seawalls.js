@@ -1,8 +1,8 @@
 import {
   buildArc,
-  buildBand,
   buildCurve,
   buildRectangle,
+  buildSweptFace,
   buildTrapezoid,
   drawArrow,
   drawExtrusion,
@@ -13,14 +13,12 @@ import {
   drawLength,
   drawLevelMark,
   drawLine,
-  drawOutline,
   drawSection,
   drawThinLine,
   drawThinOutline,
   drawThinSection,
   drawWater,
   drawWidth,
-  getBounds,
   maskMarks,
   scalePoints,
   spreadPoints,
@@ -35,55 +33,67 @@ import {
 
 const SEABED_Y = 112;
 
-export function drawSeawallToe({isBlock}) {
-  const toe = isBlock
-    ? buildRectangle(40, 88, 96, SEABED_Y)
-    : [
-        [52, 68],
-        [82, 68],
-        [96, 84],
-        [96, SEABED_Y],
-        [52, SEABED_Y],
-      ];
-  const depth = [26, -18];
-  const slopeStart = isBlock ? [122, 70] : toe[1];
-  const slope = buildBand([slopeStart, [158, 26]], 12);
-  const blockMarks = [
-    drawExtrusion(toe, depth),
-    drawLine(...buildArc([80, 80], 4, 180, 360)),
-    drawWidth('w1', toe, 130),
-    drawHeight('t', toe, 28),
-    drawExtrusionLength('w2', toe[2], depth, -16),
+export function drawCastToe() {
+  const toe = [
+    [52, 68],
+    [82, 68],
+    [96, 84],
+    [96, SEABED_Y],
+    [52, SEABED_Y],
   ];
-  const castMarks = [
-    drawHeavyLine([62, 104], [62, 142]),
-    drawWidth('w', toe, 130, {labelRatio: 0.6}),
-    drawHeight('h', toe, 36),
-  ];
+  const facing = buildSweptFace(toe.slice(1, 3), [76, -46]);
+  const sheetPile = drawHeavyLine([66, 102], [66, 136]);
   return [
     drawSection(toe, 'concrete'),
-    drawThinSection(slope, 'existing'),
+    drawThinSection(facing, 'existing'),
     drawBedding(toe, {thickness: 10, material: 'stone'}),
-    drawWater(14, isBlock ? 146 : 132, 40),
-    drawLevelMark(isBlock ? [100, 76] : [66, 68]),
-    isBlock ? blockMarks : castMarks,
+    sheetPile,
+    drawWater(14, 128, 40),
+    drawLevelMark([66, 68]),
+    drawWidth('w', toe, 143),
+    drawHeight('h', toe, 36),
   ];
 }
 
+export function drawBlockToe() {
+  const block = buildRectangle(56, 84, 124, SEABED_Y);
+  const facing = [[104, 84], [172, 40], [180, 48], block[1]];
+  const depth = [-28, -20];
+  const liftingEye = drawLine(...buildArc([72, 76], 4, 180, 360));
+  return [
+    drawSection(block, 'concrete'),
+    maskMarks(
+      drawExtrusion(block, depth),
+      buildSweptFace(facing.slice(0, 2), depth),
+      facing,
+    ),
+    liftingEye,
+    drawThinSection(facing, 'existing'),
+    drawExtrusion(facing, depth),
+    drawBedding(block, {thickness: 10, overhang: 0, material: 'stone'}),
+    drawWater(14, 116, 38),
+    drawLevelMark([50, 74]),
+    drawWidth('w1', block, 130),
+    drawHeight('t', block, 138),
+    drawExtrusionLength('w2', block[3], depth, 9),
+  ];
+}
+
+/** Every other block has a stud, which breaks the uprush of waves. */
 export function drawStuddedBlocks({length, thickness}) {
-  return buildBlockRow([0, 0], [length, 0], {thickness, count: 5, gap: 2}).map(
-    block => {
-      const {left, right} = getBounds(block);
-      const stud = buildTrapezoid({
+  const blocks = buildBlockRow([0, 0], [length, 0], {thickness, count: 7});
+  const studs = blocks
+    .filter((_, index) => index % 2 === 1)
+    .map(([[left], [right]]) =>
+      buildTrapezoid({
         centerX: (left + right) / 2,
-        top: -7,
+        top: -8,
         bottom: 0,
         topWidth: 8,
         bottomWidth: 13,
-      });
-      return [drawSection(block, 'concrete'), drawOutline(stud)];
-    },
-  );
+      }),
+    );
+  return [...blocks, ...studs].map(part => drawSection(part, 'concrete'));
 }
 
 export function drawConcreteCover({length, thickness}) {

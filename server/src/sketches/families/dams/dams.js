@@ -4,6 +4,7 @@ import {
   buildArc,
   buildCurve,
   buildRectangle,
+  buildSweptFace,
   buildSymmetricShape,
   buildTrapezoid,
   clipMarks,
@@ -13,7 +14,6 @@ import {
   drawExtrusion,
   drawHeavyLine,
   drawHeight,
-  drawLength,
   drawLevelMark,
   drawLine,
   drawOutline,
@@ -24,6 +24,7 @@ import {
   drawWater,
   drawWidth,
   getPointAtY,
+  interpolatePoint,
   spreadValues,
 } from '../../drawing/index.js';
 import {
@@ -169,9 +170,7 @@ export function drawRockfillDam({markedZone}) {
     },
   };
   const {marks, boundary} = zones[markedZone];
-  const [filterInner, filterOuter] = [core, filter].map(zone =>
-    getPointAtY(zone[1], zone[2], 96),
-  );
+
   return [
     [core, filter, shell].map(drawThinOutline),
     marks,
@@ -180,8 +179,7 @@ export function drawRockfillDam({markedZone}) {
     drawCenterLine([CENTER_X, 18], [CENTER_X, FOUNDATION_Y]),
     drawLevelMark(boundary[1]),
     drawWidth('B', [[CENTER_X, FOUNDATION_Y], boundary[2]], 131),
-    markedZone === 'filter' &&
-      drawLength('w', filterInner, filterOuter, 0, {side: 'end'}),
+    markedZone === 'filter' && drawWidth('w', [core[3], filter[3]], 131),
   ];
 }
 
@@ -189,29 +187,27 @@ export function drawSpillway() {
   const section = buildSymmetricShape(
     [
       [62, 122],
-      [70, 78],
-      [79, 78],
+      [70, 74],
+      [79, 74],
       [79, 110],
     ],
-    104,
+    106,
   );
   const depth = [42, -58];
-  const waterway = buildRectangle(79, 78, 129, 110);
-  const damFace = [
-    [14, 110],
-    [64, 110],
-    [70, 78],
-    [112, 20],
-    [70, 20],
-  ];
+  const waterway = buildRectangle(79, 74, 133, 110);
+  const damFace = buildSweptFace([[36, 74], section[1]], depth);
+  const toe = section.at(-1);
   return [
     drawThinSection(damFace, 'stone'),
     drawSection(section, 'concrete'),
+    drawLiftJoints(section, [92]),
     drawJointedExtrusion(section, depth, 2),
-    drawLevelMark([104, 110]),
+    drawLevelMark([108, 110]),
     drawWidth('w', waterway, 131),
-    drawHeight('t', buildRectangle(62, 110, 146, 122), 50, {labelRatio: 0.75}),
-    drawExtrusionLength('L', section.at(-1), depth),
+    drawHeight('h', [section[1], getPointAtY(section[0], section[1], 92)], 50),
+    drawHeight('t', buildRectangle(62, 110, 150, 122), 50),
+    drawExtrusionLength('a', toe, interpolatePoint([0, 0], depth, 0.5), -7),
+    drawExtrusionLength('L', toe, depth, -27),
   ];
 }
 

@@ -4,11 +4,13 @@ import {
   buildCircle,
   buildCurve,
   buildRectangle,
+  buildSweptFace,
   buildSymmetricShape,
   drawBothSides,
   drawColumnLines,
   drawDashedLine,
   drawExtrusion,
+  drawGrass,
   drawGround,
   drawHeavyLine,
   drawHeight,
@@ -16,11 +18,12 @@ import {
   drawLevelMark,
   drawOutline,
   drawSection,
-  drawThinLine,
+  drawThinOutline,
   drawThinSection,
   drawWidth,
   getBounds,
-  interpolatePoint,
+  maskMarks,
+  translatePoints,
 } from '../../drawing/index.js';
 import {
   buildUSection,
@@ -244,24 +247,29 @@ export function drawSlopeChute() {
     bottom: 124,
     thickness: 7,
   });
-  const depth = [66, -80];
+  const depth = [60, -76];
   const channel = buildRectangle(45, 96, 81, 117);
-  const slopeLines = [14, 28, 112, 126].map((x, index) => {
-    const crestPoint = [x + depth[0], 16];
-    return drawThinLine(
-      crestPoint,
-      interpolatePoint(crestPoint, [x, 96], index % 2 === 0 ? 0.35 : 0.2),
-    );
-  });
+  const [leftSlope, rightSlope] = [0, 88].map(x =>
+    buildSweptFace(
+      [
+        [x, 96],
+        [x + 38, 96],
+      ],
+      depth,
+    ),
+  );
+  const buriedSide = buildRectangle(88, 96, 126, 126);
   return [
     drawSection(section, 'concrete'),
-    drawJointedExtrusion(section, depth, 4),
-    drawThinLine([66, 16], [104, 16]),
-    drawThinLine([154, 16], [196, 16]),
-    slopeLines,
+    maskMarks(drawJointedExtrusion(section, depth, 2), rightSlope, buriedSide),
+    [leftSlope, rightSlope].map(slope => [
+      drawThinOutline(slope),
+      drawGround(...slope.slice(0, 2)),
+    ]),
+    drawGrass(translatePoints([rightSlope[0], rightSlope[3]], [19, 0]), 20),
     drawLevelMark([66, 117]),
     drawWidth('w', channel, 133),
-    drawHeight('h', channel, 27),
-    drawExtrusionLength('L', [88, 124], depth),
+    drawHeight('h', channel, 100, {labelRatio: 0.65}),
+    drawExtrusionLength('L', section[1], depth, 8),
   ];
 }

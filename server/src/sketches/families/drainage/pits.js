@@ -10,11 +10,9 @@ import {
   drawColumnLines,
   drawDot,
   drawGround,
-  drawHatch,
   drawHeight,
   drawLevelMark,
   drawLine,
-  drawOutline,
   drawSection,
   drawSolid,
   drawThinOutline,
@@ -26,7 +24,7 @@ import {
 import {
   drawBedding,
   drawCableRacks,
-  drawPerforatedPipe,
+  drawFilterTrench,
 } from '../../parts/index.js';
 
 /** Draws a square concrete pit with a 'grating' or a solid 'lid'. */
@@ -77,11 +75,13 @@ export function drawSubdrain() {
     topWidth: 92,
     bottomWidth: 56,
   });
-  const pipeCenter = [CENTER_X, 94];
+
   return [
-    drawOutline(trench),
-    drawHatch(trench, 'crushedStone', {holes: [buildCircle(pipeCenter, 17)]}),
-    drawPerforatedPipe(pipeCenter, 16),
+    drawFilterTrench(trench, {
+      material: 'crushedStone',
+      pipeCenter: [CENTER_X, 94],
+      pipeRadius: 16,
+    }),
     drawGround([24, 38], trench[0]),
     drawLevelMark([CENTER_X, 107]),
     drawWidth('w1', trench, 27),

@@ -30,45 +30,53 @@ import {
   drawExtrusionLength,
   drawJointedExtrusion,
   drawLattice,
+  drawWallSection,
 } from '../../parts/index.js';
 
-function drawValley() {
-  return drawBedrock(
-    ...buildSymmetricShape([
-      [12, 44],
-      [20, 72],
-      [58, 114],
-    ]),
-  );
-}
+const DAM_AXIS_X = 66;
+const DAM_ELEVATION = buildSymmetricShape(
+  [
+    [53, 68],
+    [46, 52],
+    [6, 47],
+    [11, 72],
+    [36, 114],
+  ],
+  DAM_AXIS_X,
+);
 
-export function drawClosedCheckDam({isSteel}) {
-  const body = buildSymmetricShape([
-    [82, 72],
-    [72, 52],
-    [13, 47],
-    [20, 72],
-    [58, 114],
-  ]);
-  const drainHoles = [
-    [84, 90],
-    [116, 90],
-    [CENTER_X, 102],
-  ].map(center => buildCircle(center, 3.5));
-  const frame = [
-    spreadValues(28, 172, 9).map(x => drawLine([x, 40], [x, 114])),
-    [72, 93].map(y => drawLine([0, y], [FRAME_WIDTH, y])),
+/** Draws a closed dam from downstream, beside its section. */
+function drawClosedDam(material, drainHoles = []) {
+  const section = [
+    [152, 68],
+    [166, 68],
+    [186, 114],
+    [143, 114],
   ];
   return [
-    isSteel
-      ? [drawSection(body, 'gravel'), clipMarks(frame, body)]
-      : drawSection(body, 'concrete', {holes: drainHoles}),
-    drawValley(),
-    drawLevelMark([CENTER_X, 72]),
-    drawWidth('ℓ', [body[1], body.at(-2)], 42),
-    drawWidth('L1', body, 22),
-    drawWidth('L2', body.slice(4, 6), 128),
+    drawSection(DAM_ELEVATION, material, {holes: drainHoles}),
+    drawBedrock(...DAM_ELEVATION.slice(2, -2)),
+    drawLevelMark([DAM_AXIS_X, 68]),
+    drawWidth('ℓ', [DAM_ELEVATION[1], DAM_ELEVATION.at(-2)], 42),
+    drawWidth('L1', DAM_ELEVATION, 22),
+    drawWidth('L2', DAM_ELEVATION.slice(4, 6), 126),
+    drawWallSection(section, material),
   ];
+}
+
+export function drawConcreteCheckDam() {
+  const drainHoles = [
+    [52, 86],
+    [80, 86],
+    [DAM_AXIS_X, 101],
+  ].map(center => buildCircle(center, 3.5));
+  return drawClosedDam('concrete', drainHoles);
+}
+
+export function drawSteelCribCheckDam() {
+  const posts = spreadValues(21, 111, 6).map(x => drawLine([x, 40], [x, 114]));
+  const beams = [68, 91].map(y => drawLine([0, y], [FRAME_WIDTH, y]));
+  return [drawClosedDam('gravel'), clipMarks([posts, beams], DAM_ELEVATION)];
 }
 
 export function drawOpenCheckDam() {
@@ -99,21 +107,17 @@ export function drawErectionTower() {
     [x, 120],
     [x, 40],
   ]);
+  const damFrameAxis = [
+    [40, 25],
+    [130, 25],
+    [170, 118],
+  ];
   return [
     legs.map(leg => drawHeavyLine(...leg)),
     drawRungs(...legs, 3),
     drawBothSides(drawLattice(...legs, 1), 80),
     drawSection(buildRectangle(50, 32, 110, 40), 'steel'),
-    drawDashedOutline(
-      buildMember(
-        [
-          [40, 25],
-          [130, 25],
-          [170, 118],
-        ],
-        12,
-      ),
-    ),
+    drawDashedOutline(buildMember(damFrameAxis, 12)),
     drawBothSides(drawHeavyLine([50, 121], [66, 121]), 80),
     drawGround([36, 123], [186, 123]),
     drawHeight('ℓ', legs[0], 32),
@@ -133,23 +137,20 @@ export function drawCheckDamSideWall() {
     [178, 106],
     [150, 106],
   ];
+  const dam = [
+    [28, 22],
+    [46, 22],
+    [60, 118],
+    [6, 118],
+  ];
   return [
-    drawThinSection(
-      [
-        [28, 22],
-        [46, 22],
-        [60, 118],
-        [6, 118],
-      ],
-      'existing',
-    ),
+    drawThinSection(dam, 'existing'),
     drawThinSection(buildRectangle(124, 68, 135, 118), 'existing'),
     drawThinLine([60, 116], [124, 116]),
-    [wall, section].map(part => drawSection(part, 'concrete')),
+    drawSection(wall, 'concrete'),
     drawLevelMark([88, 60]),
     drawWidth('L', wall.slice(0, 2), 36),
-    drawWidth('w1', section.slice(0, 2), 50),
-    drawWidth('w2', section, 117),
+    drawWallSection(section, 'concrete'),
   ];
 }
 
@@ -176,16 +177,14 @@ export function drawSteelSideWall() {
 }
 
 export function drawCheckDamProfile() {
+  const dam = [
+    [38, 16],
+    [56, 16],
+    [68, 112],
+    [8, 112],
+  ];
   return [
-    drawThinSection(
-      [
-        [38, 16],
-        [56, 16],
-        [68, 112],
-        [8, 112],
-      ],
-      'existing',
-    ),
+    drawThinSection(dam, 'existing'),
     drawThinLine([20, 10], ...buildCurve([56, 10], [84, 12], [90, 86])),
     drawThinOutline(buildRectangle(158, 77, 168, 88)),
   ];

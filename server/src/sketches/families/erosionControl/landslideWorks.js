@@ -33,7 +33,7 @@ import {
   buildISection,
   buildUSection,
   drawEccentricity,
-  drawPerforatedPipe,
+  drawFilterTrench,
 } from '../../parts/index.js';
 
 function drawLandslide() {
@@ -57,13 +57,16 @@ export function drawHillsideDrain() {
     topWidth: 68,
     bottomWidth: 44,
   });
-  const pipeCenter = [CENTER_X, 104];
+
   const waterway = buildRectangle(74, 32, 126, 64);
   return [
     drawSection(channel, 'concrete'),
     drawBothSides(drawGround([28, 20], [66, 32])),
-    drawSection(trench, 'gravel', {holes: [buildCircle(pipeCenter, 11)]}),
-    drawPerforatedPipe(pipeCenter, 11),
+    drawFilterTrench(trench, {
+      material: 'gravel',
+      pipeCenter: [CENTER_X, 104],
+      pipeRadius: 11,
+    }),
     drawLevelMark([CENTER_X, 64]),
     drawWidth('w1', waterway, 21),
     drawWidth('w2', trench.slice(2), 129),
@@ -75,16 +78,16 @@ export function drawHillsideDrain() {
 
 export function drawDrainageBoring() {
   const mouth = [38, 83];
-  const tip = getPolarPoint(mouth, 146, -12);
+  const tip = getPolarPoint(mouth, 146, -15);
   return [
     drawLandslide(),
     drawOutline(buildMember([mouth, tip], 6)),
     spreadPoints(interpolatePoint(mouth, tip, 0.45), tip, 9).map(hole =>
       drawDot(hole, 1.2),
     ),
-    drawArrow(mouth, [18, 88]),
+    drawLength('d', mouth, getPolarPoint(mouth, 12, -105), 14),
     drawCenterLine(mouth, [186, 83]),
-    drawAngle('θ', mouth, 132, -12, 0),
+    drawAngle('θ', mouth, 127, -15, 0),
     drawLength('ℓ', mouth, tip, -42),
   ];
 }
@@ -104,6 +107,7 @@ export function drawDrainageWell() {
     drawWater(79, 121, 112),
     drawArrow([78, 116], [38, 122]),
     drawLevelMark([131, 36]),
+    drawEccentricity([CENTER_X, 48], 13),
     drawWidth('w', collar, 25),
     drawHeight('t', collar, 50),
     drawHeight('L', shaft, 26),

@@ -3,8 +3,10 @@ import {
   buildCircle,
   buildRectangle,
   buildWave,
+  drawAngle,
   drawBedrock,
   drawBothSides,
+  drawCenterLine,
   drawDashedOutline,
   drawHeavyLine,
   drawHeight,
@@ -138,6 +140,16 @@ export function drawHandDugPile() {
   };
 }
 
+/** Draws the angle θ between the vertical and the built axis, exaggerated. */
+function drawInclination(head) {
+  const [verticalAngle, axisAngle] = [-90, -66];
+  return [
+    drawCenterLine(head, getPolarPoint(head, 20, verticalAngle)),
+    drawThinLine(head, getPolarPoint(head, 20, axisAngle)),
+    drawAngle('θ', head, 18, verticalAngle, axisAngle),
+  ];
+}
+
 export function drawPile({drawPileType}) {
   const {elevation, section, radius} = drawPileType();
   const planCenter = [146, 76];
@@ -152,7 +164,8 @@ export function drawPile({drawPileType}) {
     translateMarks(section, planCenter),
     drawEccentricity(planCenter, 26),
     radius && drawWidth('D', buildCircle(planCenter, radius), 116),
-    drawLevelMark([PILE_X, PILE_TOP]),
+    drawInclination([PILE_X, PILE_TOP]),
+    drawLevelMark([PILE_X - 8, PILE_TOP]),
     drawHeight('L', buildRectangle(36, GROUND_Y, PILE_X, PILE_TIP), 22),
   ];
 }

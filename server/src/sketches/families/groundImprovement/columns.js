@@ -140,6 +140,7 @@ export function drawImprovedColumns({
   drawPlant,
   hasSandMat,
   hasLevelMark,
+  hasDiameter = true,
 }) {
   const axes = [56, 100, 144];
   const columns = (drawPlant ? axes.slice(0, 2) : axes).map(x => ({
@@ -167,7 +168,7 @@ export function drawImprovedColumns({
     drawBedrock([84, TIP_Y], [180, TIP_Y]),
     hasLevelMark && drawLevelMark([axes[1] + 7, GROUND_Y]),
     drawWidth('w', buildRectangle(axes[0], GROUND_Y, axes[1], TIP_Y), 28),
-    drawWidth('D', outlines[0], TIP_Y + 9),
+    hasDiameter && drawWidth('D', outlines[0], TIP_Y + 9),
     drawHeight(hasLevelMark ? 'L' : 'h', outlines[0], 22),
   ];
 }

@@ -1,8 +1,10 @@
 import {
+  buildBand,
   buildRectangle,
   buildSweptFace,
   clipMarks,
   drawBreakLine,
+  drawColumnLines,
   drawExtrusion,
   drawGrass,
   drawGround,
@@ -60,7 +62,7 @@ export function drawPlanterBlockWall() {
     drawLevelMark([138, 32]),
     drawLength('ℓ', [44, 122], [92, 32], 12),
     drawWidth('t1', buildRectangle(92, 32, 122, 50), 20),
-    drawLength('t2', [107, 77], [125, 77], 0, {side: 'end'}),
+    drawLength('t2', [107, 77], [120.8, 84.6], 0, {side: 'end'}),
   ];
 }
 
@@ -155,32 +157,46 @@ export function drawCrossBand() {
   ];
 }
 
-/** measuredPart is the crest 'blocks' or the 'edgeBeam' that restrains them. */
-export function drawCrestProtection({measuredPart}) {
-  const slopeBlocks = buildBlockRow([10, 92], [66, 46], {
-    thickness: 11,
-    count: 4,
-  }).map(drawThinOutline);
-  if (measuredPart === 'blocks') {
-    const blocks = buildBlockRow([70, 46], [166, 46], {
-      thickness: 14,
-      count: 4,
-    });
-    return [
-      slopeBlocks,
-      blocks.map(block => drawSection(block, 'concrete')),
-      drawGround([18, 101], [70, 60], [166, 60], [166, 46], [190, 46]),
-      drawLevelMark([106, 46]),
-      drawWidth('w', blocks.flat(), 28),
-    ];
-  }
+/** Returns the blocks on a slope and those on its crest, which ends at x = right. */
+function buildShoulderBlocks(right) {
+  const [toe, shoulder, end, innerEnd, innerShoulder, innerToe] = buildBand(
+    [
+      [10, 92],
+      [66, 46],
+      [right, 46],
+    ],
+    14,
+  );
+  return {
+    slope: [toe, shoulder, innerShoulder, innerToe],
+    crest: [shoulder, end, innerEnd, innerShoulder],
+    underside: [innerToe, innerShoulder, innerEnd],
+  };
+}
+
+export function drawCrestBlocks() {
+  const {slope, crest, underside} = buildShoulderBlocks(166);
+  return [
+    drawThinOutline(slope),
+    drawColumnLines(slope, 5),
+    drawSection(crest, 'concrete'),
+    [91, 116, 141].map(x => drawLine([x, 46], [x, 60])),
+    drawGround(...underside),
+    drawGround([166, 46], [190, 46]),
+    drawLevelMark([104, 46]),
+    drawWidth('w', crest, 28),
+  ];
+}
+
+export function drawCrestEdgeBeam() {
+  const {slope, crest, underside} = buildShoulderBlocks(122);
   const beam = buildRectangle(122, 46, 152, 92);
   return [
-    slopeBlocks,
-    buildBlockRow([68, 46], [122, 46], {thickness: 11, count: 3}).map(
-      drawThinOutline,
-    ),
-    drawGround([18, 101], [72, 57], [122, 57]),
+    [slope, crest].map(blocks => [
+      drawThinOutline(blocks),
+      drawColumnLines(blocks, 4),
+    ]),
+    drawGround(...underside),
     drawSection(beam, 'concrete'),
     drawBedding(beam),
     drawGround([152, 46], [188, 46]),

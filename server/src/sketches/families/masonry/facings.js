@@ -10,15 +10,30 @@ import {
   drawWater,
   getAngle,
   getDistance,
+  getPointAtY,
   getPolarPoint,
-  rotatePoints,
+  interpolatePoint,
+  offsetPolyline,
   spreadValues,
-  translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow, buildStone, placeOnSlope} from '../../parts/index.js';
+import {
+  buildBlockRow,
+  buildStone,
+  drawStackedUnits,
+  placeOnSlope,
+} from '../../parts/index.js';
 
 // A facing is drawn flat, with its face on y = 0 from x = 0 at the toe to
 // x = length at the crest. drawFacedSlope rotates it onto the slope.
+
+const STACKED_FACE = [
+  [62, 112],
+  [102, 20],
+];
+const PITCHED_FACE = [
+  [30, 106],
+  [128, 38],
+];
 
 export function drawWedgeBlocks({length, thickness}) {
   const pitch = length / 6;
@@ -46,9 +61,35 @@ export function drawFlatBlocks({length, thickness}) {
 export function drawNaturalStones({length, thickness}) {
   const radius = thickness / 2;
   const count = Math.round(length / thickness);
-  return spreadValues(radius, length - radius, count).map((x, index) =>
-    drawOutline(buildStone([x, radius], radius * 1.1, index)),
+  return drawStackedUnits(
+    spreadValues(radius, length - radius, count).map((x, index) =>
+      buildStone([x, radius], radius * 1.1, index),
+    ),
   );
+}
+
+/** face and back are the two sides of a facing, each from the toe to the crest. */
+function drawFacingThickness(symbol, {face, back, isSteep}) {
+  if (isSteep) {
+    return drawLength(symbol, face[1], back[1], 12);
+  }
+  const ends = [face, back].map(side => interpolatePoint(...side, 0.64));
+  return drawLength(symbol, ...ends, 0, {side: 'start'});
+}
+
+/** Draws crushed stone between the back of a facing and the excavated slope. */
+function drawBackfill(symbol, {back, excavation, thickness}) {
+  const [[, bottom], [, top]] = excavation;
+  const [heel] = back;
+  const start = interpolatePoint(...back, 0.4);
+  const end = getPolarPoint(start, thickness, getAngle(...back) + 90);
+  return [
+    drawThinSection(
+      [heel, [heel[0], bottom], ...excavation, getPointAtY(...back, top)],
+      'crushedStone',
+    ),
+    drawLength(symbol, start, end, 0, {side: 'end'}),
+  ];
 }
 
 /**
@@ -65,58 +106,43 @@ export function drawFacedSlope({
   hasLevelMark = true,
   hasWater,
 }) {
-  const toe = isSteep ? [62, 112] : [34, 106];
-  const crest = isSteep ? [102, 20] : [146, 34];
-  const length = getDistance(toe, crest);
-  const totalThickness = thickness + backfillThickness;
-  const [toeX, toeY] = toe;
-  const heel = getPolarPoint(toe, thickness, getAngle(toe, crest) + 90);
-  const footingBottom = heel[1] + 9;
+  const face = isSteep ? STACKED_FACE : PITCHED_FACE;
+  const [toe, crest] = face;
+  const [[toeX, toeY], [, crestY]] = face;
+  const back = offsetPolyline(face, thickness);
+  const [heel] = back;
+  const baseY = heel[1] + 9;
   const footing = [
     [toeX - 8, toeY],
     toe,
     heel,
-    [heel[0], footingBottom],
-    [toeX - 8, footingBottom],
+    [heel[0], baseY],
+    [toeX - 8, baseY],
   ];
-  const backfillX = length * 0.45;
-  const slope = [
-    drawFacing({length, thickness}),
-    backfillThickness > 0
-      ? drawThinSection(
-          buildRectangle(0, thickness, length, totalThickness),
-          'crushedStone',
-        )
-      : drawGround([0, totalThickness + 1], [length, totalThickness + 1]),
-  ];
-  const getSlopePoint = (distance, depth) =>
-    translatePoints(
-      rotatePoints([[distance, depth]], getAngle(toe, crest)),
-      toe,
-    )[0];
-  const backEdge = getSlopePoint(length, totalThickness);
-  const backTop = [backEdge[0] + (isSteep ? 7 : 0), crest[1]];
+  const hasBackfill = backfillThickness > 0;
+  const excavation = [hasBackfill ? baseY : heel[1], crestY].map(y =>
+    getPointAtY(...offsetPolyline(back, backfillThickness), y),
+  );
+  const [, [shoulderX]] = excavation;
   return [
-    placeOnSlope(slope, toe, crest),
+    placeOnSlope(
+      drawFacing({length: getDistance(...face), thickness}),
+      ...face,
+    ),
     hasFooting && drawThinSection(footing, 'concrete'),
-    drawGround([toeX - 28, toeY], [toeX - (hasFooting ? 8 : 0), toeY]),
-    drawThinLine(backEdge, backTop),
-    drawThinLine(crest, backTop),
-    drawGround(backTop, [backTop[0] + 27, backTop[1]]),
-    hasWater && drawWater(toeX - 62, toeX + 6, toeY - 16),
-    hasLevelMark && drawLevelMark([backTop[0] + 20, crest[1]]),
-    drawLength('ℓ', toe, crest, 15),
-    symbols.facing &&
-      drawLength(symbols.facing, crest, getSlopePoint(length, thickness), 12, {
-        side: isSteep ? undefined : 'start',
+    hasBackfill &&
+      drawBackfill(symbols.backfill, {
+        back,
+        excavation,
+        thickness: backfillThickness,
       }),
-    symbols.backfill &&
-      drawLength(
-        symbols.backfill,
-        getSlopePoint(backfillX, thickness),
-        getSlopePoint(backfillX, totalThickness),
-        0,
-        {side: 'end'},
-      ),
+    drawGround([toeX - 24, toeY], hasFooting ? footing[0] : toe),
+    drawGround(...excavation, [shoulderX + 14, crestY]),
+    drawThinLine(crest, [shoulderX, crestY]),
+    hasWater && drawWater(toeX - 62, toeX + 6, toeY - 16),
+    hasLevelMark && drawLevelMark([shoulderX - 4, crestY]),
+    drawLength('ℓ', ...face, isSteep ? 15 : 24),
+    symbols.facing &&
+      drawFacingThickness(symbols.facing, {face, back, isSteep}),
   ];
 }

@@ -21,6 +21,8 @@ import {drawCourse, stackCourses} from './courses.js';
 const SUBGRADE_Y = 120;
 const HALF_WIDTH = 76;
 const COURSE_SETBACK = 3;
+const CUTAWAY_X = 84;
+const CUTAWAY_SETBACK = 6;
 const CAMBER = 0.05;
 
 function applyCamber(marks) {
@@ -85,8 +87,8 @@ export function drawSurfaceRoller(surfaceY) {
 }
 
 /**
- * Draws a road section. The courses above markedCourse are cut away, so the
- * measured course is exposed while the type of pavement stays visible.
+ * Draws a road section. The left side shows every course, which identifies the
+ * pavement. On the right side markedCourse is exposed and the only one hatched.
  */
 export function drawCarriageway({
   courses,
@@ -98,17 +100,17 @@ export function drawCarriageway({
   const markedIndex = courses.indexOf(markedCourse);
   const layers = stackCourses(courses, SUBGRADE_Y).map((layer, index) => {
     const halfWidth = HALF_WIDTH - index * COURSE_SETBACK;
-    const cutawayX = CENTER_X - 6 - (index - markedIndex) * 7;
+    const cutawayX = CUTAWAY_X - (index - markedIndex - 1) * CUTAWAY_SETBACK;
     return {
       ...layer,
       left: CENTER_X - halfWidth,
       right: index > markedIndex ? cutawayX : CENTER_X + halfWidth,
+      textureRight: index < markedIndex ? CUTAWAY_X : undefined,
+      isMarked: index === markedIndex,
     };
   });
   const section = applyCamber([
-    layers.map((layer, index) =>
-      drawCourse(layer.course, layer, index === markedIndex),
-    ),
+    layers.map(drawCourse),
     drawSupport(),
     drawSurfaceFeature?.(layers.at(-1).top),
   ]);

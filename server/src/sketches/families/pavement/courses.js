@@ -78,12 +78,15 @@ function buildCourseOutline({left, top, right, bottom}) {
   );
 }
 
-export function drawCourse(course, bounds, isMarked) {
+/** Draws a course. Its material is hatched from the left edge to x = textureRight. */
+export function drawCourse({course, isMarked, textureRight, ...bounds}) {
   const outline = buildCourseOutline(bounds);
+  const textureBounds = {...bounds, right: textureRight ?? bounds.right};
+  const textureOutline = buildCourseOutline(textureBounds);
   return [
     isMarked ? drawOutline(outline) : drawThinOutline(outline),
-    course.materials?.map(material => drawHatch(outline, material)),
-    course.drawTexture?.(bounds),
+    course.materials?.map(material => drawHatch(textureOutline, material)),
+    course.drawTexture?.(textureBounds),
   ];
 }
 

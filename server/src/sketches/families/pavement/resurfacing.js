@@ -62,9 +62,7 @@ export function drawReconstruction() {
   const surfaceY = layers.at(-1).top;
   const baseY = layers[1].top;
   return [
-    layers.map(layer =>
-      drawCourse(layer.course, {...layer, left, right}, true),
-    ),
+    layers.map(layer => drawCourse({...layer, left, right, isMarked: true})),
     drawBothSides(
       drawThinSection(buildRectangle(18, surfaceY, left, 120), 'existing'),
       (left + right) / 2,

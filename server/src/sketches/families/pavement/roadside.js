@@ -33,6 +33,7 @@ import {
 const SUBGRADE_Y = 104;
 const PAVING_LEFT = 70;
 const PAVING_RIGHT = 164;
+const CUTAWAY_X = 104;
 
 function drawAdjacentCarriageway(right, surfaceY) {
   const courses = [SUBBASE, GRADED_BASE, DENSE_SURFACE];
@@ -41,7 +42,7 @@ function drawAdjacentCarriageway(right, surfaceY) {
     0,
   );
   return stackCourses(courses, surfaceY + totalThickness).map(layer =>
-    drawCourse(layer.course, {...layer, left: 8, right}),
+    drawCourse({...layer, left: 8, right}),
   );
 }
 
@@ -92,16 +93,19 @@ export function drawRoadsidePaving({markedCourse, drawContext}) {
   const measured = buildRectangle(PAVING_LEFT, top, PAVING_RIGHT, bottom);
   return [
     drawContext(surface.top),
-    drawCourse(
-      SUBBASE,
-      {...base, left: PAVING_LEFT, right: PAVING_RIGHT},
-      isBaseMarked,
-    ),
-    drawCourse(
-      DENSE_SURFACE,
-      {...surface, left: PAVING_LEFT, right: isBaseMarked ? 104 : PAVING_RIGHT},
-      !isBaseMarked,
-    ),
+    drawCourse({
+      ...base,
+      left: PAVING_LEFT,
+      right: PAVING_RIGHT,
+      textureRight: isBaseMarked ? PAVING_RIGHT : CUTAWAY_X,
+      isMarked: isBaseMarked,
+    }),
+    drawCourse({
+      ...surface,
+      left: PAVING_LEFT,
+      right: isBaseMarked ? CUTAWAY_X : PAVING_RIGHT,
+      isMarked: !isBaseMarked,
+    }),
     drawGround([PAVING_LEFT, SUBGRADE_Y], [PAVING_RIGHT, SUBGRADE_Y]),
     isBaseMarked && drawLevelMark([130, top]),
     drawWidth('w', measured, SUBGRADE_Y + 26),
@@ -128,11 +132,12 @@ export function drawJunctionPaving({markedCourse}) {
     drawDashedLine([14, 13], [186, 13]),
     drawSection(apron, isBaseMarked ? 'gravel' : 'existing'),
     layers.map(layer =>
-      drawCourse(
-        layer.course,
-        {...layer, left: 64, right: 136},
-        layer.course === markedCourse,
-      ),
+      drawCourse({
+        ...layer,
+        left: 64,
+        right: 136,
+        isMarked: layer.course === markedCourse,
+      }),
     ),
     drawGround([52, 134], [140, 134]),
     isBaseMarked && drawLevelMark([CENTER_X, top]),
@@ -147,9 +152,7 @@ export function drawShoulderDrain() {
   const bore = buildCircle([113, 101], 13);
   const depth = [48, -40];
   return [
-    layers.map(layer =>
-      drawCourse(layer.course, {...layer, left: 10, right: 92}),
-    ),
+    layers.map(layer => drawCourse({...layer, left: 10, right: 92})),
     drawSection(drain, 'concrete', {holes: [bore]}),
     drawJointedExtrusion(drain, depth, 3),
     drawLine([92, 84], [103, 93]),

@@ -193,22 +193,20 @@ export function drawPrecastWallRun() {
 export function drawPrecastLWall() {
   const section = buildPrecastLSection(34);
   const levelingConcrete = buildRectangle(45, 116, 127, 121);
+  const backfill = [
+    [62, 42],
+    [140, 42],
+    [140, 100],
+    [76, 104],
+    [63, 92],
+  ];
   return [
     drawOutline(section),
-    drawHatch(
-      [
-        [62, 42],
-        [140, 42],
-        [140, 100],
-        [76, 104],
-        [63, 92],
-      ],
-      'soil',
-    ),
+    drawHatch(backfill, 'soil'),
     drawThinSection(levelingConcrete, 'sand'),
     drawBedding(levelingConcrete, {thickness: 7, overhang: 3}),
     drawGround(section[1], [150, 34]),
-    drawLevelMark([40, 34]),
+    drawLevelMark([66, 34]),
     drawWidth('w1', section.slice(0, 2), 22),
     drawWidth('w2', section, 134),
     drawHeight('h', section, 30),

@@ -4,7 +4,6 @@ import {
   buildWave,
   drawDashedLine,
   drawGround,
-  drawHatch,
   drawHeavyLine,
   drawHeight,
   drawLength,
@@ -73,38 +72,48 @@ export function drawReinforcedSoilWall({drawReinforcement}) {
   ];
 }
 
-export function drawCribWall() {
-  const tiers = [30, 42, 54].map((width, index) =>
-    buildRectangle(0, index * 32, width, (index + 1) * 32),
-  );
-  const members = tiers.map(tier => {
-    const {top, right} = getBounds(tier);
-    return [top, top + 16].map(y => [
-      drawOutline(buildRectangle(0, y, right, y + 7)),
-      [2, right - 10].map(x =>
-        drawSolid(buildRectangle(x, y + 8, x + 8, y + 15)),
+/** Draws two headers, each on a course of stretchers with stone between them. */
+function drawCribTier(tier, symbol) {
+  const {top, right, bottom} = getBounds(tier);
+  const courseHeight = (bottom - top) / 4;
+  const courses = [1, 3].map(index => {
+    const upperY = top + index * courseHeight;
+    const lowerY = upperY + courseHeight;
+    return [
+      drawThinSection(
+        buildRectangle(8, upperY, right - 8, lowerY),
+        'crushedStone',
       ),
-      drawHatch(buildRectangle(10, y + 7, right - 10, y + 16), 'crushedStone'),
-    ]);
+      [0, right - 8].map(x =>
+        drawSolid(buildRectangle(x, upperY, x + 8, lowerY)),
+      ),
+    ];
   });
-  const lean = 15;
-  const [crest, , , toe] = rotatePoints(buildRectangle(0, 0, 54, 96), lean);
-  const thicknesses = tiers.map((tier, index) => {
-    const {top, right} = getBounds(tier);
-    const [start, end] = rotatePoints(
-      buildRectangle(0, top + 3.5, right + 1, top),
-      lean,
-    );
-    return drawLength(`t${index + 1}`, start, end, 0, {side: 'end'});
-  });
+  const dimensionY = top + 2.5 * courseHeight;
   return [
-    rotateMarks(
-      [members, drawThinSection(buildRectangle(-5, 96, 59, 106), 'concrete')],
-      lean,
+    drawOutline(tier),
+    courses,
+    drawLength(symbol, [0, dimensionY], [right, dimensionY], 0, {side: 'end'}),
+  ];
+}
+
+export function drawCribWall() {
+  const lean = 14;
+  const tiers = [40, 56, 72].map((width, index) =>
+    drawCribTier(
+      buildRectangle(0, index * 34, width, (index + 1) * 34),
+      `t${index + 1}`,
     ),
-    thicknesses,
-    drawGround([-70, 92], [-30, 92]),
-    drawGround([30, 6], [60, -8], [92, -8]),
+  );
+  const footing = drawThinSection(buildRectangle(-5, 102, 77, 111), 'concrete');
+  const [crest, crestBack, , toe] = rotatePoints(
+    buildRectangle(0, 0, 40, 102),
+    lean,
+  );
+  return [
+    rotateMarks([tiers, footing], lean),
+    drawGround([-64, 98], [-30, 98]),
+    drawGround(crestBack, [68, -6], [96, -6]),
     drawLevelMark([8, 1]),
     drawLength('ℓ', toe, crest, 14),
   ];

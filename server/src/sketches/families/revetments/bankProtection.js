@@ -16,12 +16,17 @@ import {
   drawThinOutline,
   drawWater,
   drawWidth,
+  getBounds,
   rotatePoints,
   spreadPoints,
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow, drawExtrusionLength} from '../../parts/index.js';
+import {
+  buildBlockRow,
+  drawExtrusionLength,
+  drawJointedExtrusion,
+} from '../../parts/index.js';
 
 export function drawGabionMattress({length, thickness}) {
   return buildBlockRow([0, 0], [length, 0], {thickness, count: 4}).map(cell =>
@@ -134,28 +139,26 @@ export function drawBankSteps() {
 export function drawStackedGabions({hasRigidFrame}) {
   const setback = hasRigidFrame ? 10 : 22;
   const baskets = [0, 1, 2].map(index =>
-    buildRectangle(
-      36 + index * setback,
-      98 - index * 24,
-      96 + index * setback,
-      122 - index * 24,
-    ),
+    translatePoints(buildRectangle(50, 98, 110, 122), [
+      index * setback,
+      index * -24,
+    ]),
   );
-  const [backX, top] = baskets[2][1];
+  const front = baskets.flatMap(basket => [basket[3], basket[0]]);
+  const back = baskets.flatMap(basket => [basket[2], basket[1]]);
   const bracing = baskets.map(basket => [
     drawHeavyLine(...closePolygon(basket)),
     drawLine(basket[0], basket[2]),
-    drawLine(basket[1], basket[3]),
   ]);
-  const depth = [34, -26];
+  const depth = [-36, -20];
+  const {top, right} = getBounds(back);
   return [
-    baskets.map(basket =>
-      drawSection(basket, hasRigidFrame ? 'gravel' : 'stone'),
-    ),
+    baskets.map(basket => drawSection(basket, 'stone')),
     hasRigidFrame && bracing,
-    drawExtrusion(baskets[2], depth),
-    drawGround([14, 122], [160, 122]),
-    drawHeight('h', baskets.flat(), 24),
-    drawExtrusionLength('L', [backX, top + 24], depth),
+    drawJointedExtrusion([...front, ...back.toReversed()], depth, 2),
+    drawGround(front[0], [right + 20, 122]),
+    drawGround([right, top], [right + 20, top]),
+    drawHeight('h', back, right + 14),
+    drawExtrusionLength('L', front[0], depth, 9),
   ];
 }

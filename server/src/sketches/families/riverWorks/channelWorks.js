@@ -1,11 +1,11 @@
 import {
-  CENTER_X,
   buildCircle,
-  buildCurve,
   buildMember,
   buildRectangle,
   buildSymmetricShape,
   buildTrapezoid,
+  drawAngle,
+  drawCenterLine,
   drawDot,
   drawExtrusion,
   drawGround,
@@ -15,7 +15,6 @@ import {
   drawLevelMark,
   drawLine,
   drawOutline,
-  drawRungs,
   drawSection,
   drawThinLine,
   drawThinOutline,
@@ -26,12 +25,11 @@ import {
   translatePoints,
 } from '../../drawing/index.js';
 import {
-  buildStone,
+  drawBondedFace,
   drawExtrusionLength,
   drawGrabBucket,
   drawMillingDrum,
 } from '../../parts/index.js';
-import {drawCastChannel} from '../drainage/ditches.js';
 
 export function drawSuctionGear() {
   const cutter = [122, 102];
@@ -91,23 +89,22 @@ export function drawDredging({drawGear}) {
 
 export function drawRevetmentPartition() {
   const partition = [
-    [30, 92],
-    [124, 34],
-    [152, 34],
-    [152, 62],
-    [132, 62],
-    [54, 110],
-    [54, 120],
-    [30, 120],
+    [44, 92],
+    [124, 40],
+    [152, 40],
+    [152, 66],
+    [132, 66],
+    [68, 108],
+    [68, 120],
+    [44, 120],
   ];
   const depth = [-12, -9];
   const [toe, crest] = translatePoints(partition, depth);
   return [
     drawSection(partition, 'concrete'),
     drawExtrusion(partition, depth),
-    drawRungs([toe, crest], translatePoints([toe, crest], [-18, -13]), 7),
-    drawThinLine(...translatePoints([toe, crest], [-9, -6.5])),
-    drawGround([54, 110], [132, 62], [160, 62]),
+    drawBondedFace(toe, crest, [-36, -27], 6),
+    drawGround([68, 108], [132, 66], [160, 66]),
     drawExtrusionLength('w', partition[2], depth, -10),
     drawHeight('h', partition.slice(2, 4), 170),
   ];
@@ -117,7 +114,7 @@ export function drawPileGroyne() {
   const pilePositions = spreadValues(56, 166, 6);
   const plan = buildRectangle(56, 28, 166, 50);
   return [
-    drawGround([34, 18], [34, 58]),
+    drawGround([34, 18], [34, 68]),
     drawThinOutline(plan),
     pilePositions.map(x => [
       drawDot([x, 28], 3.5),
@@ -131,6 +128,8 @@ export function drawPileGroyne() {
     drawLevelMark([122, 78]),
     drawWidth('L', plan, 17),
     drawHeight('w', plan, 179),
+    drawCenterLine([34, 50], plan[3]),
+    drawAngle('θ', [34, 50], 11, 0, 90),
   ];
 }
 
@@ -147,32 +146,4 @@ export function drawLeveeConduit() {
     ducts.map(drawOutline),
     drawLength('t', [110, 42], [110, 79], 0),
   ];
-}
-
-export function drawFishwayChannel({hasBoulders}) {
-  const notchedBaffle = buildSymmetricShape([
-    [70, 76],
-    [82, 76],
-    [82, 60],
-  ]);
-  const baffle = [
-    drawLine(...notchedBaffle),
-    drawThinOutline(buildRectangle(117, 91, 128, 102)),
-    drawFish([CENTER_X, 78]),
-  ];
-  const boulders = [
-    drawSection(buildStone([118, 91], 11), 'sand'),
-    drawSection(buildStone([77, 95], 7, 2), 'sand'),
-    drawWater(70, 130, 56),
-    drawFish([96, 76]),
-  ];
-  return [drawCastChannel(), hasBoulders ? boulders : baffle];
-}
-
-function drawFish(position) {
-  const outline = [
-    ...buildCurve([-12, 0], [-2, -10], [12, 5]),
-    ...buildCurve([12, -5], [-2, 10], [-12, 0]),
-  ];
-  return drawThinLine(...translatePoints(outline, position));
 }

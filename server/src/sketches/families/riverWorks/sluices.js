@@ -1,8 +1,8 @@
 import {
   CENTER_X,
   buildChamferedRectangle,
-  buildCircle,
   buildRectangle,
+  buildSweptFace,
   buildSymmetricShape,
   buildTrapezoid,
   buildWave,
@@ -13,7 +13,6 @@ import {
   drawHatch,
   drawHeavyLine,
   drawHeight,
-  drawLength,
   drawLevelMark,
   drawLine,
   drawOutline,
@@ -25,14 +24,11 @@ import {
   drawThinSection,
   drawWater,
   drawWidth,
-  getBounds,
   maskMarks,
-  mirrorPoints,
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
 import {
-  buildBlockRow,
   buildPipeBell,
   drawClearance,
   drawDotGrid,
@@ -88,12 +84,22 @@ export function drawSluicePipe({drawBarrel}) {
     top: 26,
     bottom: 76,
     topWidth: 48,
-    bottomWidth: 150,
+    bottomWidth: 148,
   });
+  const gateTower = [
+    drawThinOutline(buildRectangle(8, 24, 30, 30)),
+    drawThinLine([23, 30], [23, 78]),
+    drawThinLine([14, 16], [14, 60]),
+    drawLine([9, 16], [19, 16]),
+    drawHeavyLine([14, 60], [14, 92]),
+  ];
+  const serviceBridge = drawThinLine([30, 26], levee[0]);
   return [
     drawThinLine(BARREL[0], levee[0], levee[1], BARREL[1]),
     drawHatch(levee, 'soil'),
-    drawWater(4, 46, 54),
+    gateTower,
+    serviceBridge,
+    drawWater(-8, 15, 98),
     drawBarrel(),
     drawLevelMark([35, 108]),
     drawWidth('L', BARREL, 126),
@@ -101,82 +107,55 @@ export function drawSluicePipe({drawBarrel}) {
 }
 
 export function drawSluiceBox() {
-  const body = buildRectangle(60, 46, 140, 112);
-  const opening = buildChamferedRectangle(71, 57, 129, 101, 5);
-  const cutoffWall = buildRectangle(38, 26, 162, 120);
+  const body = buildRectangle(60, 58, 140, 124);
+  const opening = buildChamferedRectangle(71, 69, 129, 113, 5);
+  const raisedGate = buildRectangle(70, 34, 130, 54);
   return [
-    drawThinOutline(cutoffWall),
-    buildBlockRow([38, 120], [162, 120], {thickness: 18, count: 10}).map(
-      drawThinOutline,
-    ),
+    drawBothSides([
+      drawThinOutline(buildRectangle(62, 24, 70, 58)),
+      drawGround([18, 36], [62, 36]),
+    ]),
+    drawThinOutline(buildRectangle(54, 17, 146, 24)),
+    drawRowLines(raisedGate, 4),
+    drawThinLine([CENTER_X, 8], [CENTER_X, 34]),
+    drawLine([91, 8], [109, 8]),
     drawSection(body, 'concrete', {holes: [opening]}),
     drawClearance(opening, {widthSymbol: 'w2'}),
-    drawWidth('w1', body, 17),
-    drawHeight('t', buildRectangle(60, 46, 140, 57), 173),
+    drawWidth('w1', body, 133),
+    drawHeight('t', buildRectangle(60, 58, 140, 69), 152),
   ];
 }
 
 export function drawWingWall() {
   const wall = [
-    [58, 32],
-    [88, 32],
-    [150, 88],
-    [150, 116],
-    [58, 116],
+    [48, 32],
+    [74, 32],
+    [128, 84],
+    [128, 106],
+    [48, 106],
   ];
-  const depth = [13, -9];
+  const footing = buildRectangle(48, 106, 128, 117);
+  const wallDepth = [11, -8];
+  const footingDepth = [38, -28];
+  const endFace = buildSweptFace(wall.slice(2, 4), wallDepth);
   return [
-    drawThinSection(buildRectangle(14, 60, 58, 116), 'existing', {
-      holes: [buildRectangle(22, 69, 50, 107)],
+    drawThinSection(buildRectangle(10, 62, 48, 117), 'existing', {
+      holes: [buildRectangle(17, 71, 41, 106)],
     }),
-    drawSection(wall, 'concrete'),
-    drawExtrusion(wall, depth),
-    drawGround([10, 116], [154, 116]),
-    drawLevelMark([80, 27]),
-    drawWidth('L', wall, 130),
-    drawHeight('h', wall, 4),
-    drawExtrusionLength('t', wall[3], depth, -11),
-  ];
-}
-
-/** Draws a floodgate from the river, with measuredPart in bold. */
-export function drawFloodgate({measuredPart}) {
-  const parts = {
-    slab: buildRectangle(52, 112, 148, 126),
-    pier: buildRectangle(58, 70, 76, 112),
-    column: buildRectangle(62, 38, 74, 70),
-    platform: buildRectangle(52, 28, 148, 38),
-    breastWall: buildRectangle(26, 78, 58, 112),
-  };
-  const structure = Object.entries(parts).map(([name, part]) => {
-    const marks =
-      name === measuredPart
-        ? drawSection(part, 'binder')
-        : drawThinOutline(part);
-    return getBounds(part).right < CENTER_X ? drawBothSides(marks) : marks;
-  });
-  const gate = buildRectangle(76, 66, 124, 96);
-  const measured = parts[measuredPart];
-  const isSlab = getBounds(measured).right > CENTER_X;
-  const widthY = {
-    slab: 134,
-    pier: 134,
-    column: 19,
-    platform: 12,
-    breastWall: 66,
-  }[measuredPart];
-  const {top, right} = getBounds(mirrorPoints(measured));
-  return [
-    structure,
-    drawRowLines(gate, 4),
-    drawBothSides([
-      drawThinLine([88, 38], [88, 66]),
-      drawThinOutline(buildCircle([88, 23], 5)),
-    ]),
-    drawThinLine([right, top], [right + 20, top]),
-    drawLevelMark([right + 15, top]),
-    drawWidth('w', measured, widthY),
-    drawHeight(isSlab ? 't' : 'h', measured, 17),
+    [wall, footing].map(part => drawSection(part, 'concrete')),
+    drawExtrusion(wall, wallDepth),
+    maskMarks(
+      drawExtrusion(footing, footingDepth),
+      wall,
+      endFace,
+      translatePoints(wall, wallDepth),
+    ),
+    drawGround([8, 117], [128, 117]),
+    drawLevelMark([74, 27]),
+    drawWidth('L', footing, 131),
+    drawHeight('h', [...wall, ...footing], 0),
+    drawExtrusionLength('t', wall[0], wallDepth, 8),
+    drawExtrusionLength('w', footing[2], footingDepth),
   ];
 }
 
@@ -195,18 +174,17 @@ export function drawServiceBridgeAbutment() {
   ];
   const deck = buildRectangle(34, 58, 121, 69);
   const handrail = translatePoints(deck.slice(0, 2), [0, -14]);
+  const gateTower = buildSymmetricShape(
+    [
+      [10, 58],
+      [10, 68],
+      [16, 68],
+      [16, 134],
+    ],
+    22,
+  );
   return [
-    drawThinOutline(
-      buildSymmetricShape(
-        [
-          [10, 58],
-          [10, 68],
-          [16, 68],
-          [16, 134],
-        ],
-        22,
-      ),
-    ),
+    drawThinOutline(gateTower),
     drawThinOutline(deck),
     drawThinLine(...handrail),
     drawRungs(handrail, deck.slice(0, 2), 8),
@@ -217,31 +195,6 @@ export function drawServiceBridgeAbutment() {
     drawWidth('w1', body.slice(0, 4), 32),
     drawWidth('w2', body, 122),
     drawHeight('h', body, 180),
-    drawHeight('t', body.slice(5, 7), 159),
-  ];
-}
-
-export function drawNavigationLock() {
-  const wall = buildRectangle(26, 40, 170, 52);
-  const miterGates = [44, 160].map(x =>
-    drawHeavyLine([x, 52], [x - 12, 77], [x, 102]),
-  );
-  const boat = [
-    [62, 77],
-    [76, 68],
-    [108, 68],
-    [108, 86],
-    [76, 86],
-  ];
-  return [
-    [wall, translatePoints(wall, [0, 62])].map(section =>
-      drawSection(section, 'concrete'),
-    ),
-    miterGates,
-    drawThinOutline(boat),
-    drawThinOutline(buildRectangle(86, 72, 101, 82)),
-    drawLength('w', [124, 52], [124, 102], 0),
-    drawWidth('L', wall, 28),
-    drawHeight('t', wall, 180),
+    drawHeight('t', body.slice(5, 7), 159, {labelRatio: 0.25}),
   ];
 }

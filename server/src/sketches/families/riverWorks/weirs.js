@@ -7,6 +7,7 @@ import {
   drawGround,
   drawHeavyLine,
   drawHeight,
+  drawLength,
   drawLevelMark,
   drawSection,
   drawThinLine,
@@ -18,7 +19,9 @@ import {
   scalePoints,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildBlockRow} from '../../parts/index.js';
+import {buildBlockRow, drawWallSection} from '../../parts/index.js';
+
+const APRON = buildRectangle(68, 88, 168, 104);
 
 function buildOgeeWeir() {
   return [
@@ -54,33 +57,52 @@ export function drawWeirToe() {
 }
 
 export function drawDropSill() {
+  const sill = [
+    [40, 54],
+    [58, 54],
+    [68, 112],
+    [40, 112],
+  ];
   return [
-    drawThinSection(
-      [
-        [40, 54],
-        [58, 54],
-        [68, 112],
-        [40, 112],
-      ],
-      'existing',
-    ),
+    drawThinSection(sill, 'existing'),
     drawGround([10, 54], [40, 54]),
     drawThinLine([10, 45], ...buildCurve([58, 45], [80, 46], [88, 86])),
   ];
 }
 
 /** Draws an apron below the structure that drawUpstream adds. */
-export function drawApron({drawUpstream, hasCutoffPile}) {
-  const apron = buildRectangle(68, 88, 168, 104);
+export function drawApron({drawUpstream}) {
   return [
     drawUpstream(),
-    drawSection(apron, 'concrete'),
-    drawGround(apron[3], apron[2]),
-    hasCutoffPile && drawHeavyLine([162, 104], [162, 134]),
+    drawSection(APRON, 'concrete'),
+    drawGround(APRON[3], APRON[2]),
     drawWater(92, 168, 74),
     drawLevelMark([106, 88]),
-    drawWidth('L', apron, 120),
-    drawHeight('t', apron, 178),
+    drawWidth('L', APRON, 120),
+    drawHeight('t', APRON, 178),
+  ];
+}
+
+/** Draws an apron that ends in a cutoff wall. See drawApron. */
+export function drawApronWithCutoff({drawUpstream}) {
+  const [topLeft, topRight, , bottomLeft] = APRON;
+  const section = [
+    topLeft,
+    topRight,
+    [168, 126],
+    [154, 126],
+    [148, 104],
+    bottomLeft,
+  ];
+  return [
+    drawUpstream(),
+    drawSection(section, 'concrete'),
+    drawGround(bottomLeft, [148, 104]),
+    drawWater(92, 168, 74),
+    drawLevelMark([106, 88]),
+    drawWidth('L', section, 134),
+    drawLength('t', [120, 88], [120, 104], 0, {side: 'end'}),
+    drawHeight('h', section, 178),
   ];
 }
 
@@ -93,34 +115,34 @@ export function drawMovableScourSluice() {
     [166, 120],
     [26, 120],
   ];
+  const sediment = [
+    [26, 98],
+    [26, 80],
+    [46, 80],
+    [80, 98],
+  ];
+  const pier = drawThinLine(
+    [66, 98],
+    [66, 50],
+    [82, 50],
+    [82, 14],
+    [108, 14],
+    [108, 50],
+    [126, 70],
+    [126, 106],
+  );
   return [
     drawSection(floor, 'concrete'),
-    drawThinLine(
-      [66, 98],
-      [66, 50],
-      [82, 50],
-      [82, 14],
-      [108, 14],
-      [108, 50],
-      [126, 70],
-      [126, 106],
-    ),
+    pier,
     drawSection(buildRectangle(91, 44, 99, 80), 'steel'),
     drawThinLine([95, 14], [95, 44]),
     drawWater(20, 66, 58),
-    drawThinSection(
-      [
-        [26, 98],
-        [26, 80],
-        [46, 80],
-        [80, 98],
-      ],
-      'sand',
-    ),
+    drawThinSection(sediment, 'sand'),
     drawArrow([76, 88], [118, 92]),
     drawLevelMark([146, 106]),
     drawWidth('L', floor, 129),
     drawHeight('t', floor.slice(3, 5), 176),
+    drawHeight('h', floor, 16),
   ];
 }
 
@@ -150,23 +172,37 @@ export function drawFixedScourSluice() {
   ];
 }
 
+/** Draws the sill from downstream, beside its section. */
 export function drawGroundSill() {
-  const sill = buildSymmetricShape([
-    [68, 82],
-    [56, 60],
-    [12, 60],
-    [12, 88],
-    [36, 88],
-    [36, 108],
-  ]);
+  const axisX = 68;
+  const sill = buildSymmetricShape(
+    [
+      [42, 82],
+      [34, 60],
+      [8, 60],
+      [8, 88],
+      [24, 88],
+      [24, 112],
+    ],
+    axisX,
+  );
   return [
     drawSection(sill, 'concrete'),
-    drawWater(61, 139, 70),
-    drawBothSides(drawGround([6, 50], [40, 50], [56, 60])),
-    drawLevelMark([80, 82]),
+    drawWater(38, 98, 69),
+    drawBothSides(drawGround([4, 50], [22, 50], [34, 60]), axisX),
+    drawLevelMark([50, 82]),
     drawWidth('ℓ', [sill[1], sill.at(-2)], 44),
     drawWidth('L1', sill, 24),
-    drawWidth('L2', sill.slice(5, 7), 119),
+    drawWidth('L2', sill.slice(5, 7), 124),
+    drawWallSection(
+      [
+        [156, 82],
+        [174, 82],
+        [184, 112],
+        [156, 112],
+      ],
+      'concrete',
+    ),
   ];
 }
 

@@ -4,9 +4,11 @@ import {
   buildCurve,
   buildEllipse,
   buildRectangle,
+  buildSweptFace,
   buildWave,
   drawArrow,
   drawBothSides,
+  drawColumnLines,
   drawDashedLine,
   drawDot,
   drawExtrusion,
@@ -25,7 +27,10 @@ import {
   drawWidth,
   getPolarPoint,
   maskMarks,
+  spreadPoints,
   spreadValues,
+  translateMarks,
+  translatePoints,
 } from '../../drawing/index.js';
 import {
   drawAdjacentGround,
@@ -36,9 +41,14 @@ import {
 // Each post function returns its marks and the y of its measured height.
 const GROUND_Y = 100;
 const POST_X = 96;
+const RUN_DEPTH = [70, -16];
 
-function drawPost(top, x = POST_X) {
-  return drawOutline(buildRectangle(x - 2.5, top, x + 2.5, GROUND_Y + 18));
+function buildPost(top) {
+  return buildRectangle(POST_X - 2.5, top, POST_X + 2.5, GROUND_Y + 18);
+}
+
+function drawPost(top) {
+  return drawOutline(buildPost(top));
 }
 
 export function drawRoadSign() {
@@ -72,50 +82,57 @@ export function drawBollard() {
   };
 }
 
+/** Draws two posts, with railMarks running from behind the near one to the far one. */
+function drawBarrierRun(railMarks, top) {
+  const farPost = [
+    drawThinOutline(buildRectangle(POST_X - 2.5, top, POST_X + 2.5, GROUND_Y)),
+    drawGround([POST_X - 14, GROUND_Y], [POST_X + 14, GROUND_Y]),
+  ];
+  return [
+    drawPost(top),
+    maskMarks(railMarks, buildPost(top)),
+    translateMarks(farPost, RUN_DEPTH),
+  ];
+}
+
 export function drawGuardrail() {
-  const beam = buildWave([POST_X - 13, 22], [POST_X - 13, 58], {
+  const beam = buildWave([POST_X - 9, 22], [POST_X - 9, 58], {
     amplitude: 4.5,
     waveCount: 2.5,
   });
+  const beamFace = buildSweptFace([beam[0], beam.at(-1)], RUN_DEPTH);
+  const run = [
+    drawColumnLines(beamFace, 6),
+    drawThinLine(...translatePoints(beam, RUN_DEPTH)),
+  ];
   return {
-    marks: [
-      drawPost(24),
-      drawHeavyLine(...beam),
-      drawThinOutline(buildRectangle(POST_X - 9, 35, POST_X - 2.5, 45)),
-    ],
+    marks: [drawBarrierRun(run, 24), drawHeavyLine(...beam)],
     heightY: 40,
   };
 }
 
 export function drawGuardCable() {
-  const levels = spreadValues(28, 64, 4);
-  const cables = levels.map(y => [
-    drawDot([POST_X - 10, y], 2.6),
-    drawThinLine([POST_X - 10, y], [POST_X + 62, y - 16]),
-  ]);
-  const bracket = drawThinOutline([
-    [POST_X - 2.5, 22],
-    [POST_X - 8, 24],
-    [POST_X - 8, 68],
-    [POST_X - 2.5, 76],
-  ]);
+  const clamps = spreadPoints([POST_X - 6, 28], [POST_X - 6, 70], 4);
+  const farClamps = translatePoints(clamps, RUN_DEPTH);
+  const cables = clamps.map((clamp, index) =>
+    drawThinLine(clamp, farClamps[index]),
+  );
   return {
     marks: [
-      drawPost(20),
-      bracket,
-      cables,
-      drawThinOutline(buildRectangle(POST_X + 62, 6, POST_X + 66, 84)),
+      drawBarrierRun(cables, 20),
+      [...clamps, ...farClamps].map(clamp => drawDot(clamp, 3)),
     ],
-    heightY: levels[0],
+    heightY: 28,
   };
 }
 
 export function drawGuardPipe() {
-  const rails = [28, 48, 68].map(y => [
-    drawPipeSection([POST_X - 13, y], 6.5, 3),
-    drawLine([POST_X - 6.5, y], [POST_X + 6, y]),
-  ]);
-  return {marks: [drawPost(20), rails], heightY: 28};
+  const pipes = [28, 48, 68].map(y => buildCircle([POST_X - 8, y], 5));
+  const run = pipes.map(pipe => drawExtrusion(pipe, RUN_DEPTH));
+  return {
+    marks: [drawBarrierRun(run, 20), pipes.map(drawOutline)],
+    heightY: 28,
+  };
 }
 
 export function drawChainLinkFence() {
@@ -231,14 +248,15 @@ export function drawSignFoundation() {
     [128, 44],
     [96, 44],
   ];
+  const bolts = [
+    [89, 53],
+    [119, 47],
+  ];
   return [
     drawSection(block, 'concrete'),
     maskMarks([drawExtrusion(block, depth), drawOutline(basePlate)], pole),
     drawThinOutline(pole),
-    [
-      [89, 53],
-      [119, 47],
-    ].map(bolt => drawDot(bolt, 1.6)),
+    bolts.map(bolt => drawDot(bolt, 1.6)),
     drawWidth('w1', block, 129),
     drawExtrusionLength('w2', block[2], depth),
     drawHeight('h', block, 32),

@@ -70,6 +70,7 @@ export function drawInPlaceRecycling() {
     drawArrow([154, 62], [186, 62]),
     drawExtrusionLength('w', recycled[0], depth, 9),
     drawHeight('t', recycled, 15),
+    drawWidth('L', recycled, 121),
   ];
 }
 
@@ -116,7 +117,7 @@ export function drawWeedControlConcrete() {
       [190, 127],
     ]),
     drawGround([10, 85], [108, 85], [150, 113]),
-    drawLength('w', slab[1], slab[2], 12),
+    drawWidth('w', slab, 128),
     drawLength('t', [100, 74], [100, 85], 0, {side: 'start'}),
   ];
 }

@@ -14,6 +14,7 @@ import {
   drawHeavyLine,
   drawHeight,
   drawLeader,
+  drawLength,
   drawLine,
   drawOutline,
   drawRowLines,
@@ -62,7 +63,7 @@ export function drawGirderStrengthening() {
 export function drawSectionRepair() {
   const member = buildRectangle(22, 78, 132, 118);
   const depth = [48, -52];
-  const repair = buildRectangle(48, 78, 108, 98);
+  const repair = buildRectangle(42, 78, 90, 98);
   const repairDepth = [26, -28];
   const repairFace = buildSweptFace(repair.slice(0, 2), repairDepth);
   return [
@@ -72,7 +73,7 @@ export function drawSectionRepair() {
     spreadValues(34, 122, 5).map(x => drawDot([x, 90], 3)),
     drawWidth('w', repair, 127),
     drawHeight('t', repair, 13),
-    drawExtrusionLength('L', repair[1], repairDepth, -23),
+    drawLength('L', repairFace[1], repairFace[2], -8, {labelRatio: 0.85}),
   ];
 }
 

@@ -19,6 +19,7 @@ import {
   drawThinLine,
   drawThinOutline,
   drawWidth,
+  getAngle,
   getPolarPoint,
   interpolatePoint,
   maskMarks,
@@ -87,53 +88,57 @@ export function drawCuttingEdge() {
   const ribs = frontRim
     .filter((_, index) => index % 4 === 3)
     .map(([x, y]) => drawThinLine([x, y], [x, y + 36]));
+  const edgeSection = [
+    [20, 56],
+    [32, 56],
+    [22, 92],
+    [20, 92],
+  ];
   return [
     drawOutline(rim),
     drawThinOutline(buildEllipse([92, 56], 60, 17)),
     drawLine(...frontEdge),
     ribs,
-    drawBothSides(
-      drawSolid([
-        [20, 56],
-        [32, 56],
-        [22, 92],
-        [20, 92],
-      ]),
-      92,
-    ),
+    drawBothSides(drawSolid(edgeSection), 92),
     drawHeight('h', buildRectangle(20, 56, 164, 92), 176),
     drawLeader('L', [140, 38], [156, 22]),
   ];
 }
 
 export function drawSteelDamFrame() {
-  const upstreamLeg = [
-    [48, 116],
-    [80, 34],
-  ];
-  const members = [
-    upstreamLeg,
-    [
+  const portal = buildMember(
+    buildSymmetricShape([
+      [48, 116],
       [80, 34],
-      [CENTER_X, 34],
-    ],
-    [
-      [64, 76],
-      [CENTER_X, 76],
-    ],
-  ];
-  return [
-    drawBothSides([
-      members.map(axis => drawOutline(buildMember(axis, 8))),
-      drawHeavyLine([34, 119], [62, 119]),
-      drawLine([66, 80], [CENTER_X, 116]),
-      drawHeavyLine([64, 52], [80, 58]),
     ]),
+    8,
+  );
+  const bracing = [
+    drawOutline(buildRectangle(64, 72, 136, 80)),
+    drawLine([66, 80], [CENTER_X, 117], [134, 80]),
+  ];
+  const flanges = [
+    drawBothSides(drawHeavyLine([64, 52], [80, 58])),
     [34, 76].map(y => drawHeavyLine([CENTER_X, y - 8], [CENTER_X, y + 8])),
-    drawHeavyLine([88, 119], [112, 119]),
+  ];
+  const basePlates = [48, CENTER_X, 152].map(x =>
+    drawHeavyLine([x - 13, 119], [x + 13, 119]),
+  );
+  return [
+    drawOutline(portal),
+    maskMarks(bracing, portal),
+    flanges,
+    basePlates,
     drawWidth('w', buildRectangle(78, 30, 122, 34), 19),
     drawWidth('W', buildRectangle(48, 116, 152, 120), 130),
-    drawHeight('H', buildRectangle(124, 30, 166, 120), 178),
+    drawHeight(
+      'H',
+      [
+        [124, 30],
+        [166, 120],
+      ],
+      178,
+    ),
   ];
 }
 
@@ -214,23 +219,24 @@ export function drawRailingUnit() {
 export function drawAnchorFrameUnit() {
   const boltPositions = spreadValues(48, 144, 5);
   const beams = [56, 108].map(y => buildRectangle(34, y, 158, y + 11));
+  const bracing = drawLattice(
+    [
+      [48, 67],
+      [144, 67],
+    ],
+    [
+      [48, 108],
+      [144, 108],
+    ],
+    2,
+  );
   return [
     beams.map(beam => drawSection(beam, 'binder')),
     boltPositions.map(x => [
       drawHeavyLine([x, 32], [x, 126]),
       [40, 120].map(y => drawSolid(buildRectangle(x - 5, y, x + 5, y + 4))),
     ]),
-    drawLattice(
-      [
-        [48, 67],
-        [144, 67],
-      ],
-      [
-        [48, 108],
-        [144, 108],
-      ],
-      2,
-    ),
+    bracing,
     drawWidth(
       'a',
       buildRectangle(boltPositions[0], 30, boltPositions[1], 126),
@@ -249,30 +255,28 @@ export function drawSteelDrainPipe() {
     [162, 100],
     [162, 128],
   ];
+  const hopper = buildTrapezoid({
+    centerX: 36,
+    top: 22,
+    bottom: 44,
+    topWidth: 40,
+    bottomWidth: 13,
+  });
+  const flangeCenters = [0.12, 0.88].map(ratio =>
+    interpolatePoint(axis[2], axis[3], ratio),
+  );
+  const flangeAngle = getAngle(...flangeCenters) + 90;
+  const flanges = flangeCenters.map(center =>
+    drawHeavyLine(
+      getPolarPoint(center, 11, flangeAngle),
+      getPolarPoint(center, -11, flangeAngle),
+    ),
+  );
   return [
     drawOutline(buildMember(axis, 13)),
-    drawOutline(
-      buildTrapezoid({
-        centerX: 36,
-        top: 22,
-        bottom: 44,
-        topWidth: 40,
-        bottomWidth: 13,
-      }),
-    ),
-    [0.12, 0.88].map(ratio => {
-      const flangeCenter = interpolatePoint(axis[2], axis[3], ratio);
-      return drawHeavyLine(
-        getPolarPoint(flangeCenter, 11, 97),
-        getPolarPoint(flangeCenter, -11, 97),
-      );
-    }),
-    drawLength(
-      'ℓ',
-      interpolatePoint(axis[2], axis[3], 0.12),
-      interpolatePoint(axis[2], axis[3], 0.88),
-      -24,
-    ),
+    drawOutline(hopper),
+    flanges,
+    drawLength('ℓ', ...flangeCenters, -24),
   ];
 }
 

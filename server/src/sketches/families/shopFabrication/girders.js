@@ -42,10 +42,10 @@ function drawPlateGirder(outline, stiffenerCount) {
 
 export function drawTrialAssembly() {
   const soffit = [
-    [16, 90],
-    [72, 78],
-    [128, 78],
-    [184, 90],
+    [26, 90],
+    [78, 78],
+    [130, 78],
+    [182, 90],
   ];
   const blocks = listSegments(soffit).map(edge => [
     ...translatePoints(edge, [0, -28]),
@@ -70,10 +70,11 @@ export function drawTrialAssembly() {
         }),
       ),
     ),
-    drawGround([6, 114], [194, 114]),
-    drawCenterLine([16, 92], [184, 92]),
-    drawLength('δ', [CENTER_X, 79], [CENTER_X, 92], 0, {side: 'end'}),
+    drawGround([16, 114], [192, 114]),
+    drawCenterLine([26, 92], [182, 92]),
+    drawLength('δ', [104, 79], [104, 92], 0, {side: 'end'}),
     drawWidth('L', blocks.flat(), 34),
+    drawHeight('h', [blocks[0][0], soffit[0]], 15),
   ];
 }
 
@@ -102,7 +103,7 @@ export function drawGirderMember() {
 }
 
 export function drawPrebeamSteel() {
-  const topFlange = buildCurve([14, 74], [CENTER_X, 38], [186, 74]);
+  const topFlange = buildCurve([20, 74], [CENTER_X, 38], [180, 74]);
   const bottomFlange = translatePoints(topFlange, [0, 24]);
   return [
     [topFlange, bottomFlange].map(flange => drawHeavyLine(...flange)),
@@ -117,6 +118,7 @@ export function drawPrebeamSteel() {
     drawCenterLine(bottomFlange[0], bottomFlange.at(-1)),
     drawLength('δ', [CENTER_X, 81], [CENTER_X, 98], 0, {side: 'end'}),
     drawWidth('ℓ', bottomFlange, 122),
+    drawHeight('h', [topFlange[0], bottomFlange[0]], 9),
   ];
 }
 

@@ -131,7 +131,7 @@ export function drawPlantingHoles() {
   return listFaceCells({columnCount: 7, rowCount: 4})
     .filter(({row, column}) => (row + column) % 2 === 0)
     .map(({center: [x, y]}) => [
-      drawOutline(buildEllipse([x, y + 3], 5.5, 3.5)),
+      drawOutline(buildEllipse([x, y + 3], 4.2, 3)),
       drawTuft([x, y - 3]),
     ]);
 }

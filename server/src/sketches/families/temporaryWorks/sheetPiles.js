@@ -98,12 +98,12 @@ export function drawFlexiblePilePlan() {
   ];
 }
 
-export function drawSheetPile({drawPlan}) {
+export function drawSheetPile({drawPlan, material = 'steel'}) {
   const pile = buildRectangle(42, 22, 49, 134);
   const planOrigin = [82, 84];
   const designY = 58;
   return [
-    drawSection(pile, 'steel'),
+    drawSection(pile, material),
     drawGround([12, 66], [42, 66]),
     drawGround([49, 32], [80, 32]),
     drawLevelMark([45.5, 22]),
@@ -154,18 +154,19 @@ export function drawShoringWall({hasLagging}) {
 export function drawTieback() {
   const head = [52, 46];
   const tip = getPolarPoint(head, 136, 26);
+  const anchorSeat = [
+    [48, 34],
+    [42, 34],
+    [35, 50],
+    [48, 54],
+  ];
   return [
     drawSection(buildRectangle(48, 14, 54, 138), 'steel'),
     drawGround([54, 22], [180, 22]),
     drawGround([12, 108], [48, 108]),
-    drawOutline([
-      [48, 34],
-      [42, 34],
-      [35, 50],
-      [48, 54],
-    ]),
+    drawOutline(anchorSeat),
     drawGroundAnchor(head, tip),
-    drawLength('ℓ', head, tip, -17),
+    drawLength('ℓ', head, tip, 15),
     drawHeight('d', buildRectangle(44, 28, 48, 40), 24),
   ];
 }

@@ -7,17 +7,17 @@ import {
   buildRectangle,
   buildTrapezoid,
   clipMarks,
+  drawAngle,
   drawBedrock,
   drawBothSides,
+  drawCenterLine,
   drawDashedLine,
   drawGround,
-  drawHatch,
   drawHeavyLine,
   drawHeight,
   drawLength,
   drawLevelMark,
   drawLine,
-  drawOutline,
   drawSection,
   drawThinLine,
   drawThinOutline,
@@ -28,7 +28,7 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {drawExtrusionLength, drawPerforatedPipe} from '../../parts/index.js';
+import {drawExtrusionLength, drawFilterTrench} from '../../parts/index.js';
 
 const ARCH_CENTER = [CENTER_X, 80];
 const FLOOR_Y = 116;
@@ -84,11 +84,14 @@ export function drawRockBolts() {
   );
   return [
     drawThinOutline(buildLining(40, 44)),
+    drawBedrock(...buildArch(44).reverse()),
     bolts.map(bolt => drawLine(...bolt)),
     plates,
     drawTunnelFloor(),
     drawLength('a', bolts[1][1], bolts[2][1], 7),
-    drawLength('ℓ', [140, 80], bolts[6][1], -10),
+    drawLength('ℓ', [140, 80], bolts[6][1], -10, {labelRatio: 0.65}),
+    drawCenterLine(bolts[4][0], ARCH_CENTER, bolts[6][0]),
+    drawAngle('θ', ARCH_CENTER, 13, 300, 360),
   ];
 }
 
@@ -189,16 +192,18 @@ export function drawCenterDrain() {
     topWidth: 52,
     bottomWidth: 38,
   });
-  const pipeCenter = [CENTER_X, 106];
+
   return [
     drawThinSection(
       buildBand(buildArc([CENTER_X, 84], 72, 180, 360), 8),
       'existing',
     ),
     drawThinSection(buildRectangle(38, 76, 162, 84), 'asphalt'),
-    drawOutline(trench),
-    drawHatch(trench, 'crushedStone', {holes: [buildCircle(pipeCenter, 12)]}),
-    drawPerforatedPipe(pipeCenter, 12),
+    drawFilterTrench(trench, {
+      material: 'crushedStone',
+      pipeCenter: [CENTER_X, 106],
+      pipeRadius: 12,
+    }),
     drawBedrock([28, 84], trench[0]),
     drawWidth('w', trench.slice(2), 130),
     drawHeight('h', trench, 142),

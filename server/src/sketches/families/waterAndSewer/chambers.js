@@ -153,19 +153,22 @@ export function drawHouseInlet() {
     [160, FLOOR_Y + 3],
   ];
   const house = [
-    [8, SURFACE_Y],
-    [8, 2],
-    [4, 2],
-    [22, -12],
-    [40, 2],
-    [36, 2],
-    [36, SURFACE_Y],
+    buildTrapezoid({
+      centerX: 34,
+      top: -14,
+      bottom: -2,
+      topWidth: 30,
+      bottomWidth: 52,
+    }),
+    buildRectangle(14, -2, 54, SURFACE_Y),
+    buildRectangle(20, 3, 31, 11),
+    buildRectangle(39, 3, 47, SURFACE_Y),
   ];
   return [
     drawLine(...body),
     drawLine(...invert),
     drawLine([116, 22], [116, 102], [160, 104]),
-    drawThinOutline(house),
+    house.map(drawThinOutline),
     drawChamberCover(80, 120),
     drawArrow([48, 78], [74, 80]),
     drawLevelMark([102, FLOOR_Y]),
@@ -175,14 +178,13 @@ export function drawHouseInlet() {
 }
 
 export function drawGateValve() {
+  const bodyHalf = [
+    [86, 95],
+    [CENTER_X, 104],
+    [86, 113],
+  ];
   return [
-    drawBothSides(
-      drawSolid([
-        [86, 95],
-        [CENTER_X, 104],
-        [86, 113],
-      ]),
-    ),
+    drawBothSides(drawSolid(bodyHalf)),
     drawOutline(
       buildTrapezoid({top: 78, bottom: 97, topWidth: 10, bottomWidth: 18}),
     ),

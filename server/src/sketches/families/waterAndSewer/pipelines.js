@@ -164,6 +164,7 @@ export function drawShieldLining() {
     ]),
     drawThinSection(buildRectangle(166, 51, 186, 101), 'existing'),
     drawLine(...buildWave([189, 51], [189, 101], {amplitude: 2, waveCount: 6})),
+    drawGradient([116, 42], [160, 44]),
     drawWidth('L', rings.flat(), 112),
   ];
 }

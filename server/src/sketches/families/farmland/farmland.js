@@ -1,7 +1,6 @@
 import {
   CENTER_X,
   buildBand,
-  buildCircle,
   buildCurve,
   buildRectangle,
   buildSymmetricShape,
@@ -10,7 +9,6 @@ import {
   drawBothSides,
   drawGrass,
   drawGround,
-  drawHatch,
   drawHeavyLine,
   drawHeight,
   drawLevelMark,
@@ -34,8 +32,8 @@ import {
   buildUSection,
   drawBedding,
   drawExtrusionLength,
+  drawFilterTrench,
   drawJointedExtrusion,
-  drawPerforatedPipe,
 } from '../../parts/index.js';
 
 function drawRicePlants(left, right, y) {
@@ -148,7 +146,7 @@ export function drawPanelChannel() {
   const channel = buildRectangle(43, 60, 109, 113);
   return [
     drawOutline(frame),
-    sides,
+    maskMarks(sides, frame),
     drawLevelMark([82, 113]),
     drawWidth('w', channel, 130),
     drawHeight('h', channel, 24),
@@ -158,17 +156,16 @@ export function drawPanelChannel() {
 
 export function drawFieldDrain() {
   const trench = buildRectangle(84, 58, 116, 120);
-  const pipeCenter = [CENTER_X, 108];
+
   return [
     drawThinSection(buildRectangle(20, 40, 172, 58), 'soil'),
     drawRicePlants(32, 80, 40),
     drawRicePlants(108, 156, 40),
-    drawOutline(trench),
-    drawHatch(trench, 'clay', {
-      holes: [buildCircle(pipeCenter, 12)],
-      angle: 50,
+    drawFilterTrench(trench, {
+      material: 'gravel',
+      pipeCenter: [CENTER_X, 108],
+      pipeRadius: 11,
     }),
-    drawPerforatedPipe(pipeCenter, 11),
     drawBothSides(drawArrow([54, 70], [78, 88])),
     drawLevelMark([CENTER_X, 116]),
     drawWidth('w', trench, 129),

@@ -8,24 +8,24 @@ import {
   drawPaddyRidge,
   drawPanelChannel,
   drawPondEmbankment,
-} from '../families/farmlandAndParks/farmland.js';
+} from '../families/farmland/farmland.js';
 
-export const farmlandAndParks = {
-  id: 'farmland-and-parks',
-  name: {en: 'Farmland and parks', ja: '農業土木・公園'},
+export const farmland = {
+  id: 'farmland',
+  name: {en: 'Farmland', ja: '農業土木'},
   rows: [
     {
       id: 'paddy-ridge',
       en: 'Paddy ridge',
       ja: '畦畔',
-      items: ['elevation', 'width', 'height', 'totalLength'],
+      items: ['elevation', 'topWidth:w', 'height', 'totalLength'],
       draw: drawPaddyRidge,
     },
     {
       id: 'earth-channel',
       en: 'Earth channel',
       ja: '土水路',
-      items: ['elevation', 'width', 'height', 'totalLength'],
+      items: ['elevation', 'bottomWidth:w', 'height', 'totalLength'],
       draw: drawEarthChannel,
     },
     {
@@ -60,7 +60,7 @@ export const farmlandAndParks = {
       id: 'pond-embankment',
       en: 'Irrigation pond embankment',
       ja: 'ため池堤体',
-      items: ['elevation', 'width', 'height', 'totalLength'],
+      items: ['elevation', 'topWidth:w', 'height', 'totalLength'],
       draw: drawPondEmbankment,
     },
     {
