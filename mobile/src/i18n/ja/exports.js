@@ -1,6 +1,6 @@
 export default {
   tabs: {csv: 'CSV', transfer: 'PCへ送る', history: '履歴'},
-  rowCount_other: '{{count}}行',
+  rowCount: '{{count}}行',
   archives: {
     share: '共有',
     shared: '共有済み',
@@ -25,9 +25,9 @@ export default {
     photos: '写真',
     points: '測点',
     size: '容量',
-    altered_other: '改ざんを検知した写真が{{count}}枚あります',
+    altered: '改ざんを検知した写真が{{count}}枚あります',
     alteredMessage: '警告を付けたまま出力します。',
-    missing_other: 'ファイルのない写真が{{count}}枚あります',
+    missing: 'ファイルのない写真が{{count}}枚あります',
     missingMessage: '黒板の記載内容だけを出力します。',
   },
   progress: {
@@ -57,8 +57,7 @@ export default {
     failedTitle: '送れませんでした。データは端末に残っています。',
     createZip: 'zipファイルを作成',
     readyTitle: '共有の準備ができました',
-    readyMessage_other:
-      'PCのSokuten Officeで取り込めます（全{{count}}ファイル）。',
+    readyMessage: '{{count}}個のファイルをPCへ渡します。',
     sentTitle: 'Sokuten Officeへ送信しました',
     sentMessage: 'PCで次のアドレスを開き、ログインしてください。',
   },
@@ -92,9 +91,10 @@ export default {
     title: '工事をバックアップ',
     never: 'バックアップはまだありません',
     last: '最終バックアップ {{date}}',
-    neverMessage: '端末を紛失・故障すると、写真と測定値も失われます。',
+    neverMessage:
+      '端末をなくしたり壊したりすると、この工事の写真と測定値も失われます。',
     outdatedMessage: 'その後に変更があります。',
-    currentMessage: 'その後、測定値と写真に変更はありません。',
+    currentMessage: '測定値と写真に変更はありません。',
     contents: '保存する内容',
     steps: {
       create: 'バックアップを作る',
@@ -124,13 +124,12 @@ export default {
     unchanged: 'すでに端末にあります',
     added: 'この端末に追加',
     addedItems: '測定項目',
-    missingParts_other:
-      '全{{partCount}}個のうち{{partNumbers}}個目が残っています',
+    missingParts: '全{{partCount}}個のうち{{partNumbers}}個目が残っています',
     missingPartsMessage:
       '写真は各ファイルに分かれています。順番は自由です。以前に復元したものは不要です。',
     alteredMessage: '写真台帳の「要確認」で確かめられます。',
     failedFile: '{{fileName}}は復元できませんでした',
-    differences_other: 'バックアップと異なる値が{{count}}件あります',
+    differences: 'バックアップと異なる値が{{count}}件あります',
     differencesMessage: 'この端末の値を残しました。',
     backupValue: '保存時 {{value}}',
     fields: {

@@ -60,7 +60,7 @@ export function BackupScreen({navigation, route}) {
   const buttonsByStep = {
     create: (
       <Button
-        icon="archive-outline"
+        icon={task.error ? 'refresh' : 'archive-outline'}
         title={t(task.error ? 'retry' : 'backup.create')}
         onPress={writeBackup}
       />

@@ -55,6 +55,21 @@ describe('Back up project', () => {
     expect(getLastBackedUpAt()).not.toBeNull();
   });
 
+  test('abbreviates the middle of a long file name', async () => {
+    const longProject = await buildPhotographedProject({
+      project: {id: 'long', name: '道路'.repeat(20)},
+    });
+    app = await renderProject(longProject, {
+      route: ['Backup', {projectId: 'long'}],
+    });
+
+    await pressButton(app, 'Create backup');
+
+    expect(
+      screen.getByText(/^(道路)+….* backup [\d-]+\.zip$/),
+    ).toBeOnTheScreen();
+  });
+
   test('says how much space to free on a full phone', async () => {
     app = await renderProject(project, {route: ['Backup', {projectId}]});
     app.services.fileSystem.freeByteCount = 5_000_000;
