@@ -1,23 +1,12 @@
 import {SAMPLE_SKETCHES} from '../../mobile/src/features/sketches/packSummary.js';
-import {selectItems} from '../../mobile/src/store/projects/projectSelectors.js';
-import {
-  setItemSketch,
-  storePackSketch,
-} from '../../mobile/src/store/sketches/sketchThunks.js';
+import {storePackSketch} from '../../mobile/src/store/sketches/sketchThunks.js';
 
-const SKETCH_IDS_BY_WORK_TYPE_ID = {
-  subbase: 'subbase-course',
-  ditch: 'u-shaped-ditch',
-};
-
+/** Stores the sketches that the sample items refer to. */
 export async function addSampleSketches({language, store}) {
-  for (const [workTypeId, sketchId] of Object.entries(
-    SKETCH_IDS_BY_WORK_TYPE_ID,
-  )) {
-    const packSketch = SAMPLE_SKETCHES.find(sketch => sketch.id === sketchId);
-    await store.dispatch(storePackSketch(packSketch, language));
-    for (const item of selectItems(store.getState(), workTypeId)) {
-      store.dispatch(setItemSketch(item.id, sketchId));
+  const items = Object.values(store.getState().items);
+  for (const sketch of SAMPLE_SKETCHES) {
+    if (items.some(item => item.sketchId === sketch.id)) {
+      await store.dispatch(storePackSketch(sketch, language));
     }
   }
 }

@@ -41,6 +41,7 @@ function buildRoadProject(texts) {
     {
       ...elevation,
       id: 'elevation',
+      sketchId: 'subbase-course',
       standardMin: '-0.04',
       standardMax: '0.04',
       designMm: 12225,
@@ -48,6 +49,7 @@ function buildRoadProject(texts) {
     },
     {
       id: 'width',
+      sketchId: 'subbase-course',
       name: texts.width,
       standardMin: '-50',
       designMm: 7000,
@@ -57,6 +59,7 @@ function buildRoadProject(texts) {
     },
     {
       id: 'thickness',
+      sketchId: 'subbase-course',
       name: texts.thickness,
       standardMin: '-45',
       designMm: 200,
@@ -67,6 +70,7 @@ function buildRoadProject(texts) {
     {
       ...elevation,
       id: 'ditch-elevation',
+      sketchId: 'u-shaped-ditch',
       standardMin: '-0.03',
       standardMax: '0.03',
       designMm: 11800,
@@ -74,6 +78,7 @@ function buildRoadProject(texts) {
     },
     {
       id: 'ditch-height',
+      sketchId: 'u-shaped-ditch',
       name: texts.height,
       standardMin: '-30',
       designMm: 600,
@@ -105,12 +110,14 @@ function buildSmallProject({
   name,
   workTypeName,
   itemName,
+  sketchId,
   measuredCount,
   ageInDays,
 }) {
   const updatedAt = dayjs().subtract(ageInDays, 'day').toISOString();
   const item = buildItemFields({
     id: `${id}-item`,
+    sketchId,
     name: itemName,
     standardMin: '-50',
     designMm: 2400,
@@ -130,6 +137,7 @@ export function buildSampleProjects(textSetName) {
     buildRoadProject(texts),
     buildSmallProject({
       id: 'revetment',
+      sketchId: 'gravity-wall',
       name: texts.revetment,
       workTypeName: texts.blocks,
       itemName: texts.slopeLength,
@@ -138,6 +146,7 @@ export function buildSampleProjects(textSetName) {
     }),
     buildSmallProject({
       id: 'drainage',
+      sketchId: 'u-shaped-ditch',
       name: texts.drainage,
       workTypeName: texts.ditch,
       itemName: texts.height,

@@ -96,7 +96,11 @@ defineScreenshots('many projects', async context => {
 
 defineScreenshots('recovery', async context => {
   const {page, t, openApp, saveScreenshot} = context;
-  await openApp({sample: '', route: ['Project', {projectId: 'road'}]});
+  await openApp({
+    sample: '',
+    photos: '',
+    route: ['Project', {projectId: 'road'}],
+  });
   await tapButton(page, t('back'));
   await page.evaluate(() => {
     window.preview.services.keyValueStorage.isFull = true;
@@ -108,11 +112,21 @@ defineScreenshots('recovery', async context => {
   await saveScreenshot('recovery-write-failure');
 
   await page.evaluate(async () => {
-    const {keyValueStorage} = window.preview.services;
+    const {services, store} = window.preview;
+    const {fileSystem, keyValueStorage} = services;
+    const [photo] = store.getState().items.elevation.photos;
+    await fileSystem.copyFile(
+      fileSystem.getDocumentUri(photo.fileUri),
+      fileSystem.getDocumentUri('projects/road/unrecorded.jpg'),
+    );
     await keyValueStorage.removeItems(await keyValueStorage.getAllKeys());
   });
   await openApp({skipWelcome: ''});
   await saveScreenshot('recovery-offer');
+  await tapButton(page, t('recovery:confirm'));
+  await page.getByText(t('projects:list.continue')).waitFor();
+  await navigateTo(page, 'UnrecordedPhotos', {projectId: 'road'});
+  await saveScreenshot('recovery-unrecorded-photos');
 
   await openApp({storage: 'unreadable'});
   await saveScreenshot('recovery-screen');

@@ -46,6 +46,7 @@ const projectSchema = z.looseObject({
   createdAt: timestamp,
   updatedAt: timestamp,
   lastBackedUpAt: timestamp.nullable(),
+  isRecovered: z.boolean().optional(),
   deliveryReplacements: z.record(z.string(), z.string()).optional(),
 });
 

@@ -7,6 +7,7 @@ import {ledgerRoutes} from '../features/ledger/routes.js';
 import {measurementRoutes} from '../features/measurements/routes.js';
 import {ProjectListScreen} from '../features/projects/list/ProjectListScreen.js';
 import {projectRoutes} from '../features/projects/routes.js';
+import {recoveryRoutes} from '../features/recovery/routes.js';
 import {settingsRoutes} from '../features/settings/routes.js';
 import {sketchRoutes} from '../features/sketches/routes.js';
 import {renderWithFocusedStore} from './FocusedStoreProvider.js';
@@ -28,6 +29,7 @@ export const ROUTES = [
   ...ledgerRoutes,
   ...measurementRoutes,
   ...projectRoutes,
+  ...recoveryRoutes,
   ...settingsRoutes,
   ...sketchRoutes,
 ];

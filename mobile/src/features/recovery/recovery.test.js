@@ -6,7 +6,10 @@ import {loadStore} from '../../../../test/helpers/loadStore.js';
 import {enterActualValue} from '../../../../test/helpers/pointActions.js';
 import {advanceTime, renderApp} from '../../../../test/helpers/renderApp.js';
 import {readRecoveryFile} from '../../store/recovery/recoveryFiles.js';
-import {updateRecoveryFiles} from '../../store/recovery/recoveryThunks.js';
+import {
+  recoverProject,
+  updateRecoveryFiles,
+} from '../../store/recovery/recoveryThunks.js';
 
 const projectData = buildProjectData({items: [{points: [{}]}]});
 const projectId = projectData.project.id;
@@ -57,6 +60,25 @@ test('offers a project that has a recovery file but no record', async () => {
   expect(
     await screen.findByRole('button', {name: 'Road Repair'}),
   ).toBeVisible();
+});
+
+test('shares a photo that was saved after the recovery file', async () => {
+  const services = await createRecoverableServices();
+  const {fileSystem, keyValueStorage, sharing} = services;
+  const uri = fileSystem.getDocumentUri(`projects/${projectId}/late.jpg`);
+  await fileSystem.writeFile(uri, new Uint8Array(1));
+  keyValueStorage.values.clear();
+  const shareFile = jest.spyOn(sharing, 'shareFile');
+  const {user} = await renderApp({
+    services,
+    actions: [recoverProject(projectId)],
+    route: ['Project', {projectId}],
+  });
+
+  await user.press(screen.getByRole('button', {name: 'Show'}));
+  await user.press(screen.getByRole('button', {name: 'Share'}));
+
+  expect(shareFile).toHaveBeenCalledWith({uri, mimeType: 'image/jpeg'});
 });
 
 test('writes the recovery file when the app goes to the background', async () => {

@@ -9,6 +9,7 @@ export default {
   nameInUse: 'This name is already in use here. Choose another.',
   noPoints: 'No points yet',
   saveAndContinue: 'Save and continue',
+  show: 'Show',
   list: {
     title: 'Projects',
     emptyTitle: 'Create your first project',
@@ -44,7 +45,6 @@ export default {
     title: 'Value changed since photo',
     message_one: '{{count}} point needs a new photo.',
     message_other: '{{count}} points need a new photo.',
-    show: 'Show',
   },
   backup: {
     title: 'Back up',

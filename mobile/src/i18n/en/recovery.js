@@ -15,6 +15,14 @@ export default {
   offerTitle: '“{{name}}” can be restored',
   offerMessage:
     'It is missing from the list, but its recovery copy of {{date}} is on this phone.',
+  unrecorded: {
+    title: 'Photos outside the ledger',
+    message:
+      'These were taken after the recovery copy was written, so they are in no export or backup. Share each one to keep it, and enter its values again from its blackboard.',
+    share: 'Share',
+    deleteTitle: 'Delete this photo?',
+    deleteMessage: 'Unless you have shared it, this is the only copy.',
+  },
   updateTitle: 'Update Sokuten',
   updateMessage:
     'Your records were saved by a newer version. They are unchanged, and will open after you update.',

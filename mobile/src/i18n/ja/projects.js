@@ -6,6 +6,7 @@ export default {
   nameInUse: '同じ名前がすでにあります。別の名前にしてください。',
   noPoints: '測点なし',
   saveAndContinue: '保存して次へ',
+  show: '表示',
   list: {
     title: '工事一覧',
     emptyTitle: '最初の工事を作成',
@@ -39,7 +40,6 @@ export default {
   outdated: {
     title: '撮影後に値が変更されています',
     message: '{{count}}点の撮り直しが必要です。',
-    show: '表示',
   },
   backup: {
     title: 'バックアップ',
@@ -110,7 +110,7 @@ export default {
     namePlaceholder: '例：幅 w',
     unit: '単位',
     unitLocked: '値を入力した後は単位を変更できません。',
-    sketchHint: '黒板と出来形管理図表に表示されます',
+    sketchHint: '黒板と管理図表に表示',
     addAnother: '続けて追加',
     saveAndAddAnother: '保存し、続けて追加',
     added: '「{{name}}」を追加しました',

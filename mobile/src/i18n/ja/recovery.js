@@ -15,6 +15,14 @@ export default {
   offerTitle: '「{{name}}」を復元できます',
   offerMessage:
     '一覧にはありませんが、{{date}} の復旧用コピーが端末に残っています。',
+  unrecorded: {
+    title: '台帳にない写真',
+    message:
+      '復旧用コピーより後に撮影したため、出力やバックアップには含まれません。1枚ずつ共有して保管し、黒板の値を入力し直してください。',
+    share: '共有',
+    deleteTitle: 'この写真を削除しますか？',
+    deleteMessage: '共有していない場合、この写真はほかに残りません。',
+  },
   updateTitle: 'アプリを更新してください',
   updateMessage:
     '記録は新しいバージョンで保存されています。内容はそのまま残っており、更新すると開けます。',

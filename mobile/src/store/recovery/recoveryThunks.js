@@ -4,10 +4,14 @@ import {flushStore} from '../persistence/flushStore.js';
 import {removeDuplicatePhotos} from '../persistence/movedPhotos.js';
 import {PERSIST_KEY} from '../persistence/storedValues.js';
 import {projectDataStored} from '../projects/projectActions.js';
-import {PROJECTS_DIRECTORY} from '../projects/projectPaths.js';
+import {
+  getProjectDirectory,
+  PROJECTS_DIRECTORY,
+} from '../projects/projectPaths.js';
 import {
   selectProject,
   selectProjectData,
+  selectProjectItems,
 } from '../projects/projectSelectors.js';
 import {readRecoveryFile, writeRecoveryFile} from './recoveryFiles.js';
 
@@ -61,6 +65,32 @@ export function listRecoverableProjects() {
   };
 }
 
+function storeRecoveredProject(projectData) {
+  const project = {...projectData.project, isRecovered: true};
+  return projectDataStored({...projectData, project});
+}
+
+/** Resolves to the paths of the photos that were saved after a recovered project's recovery file. */
+export function listUnrecordedPhotoPaths(projectId) {
+  return async (dispatch, getState, {fileSystem}) => {
+    if (!selectProject(getState(), projectId).isRecovered) {
+      return [];
+    }
+    const directory = getProjectDirectory(projectId);
+    const names = await fileSystem.listNames(
+      fileSystem.getDocumentUri(directory),
+    );
+    const recordedPaths = new Set(
+      selectProjectItems(getState(), projectId)
+        .flatMap(item => item.photos)
+        .map(photo => photo.fileUri),
+    );
+    return names
+      .map(name => `${directory}/${name}`)
+      .filter(path => path.endsWith('.jpg') && !recordedPaths.has(path));
+  };
+}
+
 /** Restores a project from its recovery file. Does nothing when it is in the store or has no such file. */
 export function recoverProject(projectId) {
   return async (dispatch, getState, services) => {
@@ -69,7 +99,7 @@ export function recoverProject(projectId) {
     }
     const recoveryFile = await readRecoveryFile(services, projectId);
     if (recoveryFile) {
-      dispatch(projectDataStored(recoveryFile.projectData));
+      dispatch(storeRecoveredProject(recoveryFile.projectData));
       await dispatch(flushStore());
     }
   };
@@ -82,7 +112,7 @@ export function recoverProject(projectId) {
 export function rebuildStore() {
   return async (dispatch, getState, {persistence}) => {
     for (const {projectData} of await dispatch(listRecoverableProjects())) {
-      dispatch(projectDataStored(projectData));
+      dispatch(storeRecoveredProject(projectData));
     }
     const state = {...persistence.getReadableState()};
     for (const name of RECORD_TABLE_NAMES) {

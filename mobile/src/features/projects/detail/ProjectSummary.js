@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 
 import {Notice} from '../../../components/Notice.js';
 import {StatTiles} from '../../../components/StatTiles.js';
+import {useUnrecordedPhotos} from '../../../hooks/useUnrecordedPhotos.js';
 import {selectProjectProgress} from '../../../store/projects/progressSelectors.js';
 import {SPACING} from '../../../theme/index.js';
 
@@ -15,6 +16,7 @@ export function ProjectSummary({projectId}) {
   const progress = useSelector(state =>
     selectProjectProgress(state, projectId),
   );
+  const {paths: unrecordedPaths} = useUnrecordedPhotos(projectId);
   const openTodo = filter => navigation.navigate('Todo', {projectId, filter});
   const formatRemaining = count =>
     count > 0 ? t('tiles.remaining', {count}) : null;
@@ -55,8 +57,19 @@ export function ProjectSummary({projectId}) {
           title={t('outdated.title')}
           message={t('outdated.message', {count: progress.outdatedCount})}
           action={{
-            title: t('outdated.show'),
+            title: t('show'),
             onPress: () => openTodo('outdated'),
+          }}
+        />
+      )}
+      {unrecordedPaths?.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('recovery:unrecorded.title')}
+          message={t('photoCount', {count: unrecordedPaths.length})}
+          action={{
+            title: t('show'),
+            onPress: () => navigation.navigate('UnrecordedPhotos', {projectId}),
           }}
         />
       )}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Field} from '../../../components/Field.js';
 import {Text} from '../../../components/Text.js';
@@ -16,6 +16,8 @@ export function SegmentedField({
   onChange,
 }) {
   const styles = useStyles();
+  const fieldWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  const hasTwoRows = options.length * SIZES.touchTarget > fieldWidth;
   return (
     <Field label={label} hint={hint} error={error}>
       <View
@@ -31,7 +33,11 @@ export function SegmentedField({
               label={option.title}
               aria-checked={isChecked}
               isDisabled={isDisabled && !isChecked}
-              style={[styles.segment, isChecked && styles.checkedSegment]}
+              style={[
+                styles.segment,
+                hasTwoRows && styles.quarterSegment,
+                isChecked && styles.checkedSegment,
+              ]}
               onPress={() => onChange(option.value)}>
               <Text isBold color={isChecked ? 'onAccent' : 'textSecondary'}>
                 {option.title}
@@ -48,6 +54,7 @@ const useStyles = createStyles(colors => ({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    overflow: 'hidden',
     borderRadius: RADII.control,
     borderWidth: SIZES.border,
     borderColor: colors.border,
@@ -61,7 +68,13 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.control - SIZES.border,
+    // The group clips the outer dividers.
+    marginRight: -SIZES.border,
+    marginBottom: -SIZES.border,
+    borderRightWidth: SIZES.border,
+    borderBottomWidth: SIZES.border,
+    borderColor: colors.border,
   },
+  quarterSegment: {flexBasis: '25%'},
   checkedSegment: {backgroundColor: colors.accent},
 }));

@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   texts: {flex: 1},
   line: {flexDirection: 'row', gap: SPACING.xs},
   subject: {flexShrink: 1},
-  label: {maxWidth: '50%'},
+  label: {flexShrink: 0, maxWidth: '50%'},
   caption: {letterSpacing: 1, textTransform: 'uppercase'},
 });

@@ -1,0 +1,5 @@
+import {UnrecordedPhotosScreen} from './UnrecordedPhotosScreen.js';
+
+export const recoveryRoutes = [
+  {name: 'UnrecordedPhotos', component: UnrecordedPhotosScreen},
+];
