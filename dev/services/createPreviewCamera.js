@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {useWindowDimensions} from 'react-native';
 
 import {drawWorkSite, encodeCanvas} from '../workSite/drawWorkSite.js';
+import {preventBoardClicks} from './preventBoardClicks.js';
 
 const SENSOR_SIDES_PX = [4032, 3024];
 const LIVE_IMAGE_SIDES_PX = [1280, 960];
@@ -24,6 +25,7 @@ function drawFrame([longSidePx, shortSidePx], {isLandscape, zoomLevel}) {
 /** Shows and captures a drawing. `?camera=denied` refuses permission, and `?camera=broken` fails to start. */
 export function createPreviewCamera({fileSystem, parameters}) {
   const state = parameters.get('camera');
+  preventBoardClicks();
 
   function Viewfinder({ref, zoomLevel, onReady, onError}) {
     const {width, height} = useWindowDimensions();

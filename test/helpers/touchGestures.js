@@ -1,4 +1,6 @@
 const STEP_COUNT = 12;
+// Chromium treats a finger lifted in motion as a fling, and then ignores the next tap.
+const HOLD_DURATION_MS = 120;
 
 function interpolatePosition([start, end], fraction) {
   return {
@@ -22,6 +24,7 @@ export async function moveFingers(page, fingerPaths) {
       })),
     });
   }
+  await page.waitForTimeout(HOLD_DURATION_MS);
   return () =>
     session.send('Input.dispatchTouchEvent', {
       type: 'touchEnd',

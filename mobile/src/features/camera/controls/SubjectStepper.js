@@ -30,7 +30,7 @@ function SubjectCaption({subject: {label, name, number, total}}) {
         {name}
       </Text>
       {label !== null && (
-        <Text size="small" color="textMuted">
+        <Text size="small" color="textMuted" style={styles.unshrinkable}>
           {` · ${t('subject.position', {number, total})}`}
         </Text>
       )}
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   // Keeps the buttons in place when a step has no badge.
   badgeSlot: {minHeight: SPACING.xl},
   titles: {flex: 1},
+  unshrinkable: {flexShrink: 0},
   caption: {maxWidth: '100%', flexDirection: 'row', justifyContent: 'center'},
   shrinkable: {maxWidth: '100%', flexShrink: 1},
 });

@@ -71,6 +71,8 @@ export function DraftDetails({camera}) {
         icon="image-outline"
         text={`${widthPx} × ${heightPx} · ${formatResolution(t, draft.resolutionId)}`}
       />
+      <DetailRow icon="location-outline" {...describeLocation(camera, t)} />
+      <DetailRow icon="time-outline" text={formatDateTime(draft.takenAt)} />
       {getResolution(draft.resolutionId).mode === 'standard' && (
         <DetailRow
           icon="warning-outline"
@@ -78,8 +80,6 @@ export function DraftDetails({camera}) {
           text={t('resolution.unsuitable')}
         />
       )}
-      <DetailRow icon="location-outline" {...describeLocation(camera, t)} />
-      <DetailRow icon="time-outline" text={formatDateTime(draft.takenAt)} />
     </View>
   );
 }

@@ -1,0 +1,13 @@
+const BOARD_SELECTOR = '[data-testid="photo-frame"] svg';
+
+/**
+ * A browser follows a tap with a click, which a phone does not. After a tap on
+ * the camera's board, that click would land on the sheet that the tap opened.
+ */
+export function preventBoardClicks() {
+  document.addEventListener('touchend', event => {
+    if (event.cancelable && event.target.closest(BOARD_SELECTOR)) {
+      event.preventDefault();
+    }
+  });
+}
