@@ -12,6 +12,7 @@ export function Notice({
   title,
   message,
   action,
+  trailing,
   style,
 }) {
   const {colors} = useTheme();
@@ -36,6 +37,7 @@ export function Notice({
         )}
       </View>
       {action && <Button variant="link" style={styles.action} {...action} />}
+      {trailing}
     </View>
   );
 }

@@ -1,8 +1,10 @@
+import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import {createStyles, RADII, SIZES, SPACING} from '../theme/index.js';
+import {IconButton} from './IconButton.js';
 import {Notice} from './Notice.js';
 
 const DURATION_MS = 3500;
@@ -20,6 +22,7 @@ export function showToast({tone = 'info', title, message, action}) {
 }
 
 function ToastCard({action, ...noticeProps}) {
+  const {t} = useTranslation();
   const styles = useStyles();
 
   function runAction() {
@@ -33,6 +36,17 @@ function ToastCard({action, ...noticeProps}) {
       <Notice
         {...noticeProps}
         action={action && {...action, onPress: runAction}}
+        trailing={
+          action && (
+            <IconButton
+              icon="close"
+              color="textMuted"
+              label={t('dismiss')}
+              style={styles.dismissButton}
+              onPress={() => Toast.hide()}
+            />
+          )
+        }
       />
     </View>
   );
@@ -63,5 +77,6 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  dismissButton: {marginHorizontal: -SPACING.sm},
   transparentToTouch: {pointerEvents: 'none'},
 }));

@@ -1,20 +1,22 @@
 import {COLOR_TOKENS} from '@sokuten/core';
 
-const TINT_ALPHA = '1C';
+const TINT_ALPHAS = {navy: '1C', daylight: '29'};
 const OUTLINE_ALPHA = '66';
 
 function createTheme(name) {
   const palette = COLOR_TOKENS[name];
+  // Daylight's own status colours are dark, and would give grey tints.
+  const getTint = colorName => COLOR_TOKENS.navy[colorName] + TINT_ALPHAS[name];
   return {
     name,
     isDark: name === 'navy',
     colors: {
       ...palette,
-      accentTint: palette.accent + TINT_ALPHA,
-      successTint: palette.success + TINT_ALPHA,
-      dangerTint: palette.danger + TINT_ALPHA,
-      warningTint: palette.warning + TINT_ALPHA,
-      neutralTint: palette.textMuted + TINT_ALPHA,
+      accentTint: getTint('accent'),
+      successTint: getTint('success'),
+      dangerTint: getTint('danger'),
+      warningTint: getTint('warning'),
+      neutralTint: getTint('textMuted'),
       linkOutline: palette.link + OUTLINE_ALPHA,
       dangerOutline: palette.danger + OUTLINE_ALPHA,
       scrim: '#000610B8',

@@ -4,6 +4,7 @@ export default {
   clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   loading: 'Loading…',
   moreActions: 'More actions',

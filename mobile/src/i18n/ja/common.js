@@ -4,6 +4,7 @@ export default {
   clearSearch: '検索をクリア',
   close: '閉じる',
   delete: '削除',
+  dismiss: '通知を閉じる',
   done: '完了',
   loading: '読み込み中…',
   moreActions: 'その他の操作',
