@@ -87,12 +87,41 @@ defineScreenshots(
       sample: 'long',
       account: 'unlicensed',
       camera: 'denied',
-      route: ['SketchPicker', {itemId: 'ditch-height'}],
+      route: ['SketchPicker', {itemId: 'width'}],
     });
     await page.getByRole('textbox').waitFor();
     await saveScreenshot('sketches-attached');
 
     await tapButton(page, t('sketches:sketchCamera'));
     await saveScreenshot('sketches-camera-denied');
+  },
+);
+
+defineScreenshots(
+  'an own sketch in use',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({
+      sample: '',
+      route: ['Sheet', {itemId: 'width', pointId: 'width-3'}],
+    });
+    await tapButton(page, t('measurements:sheet.sketch'));
+    await pickFiles(page, () => tapButton(page, t('sketches:fromLibrary')), {
+      'wall.png': await buildSketchImage().png().toBuffer(),
+    });
+    await tapButton(page, t('sketches:use'));
+    await saveScreenshot('sketches-on-sheet');
+
+    await tapButton(page, t('measurements:keypad.photograph'));
+    await saveScreenshot('sketches-on-blackboard');
+    await tapButton(page, t('camera:takePhoto'));
+    await page.getByRole('img', {name: t('camera:review.photo')}).waitFor();
+    await saveScreenshot('sketches-on-photo');
+    await tapButton(page, t('save'));
+    await page
+      .getByRole('button', {name: t('measurements:sheet.sketch')})
+      .waitFor();
+
+    await navigateTo(page, 'Project', {projectId: 'road'});
+    await saveScreenshot('sketches-on-project');
   },
 );

@@ -19,16 +19,12 @@ export function LicenseScreen() {
   const isOverdue = license.status === 'overdue';
   const hasAcceptedKey = isActive || isOverdue;
 
-  const details = (
-    <>
-      {license.key !== null && <LicenseStatus license={license} />}
-      <LicensedFeatures isUnlocked={isActive} />
-    </>
-  );
-
   if (!hasAcceptedKey || isReplacingKey) {
     return (
-      <LicenseKeyForm isReplacingKey={isReplacingKey}>{details}</LicenseKeyForm>
+      <LicenseKeyForm isReplacingKey={isReplacingKey}>
+        {license.key !== null && <LicenseStatus license={license} />}
+        <LicensedFeatures isUnlocked={isActive} />
+      </LicenseKeyForm>
     );
   }
   return (
@@ -36,7 +32,8 @@ export function LicenseScreen() {
       isScrollable
       header={<Header title={t('title')} />}
       footer={isOverdue && <CheckKeyButton license={license} />}>
-      {details}
+      <LicenseStatus license={license} hasCheckButton={!isOverdue} />
+      <LicensedFeatures isUnlocked={isActive} />
       <Button
         variant="link"
         title={t('replaceKey')}

@@ -14,11 +14,9 @@ import {keyRemoved} from '../../store/license/licenseSlice.js';
 import {CheckKeyButton} from './CheckKeyButton.js';
 import {useKeyLinkOffer} from './useKeyLinkOffer.js';
 
-function LastCheckRow({license}) {
+function LastCheckRow({license, hasCheckButton}) {
   const {t} = useTranslation('account', {keyPrefix: 'license'});
   const {formatDateTime} = useFormatters();
-  // An overdue key's check is the screen's main action instead.
-  const hasCheckButton = license.status !== 'overdue';
 
   return (
     <ListRow
@@ -70,7 +68,7 @@ function OwnerRow({owner}) {
 }
 
 /** The stored key's status and dates, with the ways to recheck, link and remove it. */
-export function LicenseStatus({license}) {
+export function LicenseStatus({license, hasCheckButton = true}) {
   const {t} = useTranslation('account', {keyPrefix: 'license'});
   const {formatDate} = useFormatters();
   const canLinkKey = useSelector(selectCanLinkKey);
@@ -97,7 +95,9 @@ export function LicenseStatus({license}) {
             value={formatDate(license.expiresAt)}
           />
         )}
-        {status !== 'invalid' && <LastCheckRow license={license} />}
+        {status !== 'invalid' && (
+          <LastCheckRow license={license} hasCheckButton={hasCheckButton} />
+        )}
         <OwnerRow owner={license.owner} />
       </ListCard>
     </>

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {Button} from '../../components/Button.js';
@@ -16,10 +16,14 @@ import {selectLicense} from '../../store/license/licenseSelectors.js';
 import {selectSketchPack} from '../../store/sketches/sketchPackSlice.js';
 import {SPACING} from '../../theme/index.js';
 
+// In a narrower window the email needs the icon's width.
+const MIN_WIDTH_FOR_ICON = 375;
+
 function AccountRow({title, subtitle, action}) {
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   return (
     <View style={styles.row}>
-      <IconCircle icon="person-outline" />
+      {hasIcon && <IconCircle icon="person-outline" />}
       <View style={styles.texts}>
         <Text isBold numberOfLines={1} ellipsizeMode="middle">
           {title}
@@ -96,6 +100,6 @@ export function AccountCard() {
 const styles = StyleSheet.create({
   card: {gap: SPACING.md, padding: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  texts: {flex: 1},
+  texts: {flex: 1, marginLeft: SPACING.xs},
   action: {paddingHorizontal: SPACING.xs},
 });

@@ -37,7 +37,7 @@ export default {
       invalid: 'Invalid',
     },
     summaries: {
-      none: 'Measuring, photos and CSV are free',
+      none: 'Tap to enter your key',
       active: 'Works offline until {{lockDate}}',
       overdue: 'Locked since {{lockDate}}',
       expired: 'Ended on {{expiryDate}}',

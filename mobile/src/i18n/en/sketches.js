@@ -49,7 +49,7 @@ export default {
       'It is removed from {{count}} items. Photos already taken keep it on their blackboard.',
   },
   camera: {
-    hint: 'Hold the phone square to the drawing. You can crop it next.',
+    hint: 'Hold the phone square to the drawing.\nYou can crop it next.',
     shutter: 'Photograph the drawing',
   },
   crop: {

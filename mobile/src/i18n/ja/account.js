@@ -37,8 +37,8 @@ export default {
       invalid: '無効',
     },
     summaries: {
-      none: '測定・撮影・CSVは無料です',
-      active: '圏外でも{{lockDate}}まで使えます',
+      none: 'タップしてキーを入力',
+      active: '圏外でも{{lockDate}}まで有効',
       overdue: '{{lockDate}}からロック中',
       expired: '{{expiryDate}}に終了',
       invalid: 'このキーは認証されませんでした',
@@ -47,7 +47,7 @@ export default {
       overdue:
         '30日間キーを確認できていません。電波の届く場所で確認するとロックが解除されます。データは残っています。',
       expired:
-        '更新を依頼して再確認するか、新しいキーを入力してください。データは残っています。',
+        '更新後に再確認するか、別のキーを入力してください。データは残っています。',
     },
     validUntil: '有効期限',
     lastChecked: '最終確認',
@@ -59,16 +59,16 @@ export default {
       blackboards: 'カスタム黒板',
       blackboardsDetail: '項目・罫線・配置を自由に作成',
       office: 'PC連携',
-      officeDetail: '写真と測定値を事務所の写真台帳へ',
+      officeDetail: '写真と測定値を事務所へ送信',
       delivery: '電子納品',
-      deliveryDetail: '写真情報の記録とPHOTO.XMLの出力',
+      deliveryDetail: '写真情報とPHOTO.XMLを出力',
       freeFeatures:
         '測定、撮影、33種類の黒板、出来形管理図表、CSVはライセンスなしで使えます。',
     },
     link: {
-      reason: '事務所へ送信するには、キーをアカウントに紐付けてください。',
+      reason: '事務所への送信には、キーとアカウントの紐付けが必要です。',
       action: '紐付け',
-      title: 'この端末のキーをアカウントに紐付けますか？',
+      title: 'この端末のキーを\nアカウントに紐付けますか？',
       message:
         '紐付けると{{email}}から事務所へ送信でき、別の端末でもキーを使えます。ログアウトすると、この端末からキーが外れます。',
       confirm: '紐付ける',
@@ -114,7 +114,7 @@ export default {
     licenseKeyRequired: 'ライセンスキーを入力してください。',
     licenseKeyMalformed: 'キーは英数字16文字です。入力内容を確認してください。',
     licenseKeyInvalid: 'このキーは無効です。入力内容を確認してください。',
-    licenseKeyExpired: 'このキーは期限切れです。更新を依頼してください。',
+    licenseKeyExpired: '期限切れです。更新を依頼してください。',
     licenseRequired:
       'アカウントに有効なライセンスキーが必要です。設定でキーを入力するか紐付けてください。',
   },

@@ -9,7 +9,7 @@ export default {
   mine: 'マイ略図',
   categories: '工種一覧',
   showCategories: '工種一覧を表示',
-  sketchCount_other: '{{count}}点',
+  sketchCount: '{{count}}点',
   attached: '設定中の略図',
   detach: '外す',
   detached: '略図を外しました',
@@ -41,11 +41,11 @@ export default {
   deletion: {
     title: '「{{title}}」を削除しますか？',
     message_zero: '撮影済みの写真の黒板には残ります。',
-    message_other:
+    message:
       '測定項目{{count}}件から外れます。撮影済みの写真の黒板には残ります。',
   },
   camera: {
-    hint: '図面を正面から撮影してください。次の画面で切り抜けます。',
+    hint: '図面を正面から撮影してください。\n次の画面で切り抜けます。',
     shutter: '図面を撮影',
   },
   crop: {

@@ -1,11 +1,11 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Card} from '../../../components/Card.js';
 import {Icon} from '../../../components/Icon.js';
 import {Text} from '../../../components/Text.js';
-import {SPACING} from '../../../theme/index.js';
+import {createStyles, RADII, SPACING} from '../../../theme/index.js';
 import {getSketchTitle} from './pickerSketches.js';
 import {SketchPicture} from './SketchPicture.js';
 
@@ -27,6 +27,7 @@ export const SketchTile = memo(function SketchTile({
   onPress,
 }) {
   const {t, i18n} = useTranslation('sketches');
+  const styles = useStyles();
   const title = getSketchTitle(sketch, i18n.language);
   const {name, qualifier} = splitTitle(title);
 
@@ -39,16 +40,16 @@ export const SketchTile = memo(function SketchTile({
       onPress={() => onPress(sketch)}>
       <SketchPicture sketch={sketch} color={isLocked ? 'textMuted' : 'text'} />
       <View style={styles.caption}>
-        <View style={styles.texts}>
-          <Text isBold size="small" numberOfLines={3}>
-            {name}
+        <Text isBold size="small" numberOfLines={3}>
+          {name}
+        </Text>
+        {qualifier && (
+          <Text size="caption" color="textMuted" numberOfLines={2}>
+            {qualifier}
           </Text>
-          {qualifier && (
-            <Text size="caption" color="textMuted" numberOfLines={2}>
-              {qualifier}
-            </Text>
-          )}
-        </View>
+        )}
+      </View>
+      <View style={styles.statusIcon}>
         {isAttached && <Icon name="checkmark-circle" color="link" />}
         {isLocked && !isAttached && (
           <Icon name="lock-closed-outline" size="small" color="textMuted" />
@@ -58,8 +59,14 @@ export const SketchTile = memo(function SketchTile({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   tile: {padding: SPACING.sm},
-  caption: {flexDirection: 'row', gap: SPACING.xs, padding: SPACING.xs},
-  texts: {flex: 1},
-});
+  caption: {padding: SPACING.xs},
+  statusIcon: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
+}));
