@@ -11,7 +11,8 @@ import {
 } from '../server/databases.js';
 import {startSeededServer} from '../server/startSeededServer.js';
 
-const {METRO_PORT = 8081, PREVIEW_PORT = 8082} = process.env;
+const METRO_PORT = process.env.METRO_PORT ?? 8081;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? 8082;
 const LABEL_WIDTH = 22;
 
 function findNetworkAddress() {
