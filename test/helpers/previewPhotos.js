@@ -12,7 +12,7 @@ export async function editSamplePhoto(page, pointId) {
   return sharp(bytes).modulate({brightness: 1.2});
 }
 
-/** Overwrites the sample photo of `pointId` behind the app's back. Null `bytes` deletes it. */
+/** Overwrites the sample photo of `pointId` without updating its record. Null `bytes` deletes it. */
 export function replaceSamplePhoto(page, pointId, bytes) {
   return page.evaluate(
     ({path, base64}) => {
@@ -25,20 +25,5 @@ export function replaceSamplePhoto(page, pointId, bytes) {
       return fileSystem.writeFile(uri, content);
     },
     {path: getSamplePhotoPath(pointId), base64: bytes?.toString('base64')},
-  );
-}
-
-/** Runs `openPicker` and picks the JPEG files of `bytesByName`. */
-export async function pickJpegFiles(page, openPicker, bytesByName) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    openPicker(),
-  ]);
-  await chooser.setFiles(
-    Object.entries(bytesByName).map(([name, buffer]) => ({
-      name,
-      mimeType: 'image/jpeg',
-      buffer,
-    })),
   );
 }
