@@ -4,7 +4,8 @@ import {
   photoAdded,
   pointsUpserted,
 } from '../../mobile/src/store/projects/itemsSlice.js';
-import {buildItem, buildPhoto} from '../helpers/builders.js';
+import {projectDataStored} from '../../mobile/src/store/projects/projectActions.js';
+import {buildItem, buildPhoto, buildProjectData} from '../helpers/builders.js';
 import {
   dispatchAction,
   getStoreState,
@@ -51,8 +52,15 @@ defineMeasurementScreenshots(
     await tap('outlier.retype');
     await typeDigits('7000.12345');
     await saveScreenshot('key-error');
+    await tap('moreActions');
+    await saveScreenshot('sheet-menu');
+    await tap('close');
     await tap('keypad.hide');
     await saveScreenshot('sheet-without-keypad');
+    await tap('point.actions', {name: 'No.1'});
+    await tap('point.delete');
+    await saveScreenshot('point-deletion');
+    await tap('cancel');
     await tap('point.actions', {name: 'No.1'});
     await saveScreenshot('point-menu');
     await tap('point.rename');
@@ -67,6 +75,9 @@ defineMeasurementScreenshots(
     await tap('point.designValue');
     await saveScreenshot('keypad-sheet');
     await tap('done');
+    await page
+      .getByRole('button', {name: '7', exact: true})
+      .waitFor({state: 'detached'});
     await tap('close');
     await navigateTo(page, 'PointOrder', {itemId: 'width'});
     await tap('order.sort');
@@ -77,9 +88,15 @@ defineMeasurementScreenshots(
 defineMeasurementScreenshots(
   'station',
   async ({page, t, openApp, tap, typeDigits, saveScreenshot}) => {
-    await openApp({sample: '', route: ['Station', {workTypeId: 'subbase'}]});
+    await openApp({
+      sample: '',
+      photos: '',
+      route: ['Station', {workTypeId: 'subbase'}],
+    });
     await typeDigits('7012');
     await saveScreenshot('station');
+    await tap('keypad.hide');
+    await saveScreenshot('station-without-keypad');
     await tap('station.choose');
     await saveScreenshot('station-picker');
     await tap('close');
@@ -91,6 +108,42 @@ defineMeasurementScreenshots(
         .tap();
       await saveScreenshot(`todo-${filter}`);
     }
+  },
+);
+
+defineMeasurementScreenshots(
+  'new work type',
+  async ({page, t, openApp, tap, typeDigits, saveScreenshot}) => {
+    const workTypeId = 'wall';
+    await openApp({skipWelcome: ''});
+    await dispatchAction(
+      page,
+      projectDataStored(buildProjectData({workTypes: [{id: workTypeId}]})),
+    );
+    await navigateTo(page, 'Station', {workTypeId});
+    await saveScreenshot('station-without-items');
+    const names = ['w1', 'w2', 'w3', 'h1', 'h2', 'h3', 't1', 't2', 't3'];
+    for (const [sortOrder, name] of names.entries()) {
+      await dispatchAction(
+        page,
+        itemAdded(buildItem({workTypeId, name, sortOrder})),
+      );
+    }
+    await saveScreenshot('station-without-points');
+    await tap('add.generate');
+    await page.getByRole('textbox').nth(1).fill('600');
+    await saveScreenshot('generate-too-many');
+    await page.getByRole('textbox').nth(1).fill('1');
+    await tap('generate.submit', {count: 2 * names.length});
+    await typeDigits('450');
+    await saveScreenshot('fill-down');
+    await tap('keypad.fillDown');
+    await saveScreenshot('undo');
+    await tap('keypad.hide');
+    await page
+      .getByRole('button', {name: t('measurements:sheet.blackboard')})
+      .scrollIntoViewIfNeeded();
+    await saveScreenshot('station-many-items');
   },
 );
 

@@ -52,6 +52,14 @@ export function evaluatePoint(item, point) {
   return {difference, judgement};
 }
 
+/** Whether the point passes although its exact difference is outside the standard. */
+export function isPassedByRounding(item, point) {
+  return (
+    evaluatePoint(item, point).judgement === 'pass' &&
+    !isWithinStandard(item, new Big(point.actualValue).minus(point.designValue))
+  );
+}
+
 /**
  * Whether the difference is over ten times the largest non-zero bound, as after
  * a misplaced decimal point. A one-sided standard can pass such a value.

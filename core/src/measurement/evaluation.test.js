@@ -2,7 +2,12 @@ import fc from 'fast-check';
 
 import differenceCases from '../../../test/fixtures/differenceCases.json';
 import {parseDecimal} from './decimals.js';
-import {evaluatePoint, getPendingReason, isOutlier} from './evaluation.js';
+import {
+  evaluatePoint,
+  getPendingReason,
+  isOutlier,
+  isPassedByRounding,
+} from './evaluation.js';
 import {formatValue} from './notation.js';
 
 test.each(differenceCases)(
@@ -149,3 +154,19 @@ describe('decimal properties', () => {
     );
   });
 });
+
+test.each([
+  ['1.1', true],
+  ['1.6', false],
+  ['0.9', false],
+  [null, false],
+])(
+  'isPassedByRounding for %j mm against at least 1.5 mm is %s',
+  (actualValue, expected) => {
+    const item = {unit: 'mm', standardMin: '0', standardMax: null};
+
+    expect(isPassedByRounding(item, {designValue: '1.5', actualValue})).toBe(
+      expected,
+    );
+  },
+);

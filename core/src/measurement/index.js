@@ -4,7 +4,12 @@ export {
   parseDecimal,
   roundDecimal,
 } from './decimals.js';
-export {evaluatePoint, getPendingReason, isOutlier} from './evaluation.js';
+export {
+  evaluatePoint,
+  getPendingReason,
+  isOutlier,
+  isPassedByRounding,
+} from './evaluation.js';
 export {compareStationLabels, normalizeLabel} from './labels.js';
 export {
   appendUnit,

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
@@ -6,6 +6,7 @@ import ReorderableList, {
   reorderItems,
   useReorderableDrag,
 } from 'react-native-reorderable-list';
+import {scheduleOnRN} from 'react-native-worklets';
 
 import {useServices} from '../hooks/useServices.js';
 import {createStyles, SIZES, SPACING} from '../theme/index.js';
@@ -15,6 +16,8 @@ import {ListRow} from './ListRow.js';
 const LONG_PRESS_DURATION_MS = 200;
 // The pan starts after the long press, so that it takes neither scrolling nor swipe back.
 const PAN_DELAY_MS = LONG_PRESS_DURATION_MS + 20;
+// Longer than the list's drop animation, after which it calls onReorder.
+const DROP_TIMEOUT_MS = 600;
 
 function ReorderRow({row, index, rowCount, onMove}) {
   const {t} = useTranslation('measurements');
@@ -64,13 +67,37 @@ export function ReorderList({rows, onReorder}) {
   const [panGesture] = useState(() =>
     Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS),
   );
+  const [pendingMove, setPendingMove] = useState(null);
+  const [listKey, setListKey] = useState(0);
 
   function moveRow({from, to}) {
+    setPendingMove(null);
     onReorder(reorderItems(rows, from, to).map(row => row.id));
   }
 
+  function handleDragEnd({from, to}) {
+    'worklet';
+    if (from !== to) {
+      scheduleOnRN(setPendingMove, {from, to});
+    }
+  }
+
+  // When a row is dropped exactly on its new offset, ReorderableList 0.18 never
+  // calls onReorder and leaves the rows displaced. A remount resets them.
+  const completePendingMove = useEffectEvent(() => {
+    moveRow(pendingMove);
+    setListKey(listKey + 1);
+  });
+  useEffect(() => {
+    if (pendingMove) {
+      const timerId = setTimeout(() => completePendingMove(), DROP_TIMEOUT_MS);
+      return () => clearTimeout(timerId);
+    }
+  }, [pendingMove]);
+
   return (
     <ReorderableList
+      key={listKey}
       data={rows}
       keyExtractor={row => row.id}
       panGesture={panGesture}
@@ -82,6 +109,7 @@ export function ReorderList({rows, onReorder}) {
           onMove={moveRow}
         />
       )}
+      onDragEnd={handleDragEnd}
       onReorder={moveRow}
     />
   );

@@ -2,17 +2,20 @@ import {PixelRatio} from 'react-native';
 
 import {MAX_FONT_SCALE, TEXT_SIZES} from '../theme/index.js';
 
-// Advance widths of Noto Sans JP Bold, in em. Letters average a digit's width.
-const DIGIT_WIDTH = 0.59;
-const NARROW_CHARACTER_WIDTH = 0.33;
-const NARROW_CHARACTER = /[ .ilt]/;
-const HALF_WIDTH_CHARACTER = /[!-~−]/;
+// Advance widths of Noto Sans JP Bold, in em. Any other character is full-width.
+const CHARACTER_CLASSES = [
+  {pattern: /[\d+−·]/, width: 0.59},
+  {pattern: /[ .,:Iijl]/, width: 0.33},
+  {pattern: /[frt()/-]/, width: 0.42},
+  {pattern: /[MWmw%]/, width: 0.94},
+  {pattern: /[A-Z]/, width: 0.75},
+  {pattern: /[!-~]/, width: 0.63},
+];
 
 function getCharacterWidth(character) {
-  if (NARROW_CHARACTER.test(character)) {
-    return NARROW_CHARACTER_WIDTH;
-  }
-  return HALF_WIDTH_CHARACTER.test(character) ? DIGIT_WIDTH : 1;
+  return (
+    CHARACTER_CLASSES.find(({pattern}) => pattern.test(character))?.width ?? 1
+  );
 }
 
 export function getFontScale() {

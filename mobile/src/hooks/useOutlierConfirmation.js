@@ -29,6 +29,7 @@ export function useOutlierConfirmation() {
     return confirm({
       title: t('outlier.title', {value: appendUnit(value, item.unit)}),
       message: t('outlier.message', {
+        label: point.label,
         difference: appendUnit(
           formatDifference(item, difference),
           getDifferenceUnit(item),

@@ -22,6 +22,7 @@ export default {
     next: 'Next',
     photograph: 'Photograph point',
     fillDown: 'Fill down',
+    passedByRounding: 'Passes only because the difference is rounded.',
     hide: 'Hide keypad',
     show: 'Enter values',
     difference: 'Diff. ({{unit}})',
@@ -29,7 +30,7 @@ export default {
   outlier: {
     title: 'Is {{value}} right?',
     message:
-      'The difference is {{difference}}, over ten times the standard ({{standard}}). Check the decimal point and the unit.',
+      'The difference at {{label}} is {{difference}}, over ten times the standard ({{standard}}). Check the decimal point and the unit.',
     keep: 'Keep {{value}}',
     retype: 'Type again',
   },

@@ -22,6 +22,7 @@ export default {
     next: '次へ',
     photograph: '測点を撮影',
     fillDown: '下へコピー',
+    passedByRounding: '四捨五入する前の差は規格値を外れています。',
     hide: 'テンキーを閉じる',
     show: '値を入力',
     difference: '差 ({{unit}})',
@@ -29,7 +30,7 @@ export default {
   outlier: {
     title: '{{value}} で合っていますか？',
     message:
-      '差が {{difference}} あり、規格値（{{standard}}）の10倍を超えています。小数点と単位を確認してください。',
+      '{{label}} の差が {{difference}} あり、規格値（{{standard}}）の10倍を超えています。小数点と単位を確認してください。',
     keep: '{{value}} で確定',
     retype: '入力し直す',
   },

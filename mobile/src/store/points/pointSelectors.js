@@ -1,6 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import {evaluatePoint, getPointPhotoStatus, listStations} from '@sokuten/core';
+import {getPointPhotoStatus, listStations} from '@sokuten/core';
 
+import {judgePoint} from '../projects/progressSelectors.js';
 import {
   getPhotosByPointId,
   selectItems,
@@ -10,7 +11,7 @@ import {
 const TODO_PREDICATES = {
   unmeasured: ({point}) => point.actualValue === null,
   unphotographed: ({photoStatus}) => photoStatus === 'none',
-  failed: ({item, point}) => evaluatePoint(item, point).judgement === 'fail',
+  failed: ({item, point}) => judgePoint(item, point) === 'fail',
   outdated: ({photoStatus}) => photoStatus === 'outdated',
 };
 

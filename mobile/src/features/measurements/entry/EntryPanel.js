@@ -1,4 +1,4 @@
-import {getDraftValue} from '@sokuten/core';
+import {getDraftValue, isPassedByRounding} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DraftError} from '../../../components/DraftError.js';
 import {Keypad} from '../../../components/Keypad.js';
 import {KeypadReadout} from '../../../components/KeypadReadout.js';
+import {Text} from '../../../components/Text.js';
 import {createStyles, RADII, SIZES, SPACING} from '../../../theme/index.js';
 import {listPointsBelow, useFillDown} from '../points/useFillDown.js';
 import {formatCellName, getRowTitle} from './cells.js';
@@ -26,6 +27,7 @@ export function EntryPanel({
   const {bottom: bottomInset} = useSafeAreaInsets();
   const {activeCell, mode, commitAndRun, pressKey, selectCell} = valueEntry;
   const {item, point, field, draft} = activeCell;
+  const draftPoint = {...point, [field]: getDraftValue(draft)};
   const fillDown = useFillDown(offerUndo);
 
   function getPrimaryAction() {
@@ -41,15 +43,12 @@ export function EntryPanel({
         onPress: () => commitAndRun(onPhotograph),
       };
     }
-    const designValue = getDraftValue(draft);
     return {
       title: t('keypad.fillDown'),
       icon: 'arrow-down-circle',
-      isDisabled: designValue === null,
+      isDisabled: draftPoint.designValue === null,
       onPress: () =>
-        selectCell(getCellAfterFillDown(), () =>
-          fillDown(item, {...point, designValue}),
-        ),
+        selectCell(getCellAfterFillDown(), () => fillDown(item, draftPoint)),
     };
   }
 
@@ -62,6 +61,11 @@ export function EntryPanel({
     <View style={[styles.panel, insetStyle]}>
       <View style={styles.readout}>
         <DraftError draft={draft} />
+        {isPassedByRounding(item, draftPoint) && (
+          <Text role="alert" size="small" color="warning">
+            {t('keypad.passedByRounding')}
+          </Text>
+        )}
         <KeypadReadout
           caption={formatCellName(t, getRowTitle(mode, activeCell), field)}
           item={item}

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../components/Button.js';
-import {ButtonRow} from '../../../components/ButtonRow.js';
 import {SPACING} from '../../../theme/index.js';
 
 /** Takes the keypad's place while it is hidden, as after the last point. */
@@ -11,20 +10,30 @@ export function HiddenKeypadBar({projectId, onShowKeypad}) {
   const {t} = useTranslation('measurements');
   const navigation = useNavigation();
   return (
-    <ButtonRow style={styles.bar}>
+    <View style={styles.bar}>
       <Button
         variant="secondary"
         title={t('projectTabs.Report')}
-        icon="analytics-outline"
         onPress={() =>
           navigation.popTo('Project', {projectId, screen: 'Report'})
         }
       />
-      <Button title={t('keypad.show')} icon="keypad" onPress={onShowKeypad} />
-    </ButtonRow>
+      <Button
+        title={t('keypad.show')}
+        icon="keypad"
+        style={styles.mainButton}
+        onPress={onShowKeypad}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  bar: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  mainButton: {flex: 1},
 });

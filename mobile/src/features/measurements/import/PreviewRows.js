@@ -59,7 +59,7 @@ export function ItemNameRow({columns}) {
           size="caption"
           color="textMuted"
           align="right"
-          numberOfLines={1}
+          numberOfLines={2}
           style={[styles.value, styles.itemName]}>
           {item.name}
         </Text>
@@ -112,7 +112,7 @@ export function ValueRow({row, columns, previousValueMaps}) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'baseline',
     paddingVertical: SPACING.sm,
   },
   label: {width: '22%'},

@@ -6,6 +6,8 @@ import {
   getDifferenceUnit,
 } from '@sokuten/core';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** A point's values in one line: `Actual 7012 mm (+12 mm)`, or its design value until it is measured. */
 export function describePoint(t, item, point) {
   const field = point.actualValue === null ? 'designValue' : 'actualValue';
@@ -17,5 +19,9 @@ export function describePoint(t, item, point) {
   if (difference === null) {
     return text;
   }
-  return `${text} (${appendUnit(formatDifference(item, difference), getDifferenceUnit(item))})`;
+  const differenceText = appendUnit(
+    formatDifference(item, difference),
+    getDifferenceUnit(item),
+  );
+  return `${text} (${differenceText.replace(' ', NO_BREAK_SPACE)})`;
 }

@@ -97,6 +97,7 @@ function MeasurementSheet({item, initialPointId}) {
       }}
     />
   );
+  // On a short screen, the keypad and the toolbar together would leave fewer than three rows.
   const hasToolbar = activeCell === null || !isShortScreen;
 
   return (

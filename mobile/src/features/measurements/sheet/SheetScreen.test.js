@@ -70,6 +70,12 @@ describe('typing', () => {
     expect(screen.getByText('Use 4 decimals or fewer.')).toBeVisible();
   });
 
+  test('says when a value passes only after rounding', async () => {
+    await renderSheet({point: {designValue: '500', actualValue: '489.6'}});
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/is rounded/);
+  });
+
   test('passes 3.150 m against 3.200 m at a minimum of −0.050 m', async () => {
     const {user} = await renderSheet({
       unit: 'm',

@@ -68,7 +68,11 @@ export const MeasurementRow = memo(function MeasurementRow({
         size={titleSize}
       />
       {subtitle !== '' && (
-        <Text size="caption" color="textMuted">
+        <Text
+          size="caption"
+          color="textMuted"
+          numberOfLines={1}
+          style={styles.subtitle}>
           {subtitle}
         </Text>
       )}
@@ -154,6 +158,7 @@ const useStyles = createStyles(colors => ({
     pointerEvents: 'box-none',
   },
   title: {flex: 1, justifyContent: 'center'},
+  subtitle: {flexShrink: 0},
   result: {
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -6,6 +6,7 @@ import {
   use,
   useEffect,
   useImperativeHandle,
+  useMemo,
   useRef,
 } from 'react';
 import {useTranslation} from 'react-i18next';
@@ -59,7 +60,10 @@ const RowList = memo(function RowList({
   const photosByPointId = useSelector(state =>
     selectPhotosByPointId(state, firstItem.workTypeId),
   );
-  const rows = layoutRows({entries, photosByPointId, layout, mode, language});
+  const rows = useMemo(
+    () => layoutRows({entries, photosByPointId, layout, mode, language}),
+    [entries, photosByPointId, layout, mode, language],
+  );
   const {listProps, revealRow} = useRowVisibility(
     rows.find(row => row.point.id === activePointId)?.rowLayout,
   );

@@ -20,7 +20,7 @@ export const CELL_INSET = SPACING.sm + 2 * SIZES.activeBorder;
 const NUMBER_SIZES = ['large', 'body', 'small', 'caption'];
 const NARROW_TABLE_WIDTH = 360;
 const MIN_TITLE_WIDTH = 60;
-const MIN_RESULT_WIDTH = 82;
+const MIN_RESULT_WIDTH = 84;
 const MIN_WIDTH_FRACTIONS = {
   designValue: 0.165,
   actualValue: 0.19,

@@ -25,20 +25,21 @@ export function getTitleWidth(layout, photoStatus) {
   );
 }
 
-/** The item's standard, after the unit of its values when the standard is in another one. */
-function describeItem(item, language) {
+/** The item's standard, with the unit of its values where that differs. Without room in `width`, that unit alone. */
+function describeItem(item, language, width) {
+  const unit = formatUnit(item.unit);
   const standard = formatStandard(item, language);
   if (standard === null) {
-    return formatUnit(item.unit);
+    return unit;
   }
-  return getDifferenceUnit(item) === item.unit
-    ? standard
-    : `${formatUnit(item.unit)} · ${standard}`;
+  const text =
+    getDifferenceUnit(item) === item.unit ? standard : `${unit} · ${standard}`;
+  return estimateTextWidth(text, 'caption') <= width ? text : unit;
 }
 
 /**
- * Describes the row of each of `entries`. A title or subtitle too wide for its
- * column moves to a heading above the values. `rowLayout` lets the list scroll
+ * Describes the row of each of `entries`. A title too wide for its column
+ * moves to a heading above the values. `rowLayout` lets the list scroll
  * to a row that it has not rendered.
  */
 export function layoutRows({entries, photosByPointId, layout, mode, language}) {
@@ -50,11 +51,12 @@ export function layoutRows({entries, photosByPointId, layout, mode, language}) {
       photosByPointId.get(point.id),
     );
     const title = getRowTitle(mode, {item, point});
-    const subtitle = mode === 'station' ? describeItem(item, language) : '';
+    const subtitle =
+      mode === 'station'
+        ? describeItem(item, language, layout.widths.title)
+        : '';
     const hasHeading =
-      estimateTextWidth(title, 'caption') >
-        getTitleWidth(layout, photoStatus) ||
-      estimateTextWidth(subtitle, 'caption') > layout.widths.title;
+      estimateTextWidth(title, 'caption') > getTitleWidth(layout, photoStatus);
     const extraLineCount =
       Number(hasHeading) + Number(photoStatus === 'outdated');
     const rowLayout = {
