@@ -20,10 +20,14 @@ const EMPTY_PROGRESS = {
   updatedAt: '',
 };
 
-const judgePoint = weakMapMemoize(
+const getCachedJudgement = weakMapMemoize(
   (unit, standardMin, standardMax, point) =>
     evaluatePoint({unit, standardMin, standardMax}, point).judgement,
 );
+
+export function judgePoint({unit, standardMin, standardMax}, point) {
+  return getCachedJudgement(unit, standardMin, standardMax, point);
+}
 
 export const getItemProgress = weakMapMemoize((item, photosByPointId) => {
   const progress = {
@@ -33,12 +37,7 @@ export const getItemProgress = weakMapMemoize((item, photosByPointId) => {
     updatedAt: item.updatedAt,
   };
   for (const point of item.points) {
-    const judgement = judgePoint(
-      item.unit,
-      item.standardMin,
-      item.standardMax,
-      point,
-    );
+    const judgement = judgePoint(item, point);
     const photoStatus = getPointPhotoStatus(
       point,
       photosByPointId.get(point.id),
