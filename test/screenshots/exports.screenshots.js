@@ -9,6 +9,7 @@ import {
 } from '../helpers/preview.js';
 import {replaceSamplePhoto} from '../helpers/previewPhotos.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
+import {setFreeByteCount} from '../helpers/setFreeByteCount.js';
 import {
   buildPhotographedProject,
   buildTransferParts,
@@ -27,12 +28,6 @@ function waitForText(page, text) {
 
 function chooseFiles(page, buttonName, bytesByName) {
   return pickFiles(page, () => tapButton(page, buttonName), bytesByName);
-}
-
-function setFreeByteCount(page, freeByteCount) {
-  return page.evaluate(byteCount => {
-    window.preview.services.fileSystem.freeByteCount = byteCount;
-  }, freeByteCount);
 }
 
 /** Reports each photo as 90 MB, so that the sample needs three parts. */

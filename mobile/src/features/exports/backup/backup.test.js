@@ -6,6 +6,7 @@ import {
   pressControl,
   renderProject,
 } from '../../../../../test/helpers/exportScreens.js';
+import {listFileUris} from '../../../../../test/helpers/projectFiles.js';
 import {renderApp} from '../../../../../test/helpers/renderApp.js';
 import {
   buildPhotographedProject,
@@ -68,6 +69,19 @@ describe('Back up project', () => {
     expect(
       screen.getByText(/^(道路)+….* backup [\d-]+\.zip$/),
     ).toBeOnTheScreen();
+  });
+
+  test('keeps the shared zip until the next launch', async () => {
+    app = await renderProject(project, {route: ['Backup', {projectId}]});
+    const {services} = app;
+    await pressButton(app, 'Create backup');
+    await pressButton(app, 'Share');
+    expect(listFileUris(services.fileSystem, /\.zip$/)).toHaveLength(1);
+
+    screen.unmount();
+    await renderApp({services});
+
+    expect(listFileUris(services.fileSystem, /\.zip$/)).toEqual([]);
   });
 
   test('says how much space to free on a full phone', async () => {

@@ -29,9 +29,9 @@ export function CsvFooter({fileName, rowCount, isBusy, onExport}) {
 
   if (isShortScreen) {
     return (
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         {rowCountText}
-        <View style={styles.fill}>{exportButton}</View>
+        <View style={styles.buttonCell}>{exportButton}</View>
       </View>
     );
   }
@@ -57,6 +57,8 @@ export function CsvFooter({fileName, rowCount, isBusy, onExport}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  wrappingRow: {flexWrap: 'wrap'},
+  buttonCell: {flexGrow: 1},
   card: {padding: SPACING.md},
   fill: {flex: 1},
 });
