@@ -6,10 +6,10 @@ import {defineScreenshots} from '../helpers/screenshots.js';
 
 const ROAD_REPORT_ROUTE = ['Project', {projectId: 'road', screen: 'Report'}];
 
-async function scrollToTable(page) {
-  await page
-    .getByRole('button', {name: /^No\.0/})
-    .evaluate(row => row.scrollIntoView({block: 'center'}));
+function scrollToButton(page, name) {
+  return page
+    .getByRole('button', {name})
+    .evaluate(button => button.scrollIntoView({block: 'center'}));
 }
 
 async function openReportOf(page, projectFields) {
@@ -33,11 +33,19 @@ defineScreenshots('report', async ({page, t, openApp, saveScreenshot}) => {
   await tapButton(page, t('reports:chooseItem'));
   await page.getByRole('radio').first().tap();
   await saveScreenshot('report');
-  await scrollToTable(page);
+  await scrollToButton(page, /^No\.7/);
   await saveScreenshot('report-table');
+  await scrollToButton(page, t('reports:measurer'));
+  await saveScreenshot('report-details');
 
   await tapButton(page, t('reports:share.pdf'));
   await saveScreenshot('report-scopes');
+  await page.route(`${process.env.PREVIEW_PRINTER_URL}/**`, route =>
+    route.abort(),
+  );
+  await tapButton(page, t('reports:scopes.item'));
+  await page.getByText(t('errors.unexpected')).waitFor();
+  await saveScreenshot('report-failed');
 });
 
 defineScreenshots(
@@ -53,6 +61,24 @@ defineScreenshots('empty report', async ({page, openApp, saveScreenshot}) => {
   await openReportOf(page, {});
   await saveScreenshot('report-empty');
 });
+
+defineScreenshots(
+  'report of one point',
+  async ({page, openApp, saveScreenshot}) => {
+    const point = {
+      label: 'No.12+15.500 左側路肩端部',
+      designValue: '12480.500',
+      actualValue: '12391.275',
+    };
+    await openApp({skipWelcome: ''});
+    await openReportOf(page, {
+      items: [{name: '掘削土量 V', unit: 'm3', points: [point]}],
+    });
+    await saveScreenshot('report-one-point');
+    await scrollToButton(page, /^No\.12/);
+    await saveScreenshot('report-one-point-table');
+  },
+);
 
 defineScreenshots(
   'report of many points',

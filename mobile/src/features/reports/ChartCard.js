@@ -1,4 +1,4 @@
-import {formatUnit, getDifferenceUnit} from '@sokuten/core';
+import {formatStandard, formatUnit, getDifferenceUnit} from '@sokuten/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -23,7 +23,7 @@ function LegendEntry({swatchStyle, ...counts}) {
 }
 
 export function ChartCard({report}) {
-  const {t} = useTranslation('reports');
+  const {t, i18n} = useTranslation('reports');
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const {
@@ -44,11 +44,10 @@ export function ChartCard({report}) {
         title={t('chart.title')}
         unit={formatUnit(getDifferenceUnit(report.item))}
         trailing={
-          !hasDifferences && (
-            <Text size="caption" color="textMuted">
-              {t('chart.empty')}
-            </Text>
-          )
+          <Text isBold size="small" color="textSecondary">
+            {formatStandard(report.item, i18n.language) ??
+              t('measurements:judgement.noStandard')}
+          </Text>
         }
       />
       <View
@@ -59,6 +58,13 @@ export function ChartCard({report}) {
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && <DifferenceChart report={report} width={width} />}
       </View>
+      {!hasDifferences && (
+        <View style={styles.legend}>
+          <Text size="caption" color="textSecondary">
+            {t('chart.empty')}
+          </Text>
+        </View>
+      )}
       {hasDifferences && within50PercentCount.value !== null && (
         <View style={styles.legend}>
           <LegendEntry

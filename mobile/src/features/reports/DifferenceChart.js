@@ -18,12 +18,13 @@ import {
 } from '../../theme/index.js';
 
 const LABEL_SIZE = TEXT_SIZES.caption;
-const PLOT_HEIGHT = scaleSize(140);
+const PLOT_HEIGHT = scaleSize(128);
 export const CHART_HEIGHT = PLOT_HEIGHT + LABEL_SIZE.lineHeight;
 
 // Moves a label's baseline so that its digits are centred on their line.
 const BASELINE_OFFSET = LABEL_SIZE.fontSize * 0.36;
 const MAX_POINT_LABEL_LENGTH = 12;
+const POINT_LABEL_STEPS = [1, 2, 3, 4, 5, 10, 20, 25, 50, 100, 200];
 const MARKER_RADII = {normal: 3.5, failed: 5};
 const LINE_STYLES = {
   100: {color: 'danger'},
@@ -41,9 +42,9 @@ function listPointLabels(columns, {axisWidth, plotWidth}) {
     text: truncateStart(label, MAX_POINT_LABEL_LENGTH),
   }));
   const labelWidth = getMaxLabelWidth(labels.map(label => label.text));
-  const step = Math.ceil(
-    ((labelWidth + SPACING.lg) * columns.length) / plotWidth,
-  );
+  const minStep = ((labelWidth + SPACING.lg) * columns.length) / plotWidth;
+  const step =
+    POINT_LABEL_STEPS.find(candidate => candidate >= minStep) ?? columns.length;
   return labels
     .filter(
       ({x}) =>

@@ -1,8 +1,9 @@
-import {formatStandard, groupBy} from '@sokuten/core';
+import {evaluatePoint, formatStandard, groupBy} from '@sokuten/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet} from 'react-native';
 
+import {Badge} from '../../components/Badge.js';
 import {Card} from '../../components/Card.js';
 import {ChoiceRow} from '../../components/ChoiceRow.js';
 import {Icon} from '../../components/Icon.js';
@@ -11,8 +12,39 @@ import {Sheet} from '../../components/Sheet.js';
 import {Text} from '../../components/Text.js';
 import {RADII, SIZES, SPACING} from '../../theme/index.js';
 
-function ItemSheet({entries, currentItemId, onSelect, onClose}) {
+function ItemRow({item, isChecked, onPress}) {
   const {t, i18n} = useTranslation('reports');
+  const {points} = item;
+  const measuredPoints = points.filter(point => point.actualValue !== null);
+  const failedPoints = points.filter(
+    point => evaluatePoint(item, point).judgement === 'fail',
+  );
+  return (
+    <ChoiceRow
+      role="radio"
+      title={item.name}
+      subtitle={formatStandard(item, i18n.language)}
+      trailing={
+        <>
+          {failedPoints.length > 0 && (
+            <Badge
+              tone="danger"
+              title={t('projects:failedCount', {count: failedPoints.length})}
+            />
+          )}
+          <Text
+            size="small"
+            color="textMuted">{`${measuredPoints.length} / ${points.length}`}</Text>
+        </>
+      }
+      isChecked={isChecked}
+      onPress={onPress}
+    />
+  );
+}
+
+function ItemSheet({entries, currentItemId, onSelect, onClose}) {
+  const {t} = useTranslation('reports');
   const sections = [...groupBy(entries, entry => entry.workType)].map(
     ([workType, data]) => ({
       key: workType.id,
@@ -20,19 +52,6 @@ function ItemSheet({entries, currentItemId, onSelect, onClose}) {
       data,
     }),
   );
-
-  function renderEntry({item: {item}}) {
-    return (
-      <ChoiceRow
-        role="radio"
-        title={item.name}
-        subtitle={formatStandard(item, i18n.language)}
-        value={t('pointCount', {count: item.points.length})}
-        isChecked={item.id === currentItemId}
-        onPress={() => onSelect(item.id)}
-      />
-    );
-  }
 
   return (
     <Sheet title={t('chooseItem')} isScrollable={false} onClose={onClose}>
@@ -44,7 +63,13 @@ function ItemSheet({entries, currentItemId, onSelect, onClose}) {
         renderSectionHeader={({section}) => (
           <SectionLabel title={section.title} />
         )}
-        renderItem={renderEntry}
+        renderItem={({item: entry}) => (
+          <ItemRow
+            item={entry.item}
+            isChecked={entry.item.id === currentItemId}
+            onPress={() => onSelect(entry.item.id)}
+          />
+        )}
       />
     </Sheet>
   );

@@ -25,6 +25,7 @@ export function ReportFilesSheet({files, mimeType, onClose}) {
   return (
     <Sheet
       title={t('severalFiles', {fileCount: files.length})}
+      subtitle={t('severalFilesHint')}
       footer={footer}
       onClose={onClose}>
       <ArchiveList sharing={sharing} />

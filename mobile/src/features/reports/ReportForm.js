@@ -10,6 +10,7 @@ import {ProjectHeader} from '../../components/ProjectHeader.js';
 import {Screen} from '../../components/Screen.js';
 import {ItemPicker} from './ItemPicker.js';
 import {listReportScopes} from './listReportScopes.js';
+import {ReportDetails} from './ReportDetails.js';
 import {ReportFilesSheet} from './ReportFilesSheet.js';
 import {ReportSummary} from './ReportSummary.js';
 import {ReportTable} from './ReportTable.js';
@@ -59,8 +60,9 @@ export function ReportForm({project, entries, currentEntry, onChangeItem}) {
       <ReportTable
         key={report.item.id}
         report={report}
-        summary={
-          <ReportSummary
+        header={<ReportSummary report={report} />}
+        footer={
+          <ReportDetails
             report={report}
             measurerName={project.measurerName}
             onEditMeasurer={() =>

@@ -100,6 +100,26 @@ test('shows the table of the chosen item', async () => {
   ).toBeOnTheScreen();
 });
 
+test('marks the items that have failed points', async () => {
+  const {pressButton} = await openReportTab();
+
+  await pressButton('Choose item');
+
+  expect(screen.getByRole('radio', {name: 'Thickness t'})).toHaveTextContent(
+    /1 failed/,
+  );
+});
+
+test('heads the columns with the units of the values and of the difference', async () => {
+  await openReportTab(
+    buildProjectData({items: [{...WIDTH, unit: 'm', differenceUnit: 'mm'}]}),
+  );
+
+  const units = screen.getAllByText(/^mm?$/).map(text => text.props.children);
+
+  expect(units).toEqual(['m', 'm', 'mm']);
+});
+
 test('opens the sheet at the point of a row', async () => {
   const {navigationRef, pressButton, projectData} = await openReportTab();
   const [item] = projectData.items;

@@ -1,65 +1,68 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {SectionList, useWindowDimensions, View} from 'react-native';
 
 import {CardSegment} from '../../components/CardSegment.js';
 import {JudgementBadge} from '../../components/JudgementBadge.js';
 import {Text} from '../../components/Text.js';
 import {Touchable} from '../../components/Touchable.js';
-import {SIZES, SPACING} from '../../theme/index.js';
+import {createStyles, SIZES, SPACING} from '../../theme/index.js';
+import {TableRowLayout} from './TableRowLayout.js';
 import {
   buildTableRows,
-  measureColumnWidths,
-  NUMBER_COLUMNS,
+  getColumnUnits,
+  layoutTable,
+  TABLE_MARGIN,
 } from './tableRows.js';
 
-/** On a narrow screen the values move under the label. */
-function RowLayout({columnWidths, style, ...cells}) {
+function ColumnTitle({column, unit}) {
+  const {t} = useTranslation('reports');
   return (
-    <View style={[styles.row, style]}>
-      <View style={[styles.label, {flexBasis: columnWidths.label}]}>
-        {cells.label}
-      </View>
-      <View style={styles.values}>
-        {[...NUMBER_COLUMNS, 'result'].map(column => (
-          <View
-            key={column}
-            style={[styles.cell, {minWidth: columnWidths[column]}]}>
-            {cells[column]}
-          </View>
-        ))}
-      </View>
+    <>
+      <Text isBold size="caption" color="textMuted">
+        {t(`columns.${column}`)}
+      </Text>
+      {Boolean(unit) && (
+        <Text size="caption" color="textMuted">
+          {unit}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function HeaderRow({item, layout}) {
+  const styles = useStyles();
+  const units = getColumnUnits(item);
+  return (
+    <View style={styles.stickyHeader}>
+      <CardSegment isFirst style={[styles.segment, styles.headerSegment]}>
+        <TableRowLayout
+          layout={layout}
+          style={styles.headerRow}
+          label={<ColumnTitle column="point" />}
+          design={<ColumnTitle column="design" unit={units.design} />}
+          actual={<ColumnTitle column="actual" unit={units.actual} />}
+          difference={
+            <ColumnTitle column="difference" unit={units.difference} />
+          }
+          result={<ColumnTitle column="result" />}
+        />
+      </CardSegment>
     </View>
   );
 }
 
-function HeaderRow({columnWidths}) {
+/** The scrolling form: `header`, a row for each point under sticky column titles, then `footer`. */
+export function ReportTable({report, header, footer, onPressPoint}) {
   const {t} = useTranslation('reports');
-  const renderTitle = column => (
-    <Text isBold size="caption" color="textMuted">
-      {t(`columns.${column}`)}
-    </Text>
-  );
-  return (
-    <CardSegment isFirst style={styles.segment}>
-      <RowLayout
-        columnWidths={columnWidths}
-        style={styles.headerRow}
-        label={renderTitle('point')}
-        design={renderTitle('design')}
-        actual={renderTitle('actual')}
-        difference={renderTitle('difference')}
-        result={renderTitle('result')}
-      />
-    </CardSegment>
-  );
-}
-
-/** The scrolling form: `summary`, then a row for each point. */
-export function ReportTable({report, summary, onPressPoint}) {
-  const {t} = useTranslation('reports');
+  const styles = useStyles();
   const rows = useMemo(() => buildTableRows(report, t), [report, t]);
-  const columnWidths = useMemo(() => measureColumnWidths(rows, t), [rows, t]);
+  const {width: windowWidth} = useWindowDimensions();
+  const layout = useMemo(
+    () => layoutTable({rows, windowWidth, t}),
+    [rows, windowWidth, t],
+  );
 
   function renderRow({item: row, index}) {
     return (
@@ -67,8 +70,8 @@ export function ReportTable({report, summary, onPressPoint}) {
         <Touchable
           label={t('rowLabel', row)}
           onPress={() => onPressPoint(row.point)}>
-          <RowLayout
-            columnWidths={columnWidths}
+          <TableRowLayout
+            layout={layout}
             label={<Text isBold>{row.label}</Text>}
             design={<Text color="textSecondary">{row.design}</Text>}
             actual={<Text isBold>{row.actual}</Text>}
@@ -85,42 +88,28 @@ export function ReportTable({report, summary, onPressPoint}) {
   }
 
   return (
-    <FlatList
-      data={rows}
+    <SectionList
+      stickySectionHeadersEnabled
+      sections={[{data: rows}]}
       keyExtractor={row => row.point.id}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          {summary}
-          <HeaderRow columnWidths={columnWidths} />
-        </>
-      }
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      renderSectionHeader={() => (
+        <HeaderRow item={report.item} layout={layout} />
+      )}
       renderItem={renderRow}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  content: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs},
+const useStyles = createStyles(colors => ({
+  content: {paddingHorizontal: TABLE_MARGIN, paddingTop: SPACING.xs},
+  footer: {marginTop: SPACING.md},
+  // Hides the rows that scroll behind the rounded corners.
+  stickyHeader: {backgroundColor: colors.background},
+  headerSegment: {backgroundColor: colors.surfaceRaised},
   segment: {paddingHorizontal: 0},
-  row: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
-  headerRow: {minHeight: SIZES.chip},
-  label: {flexGrow: 1},
-  values: {
-    flexGrow: 4,
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  cell: {alignItems: 'flex-end', marginLeft: SPACING.xs},
-});
+  headerRow: {minHeight: SIZES.chip, paddingVertical: SPACING.xs},
+}));

@@ -1,7 +1,7 @@
 export default {
   emptyTitle: 'The report form writes itself',
   emptyMessage:
-    'Add a measurement item with its points. Each value that you enter appears here, with the chart and the statistics.',
+    'Add an item and its points. The chart and statistics fill in as you measure.',
   startMeasuring: 'Start measuring',
   chooseItem: 'Choose item',
   statistics: {
@@ -15,7 +15,7 @@ export default {
   chart: {
     title: 'Difference',
     label: 'Chart of the differences, from {{minimum}} to {{maximum}}',
-    empty: 'No differences yet',
+    empty: 'No differences yet. Tap a point to fill it in.',
     withinCount: '{{withinCount}} of {{totalCount}} within {{percent}}%',
   },
   standard: 'Standard',
@@ -40,5 +40,6 @@ export default {
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
   writing: 'Writing the report form',
-  severalFiles: 'The report is long, so it comes as {{fileCount}} files.',
+  severalFiles: '{{fileCount}} files are ready',
+  severalFilesHint: 'A long report is split. Share each file.',
 };

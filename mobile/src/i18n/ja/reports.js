@@ -15,7 +15,7 @@ export default {
   chart: {
     title: '設計値との差',
     label: '差のグラフ（{{minimum}} から {{maximum}}）',
-    empty: '差はまだありません',
+    empty: '測点をタップして値を入力してください。',
     withinCount: '{{percent}}%以内 {{withinCount}}/{{totalCount}}点',
   },
   standard: '規格値',
@@ -35,5 +35,6 @@ export default {
   scopes: {item: 'この測定項目', workType: 'この工種', project: '工事全体'},
   itemCount: '{{count}}項目',
   writing: '出来形管理図表を作成中',
-  severalFiles: 'ページ数が多いため、{{fileCount}}ファイルに分けました。',
+  severalFiles: '{{fileCount}}ファイルを作成しました',
+  severalFilesHint: 'ページ数が多いため分割しています。',
 };
