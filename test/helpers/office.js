@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import {
   buildPhotographedProject,
   buildTransferParts,
@@ -30,6 +32,15 @@ export async function sendParts(server, account, parts) {
   return `/transfers/${transferId}`;
 }
 
+/** The paths of the pages about the first item and its first photo. */
+function buildPagePaths(transferPath, {items: [item]}) {
+  return {
+    photoPath: `${transferPath}/photos/${item?.photos[0]?.id}`,
+    albumPath: `${transferPath}/albums/${item?.workTypeId}`,
+    reportPath: `${transferPath}/reports/${item?.workTypeId}`,
+  };
+}
+
 /** Sends `project`, a result of `buildPhotographedProject`, from a new account under a new license. */
 export async function sendProject(server, project) {
   const {projectData, bytesByFileUri} =
@@ -43,10 +54,19 @@ export async function sendProject(server, project) {
     sender,
     office: createOfficeClient(server, sender),
     path,
+    ...buildPagePaths(path, projectData),
     parts,
     projectData,
     bytesByFileUri,
   };
+}
+
+/** Sends the project of `fields` after `editProject({projectData, bytesByFileUri, item, photo})` has changed it. */
+export async function sendEditedProject(server, editProject, fields) {
+  const project = await buildPhotographedProject(fields);
+  const [item] = project.projectData.items;
+  await editProject({...project, item, photo: item.photos[0]});
+  return sendProject(server, project);
 }
 
 /** Returns the text of an HTML response, without tags and with single spaces. */
@@ -55,4 +75,8 @@ export function extractText(response) {
     .replace(/<[^>]*>/g, ' ')
     .replaceAll('&#x2F;', '/')
     .replace(/\s+/g, ' ');
+}
+
+export async function assertPageText(office, path, pattern) {
+  assert.match(extractText(await office.get(path)), pattern);
 }

@@ -2,7 +2,9 @@ import {listPhotos} from '@sokuten/core';
 
 import {SAMPLE_TEXTS} from '../../dev/sample/sampleTexts.js';
 import {selectProjectData} from '../../mobile/src/store/projects/projectSelectors.js';
+import {revokeLicense} from '../../server/src/db/licenses.js';
 import {TEXTS} from '../../server/src/office/texts/index.js';
+import {buildProjectData} from '../helpers/builders.js';
 import {sendParts} from '../helpers/office.js';
 import {
   getStoreState,
@@ -17,6 +19,7 @@ const VARIANTS = [
   {theme: 'navy', language: 'en', width: 1280, height: 800},
   {theme: 'daylight', language: 'ja', width: 1280, height: 800},
   {theme: 'navy', language: 'ja', width: 1920, height: 1080},
+  {theme: 'daylight', language: 'en', width: 1920, height: 1080},
 ];
 const SMALL_PART_BYTE_COUNT = 2_000_000;
 
@@ -76,7 +79,15 @@ async function sendSampleTransfers(server, sender, project, language) {
       renameProject(project, SAMPLE_TEXTS[language].drainage),
     ),
   );
+  const emptyProjectData = buildProjectData({
+    project: {name: SAMPLE_TEXTS[language].revetment},
+  });
   return {
+    emptyPath: await sendParts(
+      server,
+      sender,
+      await buildTransferParts({projectData: emptyProjectData}),
+    ),
     incompletePath: await sendParts(server, sender, parts.toSpliced(1, 1)),
     path: await sendParts(
       server,
@@ -128,20 +139,19 @@ for (const {theme, language, width, height} of VARIANTS) {
     await capturePage('license-none', '/license');
     await submitField(texts.license.key, 'ABCD-EFGH');
     await saveScreenshot('license-error');
-    await submitField(texts.license.key, (await server.createLicense()).key);
+    const {key} = await server.createLicense();
+    await submitField(texts.license.key, key);
     await saveScreenshot('license-linked');
     await capturePage('license', '/license');
 
-    const {path, incompletePath, missingPart} = await sendSampleTransfers(
-      server,
-      account,
-      project,
-      language,
-    );
+    const {path, emptyPath, incompletePath, missingPart} =
+      await sendSampleTransfers(server, account, project, language);
     await capturePage('projects', '');
     await capturePage('project', path);
     await capturePage('project-altered', `${path}?filter=altered`);
     await capturePage('project-no-photos', `${path}?item=ditch-height`);
+    await capturePage('project-empty', emptyPath);
+    await capturePage('documents-empty', `${emptyPath}/documents`);
     await capturePage('photo', `${path}/photos/photo-elevation-7`);
     await capturePage('photo-station', `${path}/photos/photo-elevation-0`);
     await capturePage('photo-altered', `${path}/photos/photo-elevation-2`);
@@ -169,5 +179,8 @@ for (const {theme, language, width, height} of VARIANTS) {
     ]);
     await page.getByText(texts.errors.packageDamaged).waitFor();
     await saveScreenshot('import-results');
+
+    await revokeLicense(server.database, key);
+    await capturePage('license-revoked', '/license');
   });
 }

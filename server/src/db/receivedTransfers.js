@@ -28,7 +28,9 @@ export async function listVisibleTransfers(database, userId, {limit, offset}) {
   const {rows} = await database.query(
     `SELECT ${SUMMARY_COLUMNS},
        (SELECT min(photo_id) FROM transfer_photos
-        WHERE transfer_id = transfers.id AND tamper_state = 'ok') AS "coverPhotoId"
+        WHERE transfer_id = transfers.id AND tamper_state = 'ok') AS "coverPhotoId",
+       (SELECT count(*)::integer FROM transfer_photos
+        WHERE transfer_id = transfers.id AND tamper_state = 'unknown') AS "missingFileCount"
      FROM ${VISIBLE_TRANSFERS}
      ORDER BY received_at DESC, transfers.id LIMIT $2 OFFSET $3`,
     [userId, limit, offset],

@@ -53,7 +53,7 @@ export async function listAlteredPhotos(database, transferId, {limit, offset}) {
   const {rows} = await database.query(
     `SELECT record FROM transfer_photos
      WHERE transfer_id = $1 AND tamper_state = 'altered'
-     ORDER BY photo_id LIMIT $2 OFFSET $3`,
+     ORDER BY record->>'takenAt', photo_id LIMIT $2 OFFSET $3`,
     [transferId, limit, offset],
   );
   return rows.map(row => row.record);

@@ -20,6 +20,7 @@
     sans-serif;
   font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
+  word-break: auto-phrase;
 }
 
 :focus-visible {
@@ -78,7 +79,7 @@ a {
   flex: none;
   gap: 4px;
   align-items: center;
-  max-width: 280px;
+  max-width: min(280px, 100%);
   padding: 2px 10px;
   border-radius: 12px;
   background: color-mix(in srgb, var(--tone) 12%, transparent);

@@ -41,7 +41,8 @@
   padding-right: 0;
 }
 
-.transfers .receipt {
+.transfers .receipt,
+.transfers .status {
   width: 220px;
   min-width: 220px;
 }

@@ -29,6 +29,7 @@ function renderForm(request, {isRegistration, error}) {
     email: request.body?.email,
     emailError: error?.field === 'email' && error.message,
     passwordError: error?.field === 'password' && error.message,
+    isPasswordFocused: Boolean(error) && error.field !== 'email',
     formError: !error?.field && error?.message,
   });
 }

@@ -6,7 +6,7 @@ import {
 } from '../../db/receivedTransfers.js';
 import {buildPagination} from '../views/pagination.js';
 import {renderPage} from '../views/renderPage.js';
-import {buildTransferView} from '../views/transferView.js';
+import {buildTransferRowView} from '../views/transferView.js';
 
 const TRANSFERS_PER_PAGE = 30;
 
@@ -30,7 +30,7 @@ export function createTransferListRouter({database}) {
     const view = {
       title: texts.transfers.title,
       transfers: transfers.map(transfer =>
-        buildTransferView(request, transfer),
+        buildTransferRowView(request, transfer),
       ),
       pagination,
       notice: getNoticeText(request),

@@ -45,6 +45,8 @@ export const en = {
     parts: 'Parts',
     complete: 'Complete',
     formatAlteredCount: count => `${count} altered`,
+    formatMissingFileCount: count =>
+      count === 1 ? '1 file missing' : `${count} files missing`,
     formatMissingParts: (numbers, count) =>
       `${numbers.length === 1 ? 'Part' : 'Parts'} ${numbers.join(', ')} of ${count} missing`,
     missingPartsAdvice:

@@ -44,6 +44,7 @@ export const ja = {
     parts: '受信ファイル',
     complete: '受信完了',
     formatAlteredCount: count => `改変あり ${count}枚`,
+    formatMissingFileCount: count => `ファイルなし ${count}枚`,
     formatMissingParts: (numbers, count) =>
       `${count}分割中 ${numbers.join('、')}番が未受信`,
     missingPartsAdvice:

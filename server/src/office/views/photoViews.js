@@ -84,6 +84,7 @@ export function buildPhotoCardView(
   return {
     ...view,
     itemId,
+    itemName: photo.blackboardSnapshot.rows[0].itemName,
     differenceBadge: row && buildDifferenceBadge(row, request),
     warningBadges: warningBadges.filter(Boolean),
   };

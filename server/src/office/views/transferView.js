@@ -25,7 +25,10 @@ function listPartViews({parts, partCount}, texts) {
   });
 }
 
-function listStatusBadges({missingPartsText, alteredPhotoCount}, texts) {
+function listStatusBadges(
+  {missingPartsText, alteredPhotoCount, missingFileCount},
+  texts,
+) {
   const badges = [];
   if (missingPartsText) {
     badges.push(buildBadge('danger', missingPartsText));
@@ -35,6 +38,14 @@ function listStatusBadges({missingPartsText, alteredPhotoCount}, texts) {
       buildBadge(
         'warning',
         texts.transfers.formatAlteredCount(alteredPhotoCount),
+      ),
+    );
+  }
+  if (missingFileCount > 0) {
+    badges.push(
+      buildBadge(
+        'warning',
+        texts.transfers.formatMissingFileCount(missingFileCount),
       ),
     );
   }
@@ -66,15 +77,21 @@ export function buildTransferView(request, transfer = request.transfer) {
     senderEmail: transfer.senderEmail,
     isOwn: transfer.senderId === user.id,
     receivedAt: formatDateTime(transfer.receivedAt, language),
-    coverPhotoId: transfer.coverPhotoId,
     photoCount: sumParts(transfer.parts, 'photoCount'),
     alteredPhotoCount,
     parts,
     receivedPartCount: transfer.parts.length,
     missingPartsText,
-    statusBadges: listStatusBadges(
-      {missingPartsText, alteredPhotoCount},
-      texts,
-    ),
+  };
+}
+
+/** `transfer` is a result of `listVisibleTransfers`. */
+export function buildTransferRowView(request, transfer) {
+  const {coverPhotoId, missingFileCount} = transfer;
+  const view = buildTransferView(request, transfer);
+  return {
+    ...view,
+    coverPhotoId,
+    statusBadges: listStatusBadges({...view, missingFileCount}, request.texts),
   };
 }
