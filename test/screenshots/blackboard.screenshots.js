@@ -92,7 +92,7 @@ defineScreenshots(
     await saveScreenshot('blackboard-custom-rule');
     await tapButton(page, getBlackboardTerm('actualValue', language));
     await page
-      .getByText(t('blackboards:editor.boardColor'))
+      .getByText(t('blackboards:custom.boardSize.width'))
       .scrollIntoViewIfNeeded();
     await saveScreenshot('blackboard-custom-field');
 
@@ -162,5 +162,41 @@ defineScreenshots(
       window.rejectFont(new Error('Font file is unreadable')),
     );
     await saveScreenshot('blackboard-load-failed');
+  },
+);
+
+defineScreenshots(
+  'custom station table',
+  async ({page, t, language, openApp, saveScreenshot}) => {
+    await openApp({
+      sample: '',
+      license: 'active',
+      route: ['Blackboard', {workTypeId: 'subbase'}],
+    });
+    await tapRole(page, 'tab', t('blackboards:tabs.editor'));
+    await saveScreenshot('blackboard-table-editor');
+
+    await tapRole(page, 'tab', t('blackboards:tabs.templates'));
+    await tapRole(page, 'radio', t('blackboards:picker.filters.custom'));
+    await saveScreenshot('blackboard-table-no-custom');
+    await tapButton(page, t('blackboards:custom.title'));
+    await tapButton(page, t('blackboards:custom.startBlank'));
+    await saveScreenshot('blackboard-table-missing');
+
+    for (const key of [
+      'projectName',
+      'pointLabel',
+      'itemName',
+      'designValue',
+      'actualValue',
+      'judgement',
+    ]) {
+      await tapButton(page, t('blackboards:custom.add'));
+      await tapButton(page, getBlackboardTerm(key, language));
+    }
+    await page
+      .getByText(t('blackboards:custom.rowCount'))
+      .scrollIntoViewIfNeeded();
+    await saveScreenshot('blackboard-table-custom');
   },
 );

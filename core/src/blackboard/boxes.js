@@ -1,7 +1,7 @@
 // A box is `{x, y, width, height}` in board units, with y pointing down.
 
 /** The distance from the board's edge to its frame line. */
-const FRAME_MARGIN = 8;
+export const FRAME_MARGIN = 8;
 
 export function insetBox({x, y, width, height}, horizontal, vertical) {
   return {

@@ -1,7 +1,14 @@
 // The structural changes that only a custom blackboard allows. Each function returns a new template.
 import {BOARD_COLORS} from './boardColors.js';
-import {areBoxesOverlapping, clampBox, getFrameBox, insetBox} from './boxes.js';
-import {updateElement} from './elements.js';
+import {
+  areBoxesOverlapping,
+  clampBox,
+  FRAME_MARGIN,
+  getFrameBox,
+  insetBox,
+} from './boxes.js';
+import {listElements, updateElement} from './elements.js';
+import {BLACKBOARD_LIMITS} from './limits.js';
 import {
   DEFAULT_BOARD_SIZE,
   DEFAULT_FONT_SIZE,
@@ -10,6 +17,7 @@ import {
 import {getBlackboardTerm} from './terms.js';
 
 const NEW_FIELD_SIZE = {width: 224, height: 36};
+const NARROW_FIELD_WIDTH = 176;
 const NEW_SKETCH_SIZE = {width: 160, height: 120};
 const FIRST_COLUMN = {rowCount: 3, labelSize: 30, height: 138};
 const NEW_COLUMN_WIDTH = 96;
@@ -41,6 +49,17 @@ export function createCustomTemplate(sourceTemplate, {id, name}) {
   };
 }
 
+/** Returns the smallest board whose frame still holds every element. */
+export function getMinimumBoardSize(template) {
+  const elements = listElements(template);
+  const rights = elements.map(({x, width}) => x + width + FRAME_MARGIN);
+  const bottoms = elements.map(({y, height}) => y + height + FRAME_MARGIN);
+  return {
+    width: Math.max(BLACKBOARD_LIMITS.minBoardSize, ...rights),
+    height: Math.max(BLACKBOARD_LIMITS.minBoardSize, ...bottoms),
+  };
+}
+
 function centerInFrame(template, {width, height}) {
   const frame = getFrameBox(template);
   const {x, y} = insetBox(
@@ -51,17 +70,26 @@ function centerInFrame(template, {width, height}) {
   return clampBox({x: Math.round(x), y: Math.round(y), width, height}, frame);
 }
 
-/** Returns the topmost free box of `size`, or the centred one on a full board. */
+function listUsedBoxes({fields, sketchBox}) {
+  return sketchBox ? [...fields, sketchBox] : fields;
+}
+
+/** Returns the topmost free box of `size`, if any. */
 function findFreeBox(template, size) {
   const frame = getFrameBox(template);
-  const usedBoxes = [...template.fields, template.sketchBox].filter(Boolean);
+  const usedBoxes = listUsedBoxes(template);
   const lefts = [frame.x, ...usedBoxes.map(box => box.x + box.width)];
   const tops = [frame.y, ...usedBoxes.map(box => box.y + box.height)];
-  const freeBox = tops
+  return tops
     .flatMap(y => lefts.map(x => clampBox({x, y, ...size}, frame)))
     .sort((first, second) => first.y - second.y || first.x - second.x)
     .find(box => !usedBoxes.some(usedBox => areBoxesOverlapping(box, usedBox)));
-  return freeBox ?? centerInFrame(template, size);
+}
+
+/** Returns a free box of the first of `sizes` that fits. On a full board it centres the first. */
+function findNewBox(template, sizes) {
+  const freeBox = sizes.map(size => findFreeBox(template, size)).find(Boolean);
+  return freeBox ?? centerInFrame(template, sizes[0]);
 }
 
 function addField(template, identity) {
@@ -70,7 +98,10 @@ function addField(template, identity) {
     : NEW_FIELD_SIZE;
   const field = {
     ...identity,
-    ...findFreeBox(template, {...NEW_FIELD_SIZE, width}),
+    ...findNewBox(template, [
+      {...NEW_FIELD_SIZE, width},
+      {...NEW_FIELD_SIZE, width: NARROW_FIELD_WIDTH},
+    ]),
     labelPosition: 'left',
     labelSize: LABEL_SIZES.left,
     fontSize: DEFAULT_FONT_SIZE,
@@ -93,17 +124,29 @@ export function addManualField(template, {key, label}) {
   return addField(template, {key, labelKey: null, label});
 }
 
+/** Adds a rule across the frame, along the first field edge where it crosses no field, or else in the centre. */
 export function addRule(template, {key, isVertical}) {
-  const {width, height} = getFrameBox(template);
-  const size = isVertical ? {width: 0, height} : {width, height: 0};
+  const frame = getFrameBox(template);
+  const [position, thickness] = isVertical ? ['x', 'width'] : ['y', 'height'];
+  const centeredRule = centerInFrame(template, {...frame, [thickness]: 0});
+  const usedBoxes = listUsedBoxes(template);
+  const parallelRules = template.rules.filter(rule => rule[thickness] === 0);
+  const ruledPositions = [
+    frame[position] + frame[thickness],
+    ...parallelRules.map(rule => rule[position]),
+  ];
+  const freeRule = usedBoxes
+    .map(box => ({...centeredRule, [position]: box[position] + box[thickness]}))
+    .filter(rule => !ruledPositions.includes(rule[position]))
+    .find(rule => !usedBoxes.some(box => areBoxesOverlapping(rule, box)));
   return {
     ...template,
-    rules: [...template.rules, {key, ...centerInFrame(template, size)}],
+    rules: [...template.rules, {key, ...(freeRule ?? centeredRule)}],
   };
 }
 
 export function addSketchBox(template) {
-  return {...template, sketchBox: findFreeBox(template, NEW_SKETCH_SIZE)};
+  return {...template, sketchBox: findNewBox(template, [NEW_SKETCH_SIZE])};
 }
 
 export function renameField(template, field, label) {

@@ -14,6 +14,7 @@ import {
   convertToColumn,
   convertToSingleValue,
   createCustomTemplate,
+  getMinimumBoardSize,
   renameField,
 } from './customTemplates.js';
 import {removeElement} from './elements.js';
@@ -52,6 +53,21 @@ test('adds the sketch in free space', () => {
   expect(areBoxesOverlapping(sketchBox, field)).toBe(false);
 });
 
+test('narrows a new field to fit the space of a removed sketch', () => {
+  const {sketchBox, ...template} = buildCustomTemplate();
+
+  const {fields} = addBoundField({...template, sketchBox: null}, 'judgement');
+
+  expect(fields.at(-1)).toMatchObject({...sketchBox, height: 36});
+});
+
+test('limits the board size to one that holds every element', () => {
+  expect(getMinimumBoardSize(oneFieldTemplate)).toEqual({
+    width: 240,
+    height: 120,
+  });
+});
+
 test('adds a field in the centre of a full board', () => {
   const template = addBoundField(buildCustomTemplate(), 'judgement');
 
@@ -69,6 +85,15 @@ test.each([
     expect(rules).toMatchObject([expectedBox]);
   },
 );
+
+test('adds each further rule under the next field', () => {
+  let template = addBoundField(oneFieldTemplate, 'difference');
+
+  template = addRule(template, {key: 'first', isVertical: false});
+  template = addRule(template, {key: 'second', isVertical: false});
+
+  expect(template.rules.map(({y}) => y)).toEqual([44, 80]);
+});
 
 test.each(['actualValue', 'sketch', 'rule-0'])(
   'removes the element %s',

@@ -9,7 +9,7 @@ export {
   isManualField,
 } from './fieldValues.js';
 export {ALIGNMENTS} from './layout/fitText.js';
-export {findMissingGlyphs, parseBlackboardFont} from './layout/font.js';
+export {parseBlackboardFont} from './layout/font.js';
 export {
   findOverlappingFieldKeys,
   layoutBlackboard,

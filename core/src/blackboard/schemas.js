@@ -8,13 +8,10 @@ import {LABEL_POSITIONS} from './templates/defineTemplate.js';
 import {findBuiltInTemplate} from './templates/index.js';
 import {TERM_KEYS} from './terms.js';
 
-const MIN_BOARD_SIZE = 100;
-const MAX_BOARD_SIZE = 1000;
-
 const key = z.string().regex(/^[\w-]{1,80}$/);
 const color = z.string().regex(/^#[\dA-F]{6}$/i);
 const boardColor = z.enum(Object.keys(BOARD_COLORS));
-const length = z.number().min(0).max(MAX_BOARD_SIZE);
+const length = z.number().min(0).max(BLACKBOARD_LIMITS.maxBoardSize);
 
 const boxSchema = z.object({
   x: length,
@@ -78,8 +75,8 @@ export const customBlackboardSchema = z
     ),
     source: z.literal('custom'),
     name: z.string().min(1).max(LIMITS.nameLength),
-    width: length.min(MIN_BOARD_SIZE),
-    height: length.min(MIN_BOARD_SIZE),
+    width: length.min(BLACKBOARD_LIMITS.minBoardSize),
+    height: length.min(BLACKBOARD_LIMITS.minBoardSize),
     boardColor,
     textColor: color,
     fields: z.array(fieldSchema).max(BLACKBOARD_LIMITS.fieldCount),

@@ -144,6 +144,12 @@ export default {
     column: 'Table column',
     columnHint: 'One row for each item of a station',
     rowCount: 'Table rows',
+    boardSize: {width: 'Board width', height: 'Board height'},
+    empty: {
+      title: 'None made yet',
+      message:
+        'Match your client’s blackboard once and use it in every project.',
+    },
     remove: 'Remove “{{name}}”',
     tableMissing:
       'To use this blackboard by station, give it a table column, such as Item or Actual.',

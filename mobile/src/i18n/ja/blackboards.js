@@ -142,6 +142,11 @@ export default {
     column: '表の列にする',
     columnHint: '測定項目を1行ずつ表示します',
     rowCount: '表の行数',
+    boardSize: {width: '黒板の幅', height: '黒板の高さ'},
+    empty: {
+      title: 'まだありません',
+      message: '発注者の様式に合わせて作成すると、どの工事でも使えます。',
+    },
     remove: '「{{name}}」を削除',
     tableMissing:
       '測点ごとの撮影に使うには、測定項目や実測値などの表の列が必要です。',

@@ -11,6 +11,7 @@ import {EditorView} from '../editor/EditorView.js';
 import {UnavailableScreen} from '../UnavailableScreen.js';
 import {usePreview} from '../usePreview.js';
 import {AddElementSheet} from './AddElementSheet.js';
+import {BoardSizeControls} from './BoardSizeControls.js';
 import {StructureControls} from './StructureControls.js';
 import {useCustomBlackboard} from './useCustomBlackboard.js';
 
@@ -51,6 +52,7 @@ function CustomBlackboardEditor({preview, initialTemplate}) {
           isTableMissing && <Notice message={t('custom.tableMissing')} />
         }>
         {editor.selectedElement && <StructureControls editor={editor} />}
+        <BoardSizeControls editor={editor} />
       </EditorView>
       {sheetName === 'add' && (
         <AddElementSheet

@@ -128,6 +128,22 @@ describe('a stored custom blackboard', () => {
     );
   });
 
+  test('grows to hold a further field', async () => {
+    await pressControls(
+      'button',
+      'Edit fields and lines',
+      'Board height: increase',
+      'Add',
+      'Result',
+      'Save blackboard',
+    );
+
+    expect(listTemplates(app)[0].fields.at(-1)).toMatchObject({
+      key: 'judgement',
+      y: 292,
+    });
+  });
+
   test('is renamed', async () => {
     await pressControls('button', 'Rename');
 

@@ -43,7 +43,7 @@ function StatusLine({editor}) {
   );
 }
 
-/** The board above its scrolling controls. `children` are further controls of the selected element. */
+/** The board above its scrolling controls. `children` are further controls. */
 export function EditorView({editor, notice, children}) {
   return (
     <>

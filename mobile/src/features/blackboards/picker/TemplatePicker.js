@@ -13,6 +13,7 @@ import {ListCard} from '../../../components/ListCard.js';
 import {NameSheet} from '../../../components/NameSheet.js';
 import {Notice} from '../../../components/Notice.js';
 import {SectionLabel} from '../../../components/SectionLabel.js';
+import {StateView} from '../../../components/StateView.js';
 import {useTileGrid} from '../../../hooks/useTileGrid.js';
 import {selectCustomBlackboards} from '../../../store/customBlackboards/customBlackboardsSlice.js';
 import {selectIsLicenseActive} from '../../../store/license/licenseSelectors.js';
@@ -152,6 +153,16 @@ export function TemplatePicker({preview, choice}) {
               />
             )}
           </>
+        }
+        ListFooterComponent={
+          filter === 'custom' &&
+          customTemplates.length === 0 && (
+            <StateView
+              icon="easel-outline"
+              title={t('custom.empty.title')}
+              message={t('custom.empty.message')}
+            />
+          )
         }
         renderItem={renderRow}
       />
