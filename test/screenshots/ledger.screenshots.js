@@ -133,7 +133,7 @@ defineScreenshots(
     await saveScreenshot('album-ready');
     await tapButton(page, t('back'));
 
-    await selectFilter(page, t('ledger:filters.attention'));
+    await selectFilter(page, t('ledger:filters.attention_narrow'));
     await page.getByRole('button', {name: t('ledger:warnings.outdated')}).tap();
     await tapButton(page, t('ledger:deletion.action'));
     await tapButton(page, t('delete'));

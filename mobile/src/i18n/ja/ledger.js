@@ -94,7 +94,7 @@ export default {
   representative: {
     title: '代表写真',
     badge: '代表',
-    hint: '電子納品で代表写真にします',
+    hint: '電子納品に反映します',
   },
   notices: {
     repair: '再取込',
@@ -115,8 +115,8 @@ export default {
         'Sokutenの外で編集されています。原本は置き換えず、測点の写真にも数えません。',
     },
     outdated: {
-      title: '撮影後に値が変更されています',
-      message: '黒板には変更前の値が写っています。',
+      title: '撮影後に値を変更',
+      message: '黒板は変更前の値です。',
     },
   },
   reimport: {
