@@ -50,7 +50,9 @@ defineMeasurementScreenshots(
     await tap('keypad.next');
     await saveScreenshot('outlier');
     await tap('outlier.retype');
-    await typeDigits('7000.12345');
+    await typeDigits('6949.6');
+    await saveScreenshot('rounded-pass');
+    await typeDigits('2345');
     await saveScreenshot('key-error');
     await tap('moreActions');
     await saveScreenshot('sheet-menu');

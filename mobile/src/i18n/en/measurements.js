@@ -155,7 +155,6 @@ export default {
     measuredCount: '{{measuredCount}} of {{total}} measured',
     blackboard: 'Blackboard',
     change: 'Change',
-    boardItemCount: 'The board shows {{shownCount}} of {{total}} items.',
     chooseItems: 'Choose',
     noItemsTitle: 'Add a measurement item first',
     noItemsMessage:

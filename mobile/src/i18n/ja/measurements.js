@@ -146,7 +146,6 @@ export default {
     measuredCount: '{{measuredCount}} / {{total}} 測定済み',
     blackboard: '黒板',
     change: '変更',
-    boardItemCount: '{{total}}項目のうち{{shownCount}}項目が黒板に載ります。',
     chooseItems: '選ぶ',
     noItemsTitle: '先に測定項目を追加します',
     noItemsMessage: '基準高・厚さ・幅などの測定項目が、測点ごとに並びます。',

@@ -1,4 +1,4 @@
-import {getTemplateName} from '@sokuten/core';
+import {getTableRowCount, getTemplateName} from '@sokuten/core';
 import {useContext, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -32,14 +32,22 @@ export function StationBoard({workTypeId, station, onOpenEditor}) {
   } = useBlackboard({workTypeId, stationLabel: station.label, draftPoint});
   const counts = {
     shownCount: snapshot.rows.length,
-    total: station.entries.length,
+    itemCount: station.entries.length,
+    rowCount: getTableRowCount(template),
   };
+  const isCrowded = counts.shownCount > counts.rowCount;
 
   return (
     <View style={styles.container}>
-      {counts.shownCount < counts.total && (
+      {(isCrowded || counts.shownCount < counts.itemCount) && (
         <Notice
-          message={t('station.boardItemCount', counts)}
+          tone={isCrowded ? 'warning' : 'info'}
+          message={t(
+            isCrowded
+              ? 'blackboards:station.crowded'
+              : 'blackboards:station.partial',
+            counts,
+          )}
           action={{title: t('station.chooseItems'), onPress: onOpenEditor}}
         />
       )}

@@ -107,6 +107,20 @@ test('deleting one point of a station photo keeps the photo for the other', asyn
 });
 
 test.each([
+  [8, 0],
+  [9, 1],
+])(
+  'with %d items it shows %d offers to choose the board’s items',
+  async (itemCount, expected) => {
+    await renderStation({items: Array(itemCount).fill({points: POINTS})});
+
+    expect(screen.queryAllByRole('button', {name: 'Choose'})).toHaveLength(
+      expected,
+    );
+  },
+);
+
+test.each([
   ['items', [], 'Add item'],
   ['points', [{name: 'Width'}], 'Generate points'],
 ])('without %s it offers the next step', async (_, items, buttonName) => {

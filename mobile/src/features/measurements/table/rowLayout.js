@@ -51,12 +51,11 @@ export function layoutRows({entries, photosByPointId, layout, mode, language}) {
       photosByPointId.get(point.id),
     );
     const title = getRowTitle(mode, {item, point});
-    const subtitle =
-      mode === 'station'
-        ? describeItem(item, language, layout.widths.title)
-        : '';
     const hasHeading =
       estimateTextWidth(title, 'caption') > getTitleWidth(layout, photoStatus);
+    const subtitleWidth = hasHeading ? Infinity : layout.widths.title;
+    const subtitle =
+      mode === 'station' ? describeItem(item, language, subtitleWidth) : '';
     const extraLineCount =
       Number(hasHeading) + Number(photoStatus === 'outdated');
     const rowLayout = {
