@@ -1,4 +1,5 @@
-const BOARD_SELECTOR = '[data-testid="photo-frame"] svg';
+// Gesture Handler sets touch-action on the view that it listens to.
+const BOARD_SELECTOR = '[data-testid="photo-frame"] [style*="touch-action"]';
 
 /**
  * A browser follows a tap with a click, which a phone does not. After a tap on

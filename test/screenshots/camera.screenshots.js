@@ -1,6 +1,7 @@
 import {itemUpdated} from '../../mobile/src/store/projects/itemsSlice.js';
 import {dispatchAction, navigateTo, tapButton} from '../helpers/preview.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
+import {setFreeByteCount} from '../helpers/setFreeByteCount.js';
 
 const POINT_ROUTE = ['Camera', {itemId: 'width', pointId: 'width-3'}];
 const STATION_ROUTE = ['Camera', {workTypeId: 'subbase', stationLabel: 'No.2'}];
@@ -53,9 +54,7 @@ for (const orientation of ORIENTATIONS) {
 
     await takePhoto(context);
     await saveScreenshot('review');
-    await page.evaluate(() => {
-      window.preview.services.fileSystem.freeByteCount = 0;
-    });
+    await setFreeByteCount(page, 0);
     await tapButton(page, t('save'));
     await page.getByText(t('camera:review.notSaved')).waitFor();
     await saveScreenshot('save-failed');

@@ -131,7 +131,9 @@ describe('after a failed save', () => {
 
     await camera.openCamera();
 
-    expect(screen.getByText(/^You took this photo earlier/)).toBeOnTheScreen();
+    expect(
+      screen.getByText('This earlier photo is not saved yet.'),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -109,7 +109,7 @@ export default {
     locating: 'Finding the location…',
     noFix: 'No location found',
     locationOff: 'Location is off',
-    recovered: 'You took this photo earlier. It is not saved yet.',
+    recovered: 'This earlier photo is not saved yet.',
     postpone: 'Keep for later',
     postponed: {
       title: 'The photo is kept, but not saved',

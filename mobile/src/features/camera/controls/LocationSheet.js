@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {Button} from '../../../components/Button.js';
 import {Notice} from '../../../components/Notice.js';
 import {Sheet} from '../../../components/Sheet.js';
 import {SwitchRow} from '../../../components/SwitchRow.js';
@@ -19,15 +20,18 @@ export function LocationSheet({status, onClose}) {
         {...locationSwitch}
       />
       {status === 'unavailable' && (
-        <Notice
-          tone="warning"
-          title={t('location.unavailable.title')}
-          message={t('location.unavailable.message')}
-          action={{
-            title: t('openSettings'),
-            onPress: () => device.openSettings(),
-          }}
-        />
+        <>
+          <Notice
+            tone="warning"
+            title={t('location.unavailable.title')}
+            message={t('location.unavailable.message')}
+          />
+          <Button
+            variant="secondary"
+            title={t('openSettings')}
+            onPress={() => device.openSettings()}
+          />
+        </>
       )}
     </Sheet>
   );

@@ -10,7 +10,8 @@ import {DraftDetails} from './DraftDetails.js';
 import {DraftImage} from './DraftImage.js';
 import {ReviewActions} from './ReviewActions.js';
 
-const MIN_SIDE_PANEL_WIDTH = 250;
+// On a tablet the details stay next to their buttons, and the photo takes the rest.
+const SIDE_PANEL_LIMITS = {minWidth: 250, maxWidth: 340, maxHeight: 480};
 
 function isBoardAtTopRight({board}) {
   return (
@@ -85,8 +86,9 @@ const styles = StyleSheet.create({
   },
   sidePanel: {
     width: '38%',
-    minWidth: MIN_SIDE_PANEL_WIDTH,
-    maxWidth: SIZES.maxDialogWidth,
+    height: '100%',
+    alignSelf: 'center',
+    ...SIDE_PANEL_LIMITS,
   },
   bottomPanel: {
     width: '100%',
