@@ -29,13 +29,12 @@ export function waitForApp(page) {
 
 /** Opens the preview with URL `parameters`, and then `route`, which is `[name, params]`. */
 export async function openApp(page, {route, ...parameters} = {}) {
-  const {PREVIEW_URL, PREVIEW_API_URL, PREVIEW_PRINTER_URL} = process.env;
   const query = new URLSearchParams({
-    apiUrl: PREVIEW_API_URL,
-    printerUrl: PREVIEW_PRINTER_URL,
+    apiUrl: process.env.PREVIEW_API_URL,
+    printerUrl: process.env.PREVIEW_PRINTER_URL,
     ...parameters,
   });
-  await page.goto(`${PREVIEW_URL}/?${query}`);
+  await page.goto(`${process.env.PREVIEW_URL}/?${query}`);
   await waitForApp(page);
   if (route) {
     await navigateTo(page, ...route);

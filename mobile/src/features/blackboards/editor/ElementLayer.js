@@ -43,7 +43,7 @@ export function ElementLayer({editor, element, scale, guides}) {
     const {x, y} = position.get();
     return {transform: [{translateX: x * scale}, {translateY: y * scale}]};
   });
-  const outlineStyle = useAnimatedStyle(() => ({
+  const frameStyle = useAnimatedStyle(() => ({
     opacity: hasOutline || isDragging.get() ? 1 : 0,
   }));
 
@@ -77,7 +77,7 @@ export function ElementLayer({editor, element, scale, guides}) {
               styles.cover,
               styles.outline,
               element.isOverlapping && !isSelected && styles.warningOutline,
-              outlineStyle,
+              frameStyle,
             ]}
           />
         </Touchable>
