@@ -1,7 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-
 import {buildProjectData} from './builders.js';
-import {advanceTime, renderApp} from './renderApp.js';
+import {renderApp} from './renderApp.js';
 
 const POINTS = [{designValue: '500', actualValue: '496'}];
 
@@ -25,12 +23,4 @@ export function openStationBlackboard({itemCount, ...options}) {
     route: ['Blackboard', {workTypeId: 'culvert'}],
     ...options,
   });
-}
-
-/** Presses the controls of `role` that have `names`, in order. */
-export async function pressControls(role, ...names) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole(role, {name}));
-    await advanceTime();
-  }
 }

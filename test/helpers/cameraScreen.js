@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 import ExifReader from 'exifreader';
 import {Dimensions} from 'react-native';
 
@@ -22,17 +22,6 @@ export function setWindowOrientation(orientation) {
       window: {...WINDOW_SIZES[orientation], scale: 2, fontScale: 1},
     }),
   );
-}
-
-export function getButton(name) {
-  return screen.getByRole('button', {name});
-}
-
-export async function pressButtons(...names) {
-  for (const name of names) {
-    fireEvent.press(getButton(name));
-    await advanceTime();
-  }
 }
 
 /**

@@ -3,23 +3,17 @@ import {screen, within} from '@testing-library/react-native';
 import {selectItem} from '../../mobile/src/store/projects/projectSelectors.js';
 import {createFakeServices} from '../fakes/createFakeServices.js';
 import {createMemoryStorage} from '../fakes/createMemoryStorage.js';
+import {pressButtons} from './controls.js';
 import {listKeyNames} from './keypad.js';
 import {loadStore} from './loadStore.js';
 
-/** Presses the buttons called `names` in turn. */
-export async function pressButtons(user, ...names) {
-  for (const name of names) {
-    await user.press(await screen.findByRole('button', {name}));
-  }
-}
-
 /** Types `text` on the keypad, where `-` is the sign key and `<` backspace. */
-export function typeValue(user, text) {
-  return pressButtons(user, ...listKeyNames(text));
+export function typeValue(text) {
+  return pressButtons(...listKeyNames(text));
 }
 
-export function photographPoint(user) {
-  return pressButtons(user, 'Photograph point', 'Take photo', 'Save');
+export function photographPoint() {
+  return pressButtons('Photograph point', 'Take photo', 'Save');
 }
 
 /** The queries of the table row whose point or item is called `title`. */

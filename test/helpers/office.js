@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import {uploadPart} from './storedTransfers.js';
 import {
   buildPhotographedProject,
   buildTransferParts,
@@ -21,12 +22,7 @@ export function createOfficeClient(server, account) {
 export async function sendParts(server, account, parts) {
   let transferId;
   for (const part of parts) {
-    const response = await server.request
-      .post('/exports')
-      .auth(account.token, {type: 'bearer'})
-      .type('application/zip')
-      .send(Buffer.from(part))
-      .expect(201);
+    const response = await uploadPart(server, account, part).expect(201);
     transferId = response.body.id;
   }
   return `/transfers/${transferId}`;

@@ -6,6 +6,10 @@ import {
   setLicenseStatus,
   signInAs,
 } from '../../../../test/helpers/accountActions.js';
+import {
+  pressButtons,
+  pressControls,
+} from '../../../../test/helpers/controls.js';
 import {advanceTime, renderApp} from '../../../../test/helpers/renderApp.js';
 import {selectLicense} from '../../store/license/licenseSelectors.js';
 
@@ -16,15 +20,10 @@ const getLicense = () => selectLicense(app.store.getState());
 const fillField = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 
-async function pressControl(name, role = 'button') {
-  await app.user.press(screen.getByRole(role, {name}));
-  await advanceTime();
-}
-
 async function submitCredentials({email, password}, buttonName) {
   fillField('Email', email);
   fillField('Password', password);
-  await pressControl(buttonName);
+  await pressButtons(buttonName);
 }
 
 async function returnToForeground() {
@@ -40,7 +39,7 @@ describe('on a fresh install', () => {
   });
 
   test('"Skip" leaves the welcome screen for good', async () => {
-    await pressControl('Skip');
+    await pressButtons('Skip');
 
     expect(getRouteName()).toBe('ProjectList');
     expect(app.store.getState().settings.hasSeenWelcome).toBe(true);
@@ -65,7 +64,7 @@ describe('on a fresh install', () => {
   });
 
   test('a wrong password is explained', async () => {
-    await pressControl('Sign in', 'tab');
+    await pressControls('tab', 'Sign in');
 
     await submitCredentials({...LOGINS.engineer, password: 'wrong'}, 'Sign in');
 
@@ -97,7 +96,7 @@ describe('on a fresh install', () => {
 describe('signing in', () => {
   test('returns to the screen that asked for it', async () => {
     app = await renderApp({route: ['Settings']});
-    await pressControl('Sign in');
+    await pressButtons('Sign in');
 
     await submitCredentials(LOGINS.engineer, 'Sign in');
 
@@ -116,7 +115,7 @@ describe('signing in', () => {
       });
       await submitCredentials(LOGINS.unlicensed, 'Sign in');
 
-      await pressControl(answer);
+      await pressButtons(answer);
 
       expect(getLicense().owner).toBe(expectedOwner);
     },
@@ -173,10 +172,10 @@ describe('the license', () => {
   test('shows the end of its offline period after a key is entered', async () => {
     app = await renderApp({route: ['Settings']});
     jest.setSystemTime(new Date('2027-01-08T08:30:00+09:00'));
-    await pressControl('License key: None');
+    await pressButtons('License key: None');
 
     fillField('License key', 'test active');
-    await pressControl('Activate');
+    await pressButtons('Activate');
 
     expect(
       screen.getByText('Works offline until 7 Feb 2027'),
@@ -187,7 +186,7 @@ describe('the license', () => {
     app = await renderApp({route: ['License']});
 
     fillField('License key', 'TEST-ACTIVF');
-    await pressControl('Activate');
+    await pressButtons('Activate');
 
     expect(screen.getByText(/This key is not valid/)).toBeOnTheScreen();
   });
@@ -202,7 +201,7 @@ describe('the license', () => {
     });
     services.api.failure = null;
 
-    await pressControl('Check now');
+    await pressButtons('Check now');
 
     expect(getLicense().status).toBe('active');
   });
@@ -212,10 +211,10 @@ describe('the license', () => {
       actions: [setLicenseStatus('active')],
       route: ['License'],
     });
-    await pressControl('Enter another key');
+    await pressButtons('Enter another key');
 
     fillField('New license key', LICENSES.otherCompany.key);
-    await pressControl('Activate');
+    await pressButtons('Activate');
 
     expect(getLicense().key).toBe('TESTOTHER');
   });
@@ -226,8 +225,8 @@ describe('the license', () => {
       route: ['License'],
     });
 
-    await pressControl('Remove');
-    await pressControl('Remove');
+    await pressButtons('Remove');
+    await pressButtons('Remove');
 
     expect(getLicense().status).toBe('none');
   });

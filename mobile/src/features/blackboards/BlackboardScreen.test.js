@@ -9,8 +9,11 @@ import {createFakeServices} from '../../../../test/fakes/createFakeServices.js';
 import {
   openItemBlackboard,
   openStationBlackboard,
-  pressControls,
 } from '../../../../test/helpers/blackboardScreens.js';
+import {
+  pressButtons,
+  pressControls,
+} from '../../../../test/helpers/controls.js';
 import {advanceTime} from '../../../../test/helpers/renderApp.js';
 
 const BLACK_BOARD_EDITS = {
@@ -27,7 +30,7 @@ describe('templates', () => {
     const app = await openItemBlackboard();
 
     await pressControls('radio', 'Whiteboard');
-    await pressControls('button', 'Use this blackboard');
+    await pressButtons('Use this blackboard');
 
     expect(getItem(app).blackboardTemplateId).toBe('whiteboard');
   });
@@ -36,7 +39,7 @@ describe('templates', () => {
     await openItemBlackboard({item: {blackboardEdits: BLACK_BOARD_EDITS}});
 
     await pressControls('radio', 'Whiteboard');
-    await pressControls('button', 'Use this blackboard');
+    await pressButtons('Use this blackboard');
 
     expect(
       screen.getByText('Your changes to “Sketch left” will be lost.'),
@@ -49,7 +52,7 @@ describe('templates', () => {
     });
 
     await pressControls('radio', 'Whiteboard', 'Sketch left');
-    await pressControls('button', 'Use this blackboard');
+    await pressButtons('Use this blackboard');
 
     expect(getItem(app).blackboardEdits).toEqual(BLACK_BOARD_EDITS);
   });
@@ -57,7 +60,7 @@ describe('templates', () => {
   test('opens the sketch picker for the item', async () => {
     const {navigationRef} = await openItemBlackboard();
 
-    await pressControls('button', 'Choose sketch');
+    await pressButtons('Choose sketch');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'SketchPicker',
@@ -72,7 +75,7 @@ describe('templates', () => {
       .mockRejectedValueOnce(new Error('Font file is unreadable'));
     await openItemBlackboard({services});
 
-    await pressControls('button', 'Retry');
+    await pressButtons('Retry');
 
     expect(screen.getByRole('radio', {name: 'Sketch left'})).toBeChecked();
   });
@@ -86,7 +89,7 @@ describe('editor', () => {
   }
 
   async function saveEdits(app) {
-    await pressControls('button', 'Save layout');
+    await pressButtons('Save layout');
     return getItem(app).blackboardEdits;
   }
 
@@ -122,7 +125,7 @@ describe('editor', () => {
     const app = await openEditor();
     await pressControls('radio', 'Black', 'Orange text');
 
-    await pressControls('button', 'Undo');
+    await pressButtons('Undo');
 
     expect(await saveEdits(app)).toEqual(BLACK_BOARD_EDITS);
   });
@@ -130,7 +133,7 @@ describe('editor', () => {
   test('resets saved edits', async () => {
     const app = await openEditor({blackboardEdits: BLACK_BOARD_EDITS});
 
-    await pressControls('button', 'Reset');
+    await pressButtons('Reset');
 
     expect(await saveEdits(app)).toBeNull();
   });
@@ -139,7 +142,7 @@ describe('editor', () => {
     await openEditor();
     await pressControls('radio', 'Black');
 
-    await pressControls('button', 'Back');
+    await pressButtons('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -170,10 +173,10 @@ describe('station', () => {
 
   test('stores a choice of at most 8 items', async () => {
     const {store} = await openStationBlackboard({itemCount: 10});
-    await pressControls('button', 'Choose items');
+    await pressButtons('Choose items');
 
     await pressControls('checkbox', 't1', 't9', 't10');
-    await pressControls('button', 'Save');
+    await pressButtons('Save');
 
     expect(store.getState().workTypes.culvert.stationItemIds.join()).toBe(
       't2,t3,t4,t5,t6,t7,t8,t9',

@@ -6,11 +6,10 @@ import {
 
 import {createFakeServices} from '../../../../test/fakes/createFakeServices.js';
 import {
-  getButton,
-  pressButtons,
   renderCamera,
   setWindowOrientation,
 } from '../../../../test/helpers/cameraScreen.js';
+import {getButton, pressButtons} from '../../../../test/helpers/controls.js';
 import {advanceTime} from '../../../../test/helpers/renderApp.js';
 
 const FRAME_SIZE = {width: 390, height: 520};
@@ -261,6 +260,15 @@ describe('the board', () => {
 
     expect(getItem().points[0].actualValue).toBe('503');
     expect(screen.getByText('Pass +3')).toBeOnTheScreen();
+  });
+
+  test('offers to undo an overwritten actual value', async () => {
+    const {getItem} = await renderCamera();
+    await pressButtons('Blackboard tools', 'Values', '5', '0', '3', 'Done');
+
+    await pressButtons('Undo');
+
+    expect(getItem().points[0].actualValue).toBe('496');
   });
 
   test("keeps manual text in the photo's snapshot after the text changes", async () => {

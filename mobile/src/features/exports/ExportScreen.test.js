@@ -7,11 +7,11 @@ import {
 } from '../../../../test/helpers/accountActions.js';
 import {buildProjectData} from '../../../../test/helpers/builders.js';
 import {
-  pressButton,
-  pressControl,
-  renderProject,
-} from '../../../../test/helpers/exportScreens.js';
-import {simulateLargePhotos} from '../../../../test/helpers/projectFiles.js';
+  pressButtons,
+  pressControls,
+} from '../../../../test/helpers/controls.js';
+import {renderProject} from '../../../../test/helpers/exportScreens.js';
+import {simulateLargePhotos} from '../../../../test/helpers/photoFiles.js';
 import {advanceTime} from '../../../../test/helpers/renderApp.js';
 import {buildPhotographedProject} from '../../../../test/helpers/transferPackages.js';
 import {exportJobStarted} from '../../store/exportJobs/exportJobsSlice.js';
@@ -36,12 +36,12 @@ beforeAll(async () => {
 async function renderExportTab(tabName, actions) {
   const route = ['Project', {projectId, screen: 'Export'}];
   app = await renderProject(project, {route, actions});
-  await pressControl(app, 'tab', tabName);
+  await pressControls('tab', tabName);
 }
 
 async function startFirstUpload() {
-  await pressButton(app, 'Upload to Sokuten Office');
-  await pressButton(app, 'Upload');
+  await pressButtons('Upload to Sokuten Office');
+  await pressButtons('Upload');
 }
 
 describe('CSV', () => {
@@ -49,7 +49,7 @@ describe('CSV', () => {
     await renderExportTab('CSV');
     expect(screen.getByText('3 rows')).toBeOnTheScreen();
 
-    await pressButton(app, 'Clear Subbase course');
+    await pressButtons('Clear Subbase course');
 
     expect(screen.getByText('0 rows')).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('CSV', () => {
   test('cannot export without an item', async () => {
     await renderExportTab('CSV');
 
-    await pressControl(app, 'checkbox', 'Whole project');
+    await pressControls('checkbox', 'Whole project');
 
     expect(screen.getByRole('button', {name: 'Export CSV'})).toBeDisabled();
   });
@@ -65,8 +65,8 @@ describe('CSV', () => {
   test('shares only the chosen items', async () => {
     await renderExportTab('CSV');
 
-    await pressControl(app, 'checkbox', 'Width w');
-    await pressButton(app, 'Export CSV');
+    await pressControls('checkbox', 'Width w');
+    await pressButtons('Export CSV');
 
     const [{bytes}] = app.services.sharing.sharedFiles;
     const [, ...dataRows] = decodeUtf8(bytes).trim().split('\r\n');
@@ -77,8 +77,8 @@ describe('CSV', () => {
     const emptyProject = buildProjectData({project: {name: 'Drainage'}});
     await renderExportTab('CSV', [projectDataStored(emptyProject)]);
 
-    await pressButton(app, 'Change project');
-    await pressControl(app, 'radio', 'Drainage');
+    await pressButtons('Change project');
+    await pressControls('radio', 'Drainage');
 
     expect(
       screen.getByRole('heading', {name: 'Nothing to export yet'}),
@@ -97,8 +97,8 @@ describe('Send to PC', () => {
   test('asks a signed-out user to sign in before an upload', async () => {
     await renderExportTab('Send to PC', [setLicenseStatus('active')]);
 
-    await pressControl(app, 'radio', 'Sokuten Office');
-    await pressButton(app, 'Sign in to upload');
+    await pressControls('radio', 'Sokuten Office');
+    await pressButtons('Sign in to upload');
 
     expect(app.navigationRef.getCurrentRoute().name).toBe('Welcome');
   });
@@ -106,7 +106,7 @@ describe('Send to PC', () => {
   test('says who can see the transfer before the first upload', async () => {
     await renderExportTab('Send to PC', [signInAs('engineer')]);
 
-    await pressButton(app, 'Upload to Sokuten Office');
+    await pressButtons('Upload to Sokuten Office');
 
     expect(
       screen.getByText(/every account that holds your license key/),
@@ -117,9 +117,9 @@ describe('Send to PC', () => {
   test('does not repeat that notice', async () => {
     await renderExportTab('Send to PC', [signInAs('engineer')]);
     await startFirstUpload();
-    await pressButton(app, 'Done');
+    await pressButtons('Done');
 
-    await pressButton(app, 'Upload to Sokuten Office');
+    await pressButtons('Upload to Sokuten Office');
 
     expect(app.services.api.uploads).toHaveLength(2);
   });
@@ -147,7 +147,7 @@ describe('Send to PC', () => {
     app.services.api.delayMs = 5_000;
     await startFirstUpload();
 
-    await pressButton(app, 'Cancel');
+    await pressButtons('Cancel');
     await advanceTime(5_000);
 
     expect(app.services.api.uploads).toHaveLength(0);
@@ -163,6 +163,17 @@ describe('Send to PC', () => {
     expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
   });
 
+  test('offers to sign in again when the session ends during an upload', async () => {
+    await renderExportTab('Send to PC', [signInAs('engineer')]);
+    app.services.api.failure = 'unauthorized';
+
+    await startFirstUpload();
+
+    expect(
+      screen.getByRole('button', {name: 'Sign in to upload'}),
+    ).toBeOnTheScreen();
+  });
+
   test('warns about a photo that the check before the export finds altered', async () => {
     const [photo] = listPhotos(project.projectData);
     app = await renderProject(project, {
@@ -175,7 +186,7 @@ describe('Send to PC', () => {
       'edited',
     );
 
-    await pressButton(app, 'Create zip file');
+    await pressButtons('Create zip file');
 
     expect(screen.getByText('1 photo is altered')).toBeOnTheScreen();
   });
@@ -186,11 +197,11 @@ describe('History', () => {
     await renderExportTab('Send to PC', [signInAs('engineer')]);
     app.services.api.failure = 'offline';
     await startFirstUpload();
-    await pressControl(app, 'tab', 'History');
+    await pressControls('tab', 'History');
     app.services.api.failure = null;
 
-    await pressButton(app, 'Retry Sokuten Office');
-    await pressButton(app, 'Done');
+    await pressButtons('Retry Sokuten Office');
+    await pressButtons('Done');
 
     expect(screen.getByText('Done')).toBeOnTheScreen();
     expect(screen.queryByText('Failed')).toBeNull();
@@ -204,13 +215,13 @@ describe('History', () => {
     async (sharedCount, expectedStatus) => {
       await renderExportTab('Send to PC', [setLicenseStatus('active')]);
       simulateLargePhotos(app.services.fileSystem);
-      await pressButton(app, 'Create zip file');
+      await pressButtons('Create zip file');
 
       for (let partNumber = 1; partNumber <= sharedCount; partNumber += 1) {
-        await pressButton(app, `Share part ${partNumber} of 3`);
+        await pressButtons(`Share part ${partNumber} of 3`);
       }
-      await pressButton(app, 'Close');
-      await pressControl(app, 'tab', 'History');
+      await pressButtons('Close');
+      await pressControls('tab', 'History');
 
       expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
     },

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {setLicenseStatus} from '../../../../test/helpers/accountActions.js';
+import {getButton} from '../../../../test/helpers/controls.js';
 import {
   alterPhotoFile,
   buildProjectWithFiles,
@@ -12,7 +13,6 @@ const LICENSED = {actions: [setLicenseStatus('active')]};
 
 // Points No.0, No.1 and No.2, of which the last fails.
 const buildProject = () => buildProjectWithFiles({project: {id: projectId}});
-const getButton = name => screen.getByRole('button', {name});
 
 const route = ['Album', {projectId}];
 

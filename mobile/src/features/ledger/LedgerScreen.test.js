@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {buildProjectData} from '../../../../test/helpers/builders.js';
 import {buildLargeProjectData} from '../../../../test/helpers/buildLargeProjectData.js';
 import {buildJpeg} from '../../../../test/helpers/buildSavedPhoto.js';
+import {getButton} from '../../../../test/helpers/controls.js';
 import {
   alterPhotoFile,
   buildProjectWithFiles,
@@ -14,7 +15,6 @@ const projectId = 'road';
 
 // Points No.0, No.1 and No.2, of which the last fails.
 const buildProject = () => buildProjectWithFiles({project: {id: projectId}});
-const getButton = name => screen.getByRole('button', {name});
 
 function renderLedger(project) {
   return renderApp({

@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {setLicenseStatus} from '../../../../test/helpers/accountActions.js';
+import {getButton} from '../../../../test/helpers/controls.js';
 import {
   alterPhotoFile,
   buildProjectWithFiles,
@@ -8,13 +9,13 @@ import {
   readPhotoFile,
 } from '../../../../test/helpers/photoFiles.js';
 import {renderApp} from '../../../../test/helpers/renderApp.js';
+import {deletePhotos} from '../../store/projects/deletionThunks.js';
 
 const projectId = 'road';
 const LICENSED = {actions: [setLicenseStatus('active')]};
 
 // Points No.0, No.1 and No.2, of which the last fails.
 const buildProject = () => buildProjectWithFiles({project: {id: projectId}});
-const getButton = name => screen.getByRole('button', {name});
 
 function renderFirstPhoto(project, options) {
   return renderApp({
@@ -153,7 +154,18 @@ test('shows the next photo after a deletion', async () => {
   await user.press(getButton('Delete photo'));
   await user.press(getButton('Delete'));
 
-  expect(await screen.findByText('1 / 2')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
+});
+
+test('closes when its photo was deleted on another screen', async () => {
+  const project = await buildProject();
+  const {navigationRef, store} = await renderFirstPhoto(project);
+  act(() => navigationRef.navigate('About'));
+  await act(() => store.dispatch(deletePhotos([project.photos[0]])));
+
+  await act(async () => navigationRef.goBack());
+
+  expect(navigationRef.getCurrentRoute().name).toBe('ProjectList');
 });
 
 test('marks a photo representative without changing its bytes', async () => {

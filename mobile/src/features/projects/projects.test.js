@@ -2,8 +2,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {addPointPhotoRecords} from '../../../../test/helpers/addPhotoRecords.js';
 import {buildProjectData} from '../../../../test/helpers/builders.js';
+import {pressButtons} from '../../../../test/helpers/controls.js';
 import {enterActualValue} from '../../../../test/helpers/pointActions.js';
-import {renderApp} from '../../../../test/helpers/renderApp.js';
+import {advanceTime, renderApp} from '../../../../test/helpers/renderApp.js';
 import {addProject} from '../../store/projects/creationThunks.js';
 import {selectProjectItems} from '../../store/projects/projectSelectors.js';
 import {updateRecoveryFiles} from '../../store/recovery/recoveryThunks.js';
@@ -25,12 +26,6 @@ addPointPhotoRecords(projectData);
 const projectId = projectData.project.id;
 const [width] = projectData.items;
 
-async function pressButtons(user, ...names) {
-  for (const name of names) {
-    await user.press(screen.getByRole('button', {name}));
-  }
-}
-
 describe('project list', () => {
   test('shows the progress of a project', async () => {
     await renderApp({projectData});
@@ -44,14 +39,32 @@ describe('project list', () => {
     ['sheet', {name: 'Sheet', params: {pointId: width.points[2].id}}],
     ['station', {name: 'Station', params: {stationLabel: 'No.2'}}],
   ])('continues at the last point of a %s', async (mode, expectedRoute) => {
-    const {navigationRef, user} = await renderApp({
+    const {navigationRef} = await renderApp({
       projectData,
       actions: [enterActualValue(width.points[2], '501', mode)],
     });
 
-    await pressButtons(user, 'Continue');
+    await pressButtons('Continue');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
+  });
+
+  test('opens the project once on a double tap of Continue', async () => {
+    const {navigationRef} = await renderApp({
+      projectData,
+      actions: [enterActualValue(width.points[2], '501')],
+    });
+    const continueButton = screen.getByRole('button', {name: 'Continue'});
+
+    fireEvent.press(continueButton);
+    fireEvent.press(continueButton);
+    await advanceTime();
+
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      {name: 'ProjectList'},
+      {name: 'Project'},
+      {name: 'Sheet'},
+    ]);
   });
 
   test('finds a project by full-width text', async () => {
@@ -64,23 +77,35 @@ describe('project list', () => {
   });
 
   test('names the photos before it deletes a project', async () => {
-    const {user} = await renderApp({projectData});
+    await renderApp({projectData});
 
-    await pressButtons(user, 'Actions for Road Repair', 'Delete project');
+    await pressButtons('Actions for Road Repair', 'Delete project');
 
     expect(
       screen.getByText('Delete “Road Repair” and its 3 photos?'),
     ).toBeOnTheScreen();
   });
 
+  test('warns before it deletes a project that changed since its backup', async () => {
+    await renderApp({
+      projectData: buildProjectData({
+        project: {lastBackedUpAt: '2020-01-01T00:00:00.000Z'},
+      }),
+    });
+
+    await pressButtons('Actions for Road Repair', 'Delete project');
+
+    expect(screen.getByText(/has changed since then/)).toBeOnTheScreen();
+  });
+
   test('neither lists a deleted project nor offers to restore it', async () => {
-    const {user} = await renderApp({
+    await renderApp({
       projectData,
       actions: [updateRecoveryFiles([projectId])],
     });
 
-    await pressButtons(user, 'Actions for Road Repair', 'Delete project');
-    await pressButtons(user, 'Delete');
+    await pressButtons('Actions for Road Repair', 'Delete project');
+    await pressButtons('Delete');
 
     await screen.findByText('Create your first project');
     expect(screen.queryByText(/Road Repair/)).toBeNull();
@@ -96,9 +121,9 @@ describe('project screen', () => {
     ['Failed 1', 'failed'],
     ['Photos 3', 'unphotographed'],
   ])('opens from the tile %s the %s points', async (tileLabel, filter) => {
-    const {navigationRef, user} = await renderProject();
+    const {navigationRef} = await renderProject();
 
-    await pressButtons(user, tileLabel);
+    await pressButtons(tileLabel);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'Todo',
@@ -113,10 +138,10 @@ describe('project screen', () => {
   });
 
   test('reorders items', async () => {
-    const {store, user} = await renderProject();
+    const {store} = await renderProject();
 
-    await pressButtons(user, 'Actions for Width w', 'Reorder items');
-    await pressButtons(user, 'Move Width w down');
+    await pressButtons('Actions for Width w', 'Reorder items');
+    await pressButtons('Move Width w down');
 
     expect(selectProjectItems(store.getState(), projectId)).toMatchObject([
       {name: 'Thickness t'},
@@ -125,10 +150,10 @@ describe('project screen', () => {
   });
 
   test('shows the empty state after its only work type is deleted', async () => {
-    const {user} = await renderProject();
+    await renderProject();
 
-    await pressButtons(user, 'Actions for Subbase course', 'Delete work type');
-    await pressButtons(user, 'Delete');
+    await pressButtons('Actions for Subbase course', 'Delete work type');
+    await pressButtons('Delete');
 
     expect(await screen.findByText('Add the first work type')).toBeVisible();
   });

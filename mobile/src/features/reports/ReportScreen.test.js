@@ -2,7 +2,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../test/helpers/builders.js';
 import {buildPointsWithDifferences} from '../../../../test/helpers/buildReport.js';
-import {advanceTime, renderApp} from '../../../../test/helpers/renderApp.js';
+import {pressButtons} from '../../../../test/helpers/controls.js';
+import {renderApp} from '../../../../test/helpers/renderApp.js';
 
 function buildItemFields(name, differences, fields) {
   return {
@@ -31,20 +32,13 @@ async function openReportTab(projectData = buildProjectData(ROAD_PROJECT)) {
     route: ['Project', {projectId: projectData.project.id, screen: 'Report'}],
   });
 
-  async function pressButton(name) {
-    await app.user.press(screen.getByRole('button', {name}));
-    await advanceTime(10);
-  }
-
-  return {...app, pressButton, projectData};
+  return {...app, projectData};
 }
 
 test('leads to measuring while the project has no points', async () => {
-  const {navigationRef, pressButton} = await openReportTab(
-    buildProjectData({items: [{}]}),
-  );
+  const {navigationRef} = await openReportTab(buildProjectData({items: [{}]}));
 
-  await pressButton('Start measuring');
+  await pressButtons('Start measuring');
 
   expect(navigationRef.getCurrentRoute().name).toBe('Measure');
 });
@@ -90,9 +84,9 @@ test('opens on the item that was measured last', async () => {
 });
 
 test('shows the table of the chosen item', async () => {
-  const {pressButton, user} = await openReportTab();
+  const {user} = await openReportTab();
 
-  await pressButton('Choose item');
+  await pressButtons('Choose item');
   await user.press(screen.getByRole('radio', {name: 'Thickness t'}));
 
   expect(
@@ -101,9 +95,9 @@ test('shows the table of the chosen item', async () => {
 });
 
 test('marks the items that have failed points', async () => {
-  const {pressButton} = await openReportTab();
+  await openReportTab();
 
-  await pressButton('Choose item');
+  await pressButtons('Choose item');
 
   expect(screen.getByRole('radio', {name: 'Thickness t'})).toHaveTextContent(
     /1 failed/,
@@ -121,10 +115,10 @@ test('heads the columns with the units of the values and of the difference', asy
 });
 
 test('opens the sheet at the point of a row', async () => {
-  const {navigationRef, pressButton, projectData} = await openReportTab();
+  const {navigationRef, projectData} = await openReportTab();
   const [item] = projectData.items;
 
-  await pressButton(/^No\.2:/);
+  await pressButtons(/^No\.2:/);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Sheet',
@@ -137,10 +131,10 @@ test.each([
   ['This work type', ['Width w', 'Thickness t']],
   ['Whole project', ['Width w', 'Thickness t', 'Height h']],
 ])('puts "%s" into the PDF', async (scopeTitle, expected) => {
-  const {pressButton, services} = await openReportTab();
+  const {services} = await openReportTab();
 
-  await pressButton('Share PDF');
-  await pressButton(scopeTitle);
+  await pressButtons('Share PDF');
+  await pressButtons(scopeTitle);
 
   expect(
     services.printer.jobs[0].html.match(/Width w|Thickness t|Height h/g),
@@ -148,11 +142,9 @@ test.each([
 });
 
 test('shares the workbook of the only item without asking for a scope', async () => {
-  const {pressButton, services} = await openReportTab(
-    buildProjectData({items: [WIDTH]}),
-  );
+  const {services} = await openReportTab(buildProjectData({items: [WIDTH]}));
 
-  await pressButton('Share Excel');
+  await pressButtons('Share Excel');
 
   expect(services.sharing.sharedFiles[0].name).toMatch(
     /^Subbase course Width w As-Built Control Chart [\d-]{10}\.xlsx$/,
@@ -173,13 +165,13 @@ test("embeds the user's own sketch in the PDF", async () => {
     ...buildProjectData({items: [{...WIDTH, sketchId: sketch.id}]}),
     sketches: [sketch],
   };
-  const {pressButton, services} = await openReportTab(projectData);
+  const {services} = await openReportTab(projectData);
   await services.fileSystem.writeFile(
     services.fileSystem.getDocumentUri(sketch.imageUri),
     'JPEG',
   );
 
-  await pressButton('Share PDF');
+  await pressButtons('Share PDF');
 
   expect(services.printer.jobs[0].html).toContain(
     `data:image/jpeg;base64,${btoa('JPEG')}`,
@@ -187,9 +179,9 @@ test("embeds the user's own sketch in the PDF", async () => {
 });
 
 test('opens the print dialog for the shown item', async () => {
-  const {pressButton, services} = await openReportTab();
+  const {services} = await openReportTab();
 
-  await pressButton('Print this item');
+  await pressButtons('Print this item');
 
   expect(services.printer.dialogs).toEqual([
     {uri: expect.stringContaining('Width'), orientation: 'landscape'},
@@ -197,13 +189,13 @@ test('opens the print dialog for the shown item', async () => {
 });
 
 test('offers a long report as several files', async () => {
-  const {pressButton, services} = await openReportTab(
+  const {services} = await openReportTab(
     buildProjectData({items: Array(101).fill(WIDTH)}),
   );
-  await pressButton('Share PDF');
-  await pressButton('This work type');
+  await pressButtons('Share PDF');
+  await pressButtons('This work type');
 
-  await pressButton(/\(2-2\)\.pdf/);
+  await pressButtons(/\(2-2\)\.pdf/);
 
   expect(services.sharing.sharedFiles).toMatchObject([
     {name: expect.stringMatching(/\(2-2\)\.pdf$/)},
@@ -211,32 +203,28 @@ test('offers a long report as several files', async () => {
 });
 
 test('shares nothing after Cancel', async () => {
-  const {pressButton, services} = await openReportTab(
-    buildProjectData({items: [WIDTH]}),
-  );
+  const {services} = await openReportTab(buildProjectData({items: [WIDTH]}));
   const {printToPdf} = services.printer;
   let finishPrinting;
   services.printer.printToPdf = job =>
     new Promise(resolve => {
       finishPrinting = () => resolve(printToPdf(job));
     });
-  await pressButton('Share PDF');
+  await pressButtons('Share PDF');
 
-  await pressButton('Cancel');
+  await pressButtons('Cancel');
   await act(async () => finishPrinting());
 
   expect(services.sharing.sharedFiles).toEqual([]);
 });
 
 test('says so when the PDF cannot be written', async () => {
-  const {pressButton, services} = await openReportTab(
-    buildProjectData({items: [WIDTH]}),
-  );
+  const {services} = await openReportTab(buildProjectData({items: [WIDTH]}));
   services.printer.printToPdf = jest
     .fn()
     .mockRejectedValue(new Error('ENOSPC'));
 
-  await pressButton('Share PDF');
+  await pressButtons('Share PDF');
 
   expect(screen.getByText(/That did not work/)).toBeOnTheScreen();
 });

@@ -2,7 +2,11 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {LOGINS} from '../../../../dev/logins.js';
 import {signInAs} from '../../../../test/helpers/accountActions.js';
-import {advanceTime, renderApp} from '../../../../test/helpers/renderApp.js';
+import {
+  pressButtons,
+  pressControls,
+} from '../../../../test/helpers/controls.js';
+import {renderApp} from '../../../../test/helpers/renderApp.js';
 
 let app;
 
@@ -12,49 +16,44 @@ beforeEach(async () => {
 
 const getSettings = () => app.store.getState().settings;
 
-async function pressControl(name, role = 'button') {
-  await app.user.press(screen.getByRole(role, {name}));
-  await advanceTime();
-}
-
 async function deleteAccount(password) {
-  await pressControl('Delete account');
+  await pressButtons('Delete account');
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await pressControl('Delete my account');
+  await pressButtons('Delete my account');
 }
 
 test('changes the default resolution', async () => {
-  await pressControl('Default resolution');
+  await pressButtons('Default resolution');
 
-  await pressControl('CALS 3 MP', 'radio');
+  await pressControls('radio', 'CALS 3 MP');
 
   expect(getSettings().defaultResolutionId).toBe('cals-3');
 });
 
 test('turns location on', async () => {
-  await pressControl(/location/i, 'switch');
+  await pressControls('switch', /location/i);
 
   expect(screen.getByRole('switch', {name: /location/i})).toBeChecked();
 });
 
 test('changes the theme', async () => {
-  await pressControl('Daylight', 'radio');
+  await pressControls('radio', 'Daylight');
 
   expect(getSettings().theme).toBe('daylight');
 });
 
 test('changes the language at once', async () => {
-  await pressControl('Language');
+  await pressButtons('Language');
 
-  await pressControl('日本語', 'radio');
+  await pressControls('radio', '日本語');
 
   expect(screen.getByRole('heading', {name: '設定'})).toBeOnTheScreen();
 });
 
 test('signs out after a confirmation', async () => {
-  await pressControl('Sign out');
+  await pressButtons('Sign out');
 
-  await pressControl('Sign out');
+  await pressButtons('Sign out');
 
   expect(screen.getByText('Not signed in')).toBeOnTheScreen();
 });
@@ -72,7 +71,7 @@ test('refuses to delete the account with a wrong password', async () => {
 });
 
 test('says in About that the tamper check is not certified', async () => {
-  await pressControl('About Sokuten');
+  await pressButtons('About Sokuten');
 
   expect(screen.getByText(/not certified by J-COMSIA/)).toBeOnTheScreen();
 });

@@ -4,7 +4,8 @@ import {createFakeServices} from '../../../../test/fakes/createFakeServices.js';
 import {signInAs} from '../../../../test/helpers/accountActions.js';
 import {buildProjectData} from '../../../../test/helpers/builders.js';
 import {buildJpeg} from '../../../../test/helpers/buildSavedPhoto.js';
-import {advanceTime, renderApp} from '../../../../test/helpers/renderApp.js';
+import {pressButtons} from '../../../../test/helpers/controls.js';
+import {renderApp} from '../../../../test/helpers/renderApp.js';
 import {signOutUser} from '../../store/account/accountThunks.js';
 import {loadSketchGraphic} from '../../store/sketches/loadSketchGraphic.js';
 import {
@@ -25,13 +26,6 @@ async function openPicker(options) {
     route: ['SketchPicker', {itemId: ITEM_ID}],
     ...options,
   });
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    await app.user.press(screen.getByRole('button', {name}));
-    await advanceTime();
-  }
 }
 
 function getAttachedSketch() {
@@ -238,6 +232,12 @@ describe('with the user’s own sketch attached', () => {
     await pressButtons('Remove');
 
     expect(getAttachedSketch()).toBeUndefined();
+  });
+
+  test('ignores Undo of a removal once the sketch is deleted', async () => {
+    await pressButtons('Remove', 'Manhole', 'Delete', 'Delete', 'Undo');
+
+    expect(app.store.getState().items[ITEM_ID].sketchId).toBeNull();
   });
 
   test('reuses it', async () => {

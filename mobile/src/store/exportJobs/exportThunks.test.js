@@ -7,7 +7,7 @@ import {
   createServicesWithFiles,
   listFileUris,
   simulateLargePhotos,
-} from '../../../../test/helpers/projectFiles.js';
+} from '../../../../test/helpers/photoFiles.js';
 import {
   buildPhotographedProject,
   createBytesReader,

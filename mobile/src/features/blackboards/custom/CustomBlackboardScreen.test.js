@@ -5,8 +5,8 @@ import {buildCustomTemplate} from '../../../../../test/helpers/blackboards.js';
 import {
   openItemBlackboard,
   openStationBlackboard,
-  pressControls,
 } from '../../../../../test/helpers/blackboardScreens.js';
+import {pressButtons} from '../../../../../test/helpers/controls.js';
 import {
   customBlackboardStored,
   selectCustomBlackboards,
@@ -28,11 +28,11 @@ function openWithStoredTemplate(licenseStatus) {
 
 async function submitName(label, name) {
   fireEvent.changeText(screen.getByLabelText(label), name);
-  await pressControls('button', 'Save');
+  await pressButtons('Save');
 }
 
 async function saveNewTemplate(name) {
-  await pressControls('button', 'Save blackboard');
+  await pressButtons('Save blackboard');
   await submitName('Blackboard name', name);
 }
 
@@ -41,10 +41,9 @@ describe('a new custom blackboard', () => {
 
   test('is built from a blank board', async () => {
     const app = await openItemBlackboard({actions});
-    await pressControls('button', 'Custom blackboard', 'Start blank');
+    await pressButtons('Custom blackboard', 'Start blank');
 
-    await pressControls(
-      'button',
+    await pressButtons(
       'Add',
       'Actual',
       'Add',
@@ -69,11 +68,7 @@ describe('a new custom blackboard', () => {
 
   test('becomes the item’s blackboard', async () => {
     await openItemBlackboard({actions});
-    await pressControls(
-      'button',
-      'Custom blackboard',
-      'Start from the selected template',
-    );
+    await pressButtons('Custom blackboard', 'Start from the selected template');
 
     await saveNewTemplate('Night work');
 
@@ -83,13 +78,7 @@ describe('a new custom blackboard', () => {
   test('gets a measured value as a table column for a station', async () => {
     await openStationBlackboard({itemCount: 3, actions});
 
-    await pressControls(
-      'button',
-      'Custom blackboard',
-      'Start blank',
-      'Add',
-      'Actual',
-    );
+    await pressButtons('Custom blackboard', 'Start blank', 'Add', 'Actual');
 
     expect(screen.getByRole('switch', {name: 'Table column'})).toBeChecked();
   });
@@ -100,14 +89,14 @@ describe('a stored custom blackboard', () => {
 
   beforeEach(async () => {
     app = await openWithStoredTemplate('active');
-    await pressControls('button', 'Actions for Site board');
+    await pressButtons('Actions for Site board');
   });
 
   test('has a field renamed', async () => {
-    await pressControls('button', 'Edit fields and lines', 'Rename field');
+    await pressButtons('Edit fields and lines', 'Rename field');
 
     await submitName('Field name', 'As built');
-    await pressControls('button', 'Save blackboard');
+    await pressButtons('Save blackboard');
 
     expect(listTemplates(app)[0].fields).toContainEqual(
       expect.objectContaining({key: 'actualValue', label: 'As built'}),
@@ -115,8 +104,7 @@ describe('a stored custom blackboard', () => {
   });
 
   test('has a field removed', async () => {
-    await pressControls(
-      'button',
+    await pressButtons(
       'Edit fields and lines',
       'Date',
       'Remove “Date”',
@@ -129,8 +117,7 @@ describe('a stored custom blackboard', () => {
   });
 
   test('grows to hold a further field', async () => {
-    await pressControls(
-      'button',
+    await pressButtons(
       'Edit fields and lines',
       'Board height: increase',
       'Add',
@@ -145,7 +132,7 @@ describe('a stored custom blackboard', () => {
   });
 
   test('is renamed', async () => {
-    await pressControls('button', 'Rename');
+    await pressButtons('Rename');
 
     await submitName('Blackboard name', '夜間用');
 
@@ -153,7 +140,7 @@ describe('a stored custom blackboard', () => {
   });
 
   test('is duplicated', async () => {
-    await pressControls('button', 'Duplicate', 'Save');
+    await pressButtons('Duplicate', 'Save');
 
     expect(listTemplates(app).map(({name}) => name)).toEqual([
       'Site board copy',
@@ -162,7 +149,7 @@ describe('a stored custom blackboard', () => {
   });
 
   test('is replaced by a built-in board once deleted', async () => {
-    await pressControls('button', 'Delete', 'Delete');
+    await pressButtons('Delete', 'Delete');
 
     expect(screen.getByRole('radio', {name: 'Sketch left'})).toBeChecked();
   });

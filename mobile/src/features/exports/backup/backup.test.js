@@ -2,11 +2,11 @@ import {screen} from '@testing-library/react-native';
 
 import {setLicenseStatus} from '../../../../../test/helpers/accountActions.js';
 import {
-  pressButton,
-  pressControl,
-  renderProject,
-} from '../../../../../test/helpers/exportScreens.js';
-import {listFileUris} from '../../../../../test/helpers/projectFiles.js';
+  pressButtons,
+  pressControls,
+} from '../../../../../test/helpers/controls.js';
+import {renderProject} from '../../../../../test/helpers/exportScreens.js';
+import {listFileUris} from '../../../../../test/helpers/photoFiles.js';
 import {renderApp} from '../../../../../test/helpers/renderApp.js';
 import {
   buildPhotographedProject,
@@ -35,10 +35,10 @@ describe('Back up project', () => {
       actions: [setLicenseStatus('expired')],
     });
 
-    await pressControl(app, 'tab', 'Send to PC');
-    await pressButton(app, 'Back up project');
-    await pressButton(app, 'Create backup');
-    await pressButton(app, 'Share');
+    await pressControls('tab', 'Send to PC');
+    await pressButtons('Back up project');
+    await pressButtons('Create backup');
+    await pressButtons('Share');
 
     expect(app.services.sharing.sharedFiles[0].name).toMatch(
       /^Road Repair backup .*\.zip$/,
@@ -47,11 +47,11 @@ describe('Back up project', () => {
 
   test('sets the backup date only when the user confirms', async () => {
     app = await renderProject(project, {route: ['Backup', {projectId}]});
-    await pressButton(app, 'Create backup');
-    await pressButton(app, 'Share');
+    await pressButtons('Create backup');
+    await pressButtons('Share');
     expect(getLastBackedUpAt()).toBeNull();
 
-    await pressButton(app, 'I saved the backup');
+    await pressButtons('I saved the backup');
 
     expect(getLastBackedUpAt()).not.toBeNull();
   });
@@ -64,7 +64,7 @@ describe('Back up project', () => {
       route: ['Backup', {projectId: 'long'}],
     });
 
-    await pressButton(app, 'Create backup');
+    await pressButtons('Create backup');
 
     expect(
       screen.getByText(/^(道路)+….* backup [\d-]+\.zip$/),
@@ -74,8 +74,8 @@ describe('Back up project', () => {
   test('keeps the shared zip until the next launch', async () => {
     app = await renderProject(project, {route: ['Backup', {projectId}]});
     const {services} = app;
-    await pressButton(app, 'Create backup');
-    await pressButton(app, 'Share');
+    await pressButtons('Create backup');
+    await pressButtons('Share');
     expect(listFileUris(services.fileSystem, /\.zip$/)).toHaveLength(1);
 
     screen.unmount();
@@ -88,7 +88,7 @@ describe('Back up project', () => {
     app = await renderProject(project, {route: ['Backup', {projectId}]});
     app.services.fileSystem.freeByteCount = 5_000_000;
 
-    await pressButton(app, 'Create backup');
+    await pressButtons('Create backup');
 
     expect(screen.getByText(/Free 16 MB and try again/)).toBeOnTheScreen();
   });
@@ -100,7 +100,7 @@ describe('Restore project', () => {
       name: `${index + 1}.zip`,
       content,
     }));
-    await pressButton(app, 'Choose backup files');
+    await pressButtons('Choose backup files');
   }
 
   test('opens the restored project', async () => {
@@ -108,7 +108,7 @@ describe('Restore project', () => {
     app = await renderApp({route: ['Restore']});
 
     await restoreFiles(parts);
-    await pressButton(app, 'Open project');
+    await pressButtons('Open project');
 
     expect(
       screen.getByRole('heading', {name: 'Road Repair'}),

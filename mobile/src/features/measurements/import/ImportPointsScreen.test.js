@@ -3,10 +3,8 @@ import {Buffer} from 'node:buffer';
 import {screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
-import {
-  listPointValues,
-  pressButtons,
-} from '../../../../../test/helpers/measurementScreens.js';
+import {pressButtons} from '../../../../../test/helpers/controls.js';
+import {listPointValues} from '../../../../../test/helpers/measurementScreens.js';
 import {renderApp} from '../../../../../test/helpers/renderApp.js';
 
 const workTypeId = 'subbase';
@@ -27,7 +25,7 @@ function renderImport() {
 async function pasteTable(text) {
   const app = await renderImport();
   app.services.clipboard.text = text;
-  await pressButtons(app.user, 'Paste cells');
+  await pressButtons('Paste cells');
   return app;
 }
 
@@ -39,20 +37,20 @@ test.each([
   ['UTF-8', Buffer.from(FILE_TEXT)],
   ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${FILE_TEXT}`)],
 ])('imports ３．２００ from a file in %s as 3.200', async (_, bytes) => {
-  const {user, services, store} = await renderImport();
+  const {services, store} = await renderImport();
   services.documentPicker.nextFiles = [
     {name: '設計値.csv', content: new Uint8Array(bytes)},
   ];
 
-  await pressButtons(user, 'Open CSV file', 'Import');
+  await pressButtons('Open CSV file', 'Import');
 
   expect(listDesignValues(store, 'width')).toEqual(['3.200']);
 });
 
 test('matches pasted columns to items by name', async () => {
-  const {user, store} = await pasteTable('測点\t厚さ\t幅\nNo.0\t200\t7.000');
+  const {store} = await pasteTable('測点\t厚さ\t幅\nNo.0\t200\t7.000');
 
-  await pressButtons(user, 'Import');
+  await pressButtons('Import');
 
   expect(listDesignValues(store, 'thickness')).toEqual(['200']);
   expect(listDesignValues(store, 'width')).toEqual(['7.000']);
@@ -61,9 +59,9 @@ test('matches pasted columns to items by name', async () => {
 test('imports a column into the item that the user chooses', async () => {
   const {user, store} = await pasteTable('Point\tDepth\nNo.0\t200');
 
-  await pressButtons(user, 'Depth');
+  await pressButtons('Depth');
   await user.press(screen.getByRole('radio', {name: '厚さ t'}));
-  await pressButtons(user, 'Import');
+  await pressButtons('Import');
 
   expect(listDesignValues(store, 'thickness')).toEqual(['200']);
 });

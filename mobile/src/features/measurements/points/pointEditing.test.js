@@ -4,10 +4,10 @@ import {
   buildPhoto,
   buildProjectData,
 } from '../../../../../test/helpers/builders.js';
+import {pressButtons} from '../../../../../test/helpers/controls.js';
 import {
   getActiveCell,
   listPointValues,
-  pressButtons,
 } from '../../../../../test/helpers/measurementScreens.js';
 import {advanceTime, renderApp} from '../../../../../test/helpers/renderApp.js';
 import {photoAdded} from '../../../store/projects/itemsSlice.js';
@@ -45,27 +45,27 @@ describe('generating', () => {
   const route = ['GeneratePoints', {workTypeId}];
 
   test('adds the series to every item of the work type', async () => {
-    const {user, store} = await renderPoints({points: [], route});
+    const {store} = await renderPoints({points: [], route});
 
     await replaceText('Step', '10');
-    await pressButtons(user, 'Add 6 points');
+    await pressButtons('Add 6 points');
 
     expect(listLabels(store, 'thickness')).toEqual(['No.0', 'No.10', 'No.20']);
   });
 
   test('from an empty sheet returns with the keypad on the first design value', async () => {
-    const {user} = await renderPoints({points: []});
+    await renderPoints({points: []});
 
-    await pressButtons(user, 'Generate points', 'Add 21 points');
+    await pressButtons('Generate points', 'Add 21 points');
 
     expect(getActiveCell()).toHaveAccessibleName('No.0 · Design');
   });
 
   test('shows an inline error for a range that runs backwards', async () => {
-    const {user} = await renderPoints({route});
+    await renderPoints({route});
 
     await replaceText('From', '30');
-    await pressButtons(user, 'Add points');
+    await pressButtons('Add points');
 
     expect(screen.getByText('Use 30 or more.')).toBeVisible();
   });
@@ -83,9 +83,9 @@ describe('generating', () => {
 });
 
 test('a new point continues the labels and the design value', async () => {
-  const {user, store} = await renderPoints();
+  const {store} = await renderPoints();
 
-  await pressButtons(user, 'Points', 'Add point', 'Add point');
+  await pressButtons('Points', 'Add point', 'Add point');
 
   expect(getActiveCell()).toHaveAccessibleName('No.2 · Actual');
   expect(listDesignValues(store)).toEqual(['7000', '6500', '6500']);
@@ -93,30 +93,25 @@ test('a new point continues the labels and the design value', async () => {
 
 describe('filling a design value down', () => {
   test('copies it to the points below', async () => {
-    const {user, store} = await renderPoints();
+    const {store} = await renderPoints();
 
-    await pressButtons(user, 'Actions for No.0', 'Fill design value down');
+    await pressButtons('Actions for No.0', 'Fill design value down');
 
     expect(listDesignValues(store)).toEqual(['7000', '7000']);
   });
 
   test('can be undone', async () => {
-    const {user, store} = await renderPoints();
+    const {store} = await renderPoints();
 
-    await pressButtons(
-      user,
-      'Actions for No.0',
-      'Fill design value down',
-      'Undo',
-    );
+    await pressButtons('Actions for No.0', 'Fill design value down', 'Undo');
 
     expect(listDesignValues(store)).toEqual(['7000', '6500']);
   });
 
   test('from the keypad copies the draft and moves on to measuring', async () => {
-    const {user, store} = await renderPoints({points: [{}, {}]});
+    const {store} = await renderPoints({points: [{}, {}]});
 
-    await pressButtons(user, '8', 'Fill down');
+    await pressButtons('8', 'Fill down');
 
     expect(listDesignValues(store)).toEqual(['8', '8']);
     expect(getActiveCell()).toHaveAccessibleName('No.0 · Actual');
@@ -125,9 +120,9 @@ describe('filling a design value down', () => {
 
 describe('renaming', () => {
   async function renameLastPoint(user, label) {
-    await pressButtons(user, 'Actions for No.1', 'Rename');
+    await pressButtons('Actions for No.1', 'Rename');
     await replaceText('Point name', label);
-    await pressButtons(user, 'Save');
+    await pressButtons('Save');
   }
 
   test('renames the station in the other items too', async () => {
@@ -155,13 +150,13 @@ describe('deleting', () => {
     const [item] = projectData.items;
     const addPhoto = () =>
       photoAdded(buildPhoto({entries: [{item, point: item.points[0]}]}));
-    const {user} = await renderApp({
+    await renderApp({
       projectData,
       actions: [addPhoto(), addPhoto()],
       route: SHEET_ROUTE,
     });
 
-    await pressButtons(user, 'Actions for No.0', 'Delete point');
+    await pressButtons('Actions for No.0', 'Delete point');
 
     expect(screen.getByText('Delete No.0 and its 2 photos?')).toBeOnTheScreen();
   });
@@ -172,18 +167,18 @@ describe('deleting', () => {
   ])(
     'the active point and answering “%s” leaves %j',
     async (answer, expected) => {
-      const {user, store} = await renderPoints();
+      const {store} = await renderPoints();
 
-      await pressButtons(user, 'Actions for No.1', 'Delete point', answer);
+      await pressButtons('Actions for No.1', 'Delete point', answer);
 
       expect(listLabels(store)).toEqual(expected);
     },
   );
 
   test('the unmeasured points keeps the measured ones', async () => {
-    const {user, store} = await renderPoints();
+    const {store} = await renderPoints();
 
-    await pressButtons(user, 'Points', 'Delete unmeasured points', 'Delete');
+    await pressButtons('Points', 'Delete unmeasured points', 'Delete');
 
     expect(listLabels(store)).toEqual(['No.0']);
   });
@@ -193,12 +188,12 @@ test.each([
   ['Sort by station order', ['No.2', 'No.2+10', 'No.10']],
   ['Move No.10 down', ['No.2+10', 'No.10', 'No.2']],
 ])('“%s” gives %j', async (buttonName, expected) => {
-  const {user, store} = await renderPoints({
+  const {store} = await renderPoints({
     points: [{label: 'No.10'}, {label: 'No.2+10'}, {label: 'No.2'}],
     route: ['PointOrder', {itemId: 'width'}],
   });
 
-  await pressButtons(user, buttonName);
+  await pressButtons(buttonName);
 
   expect(listLabels(store)).toEqual(expected);
 });

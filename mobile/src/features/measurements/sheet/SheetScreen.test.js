@@ -1,13 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
+import {pressButtons} from '../../../../../test/helpers/controls.js';
 import {
   getActiveCell,
   getRow,
   listPointValues,
   loadStoreAfterKill,
   photographPoint,
-  pressButtons,
   typeValue,
 } from '../../../../../test/helpers/measurementScreens.js';
 import {advanceTime, renderApp} from '../../../../../test/helpers/renderApp.js';
@@ -44,27 +44,27 @@ function getFirstActualValue(store) {
 
 describe('typing', () => {
   test('shows the difference and the result before the value is committed', async () => {
-    const {user} = await renderSheet();
+    await renderSheet();
 
-    await typeValue(user, '496');
+    await typeValue('496');
 
     expect(getRow('No.0').getByText('−4')).toBeVisible();
     expect(getRow('No.0').getByText('Pass')).toBeVisible();
   });
 
   test('stores −0.5 from the keys ±, 0, point and 5', async () => {
-    const {user, store} = await renderSheet({point: {designValue: '0.0'}});
+    const {store} = await renderSheet({point: {designValue: '0.0'}});
 
-    await typeValue(user, '-0.5');
-    await pressButtons(user, 'Next');
+    await typeValue('-0.5');
+    await pressButtons('Next');
 
     expect(getFirstActualValue(store)).toBe('-0.5');
   });
 
   test('refuses a fifth decimal and says why', async () => {
-    const {user} = await renderSheet();
+    await renderSheet();
 
-    await typeValue(user, '.12345');
+    await typeValue('.12345');
 
     expect(getActiveCell()).toHaveTextContent('0.1234');
     expect(screen.getByText('Use 4 decimals or fewer.')).toBeVisible();
@@ -77,7 +77,7 @@ describe('typing', () => {
   });
 
   test('passes 3.150 m against 3.200 m at a minimum of −0.050 m', async () => {
-    const {user} = await renderSheet({
+    await renderSheet({
       unit: 'm',
       differenceUnit: 'm',
       standardMin: '-0.050',
@@ -85,7 +85,7 @@ describe('typing', () => {
       point: {designValue: '3.200'},
     });
 
-    await typeValue(user, '3.150');
+    await typeValue('3.150');
 
     expect(getRow('No.0').getByText('−0.050')).toBeVisible();
     expect(getRow('No.0').getByText('Pass')).toBeVisible();
@@ -112,25 +112,25 @@ describe('typing', () => {
 
 describe('Next', () => {
   test('moves down the column', async () => {
-    const {user} = await renderSheet();
+    await renderSheet();
 
-    await pressButtons(user, 'Next');
+    await pressButtons('Next');
 
     expect(getActiveCell()).toHaveAccessibleName('No.1 · Actual');
   });
 
   test('moves from the last design value to the first unmeasured point', async () => {
-    const {user} = await renderSheet();
+    await renderSheet();
 
-    await pressButtons(user, 'No.1 · Design', 'Next');
+    await pressButtons('No.1 · Design', 'Next');
 
     expect(getActiveCell()).toHaveAccessibleName('No.0 · Actual');
   });
 
   test('closes the keypad after the last actual value', async () => {
-    const {user} = await renderSheet();
+    await renderSheet();
 
-    await pressButtons(user, 'Next', 'Next');
+    await pressButtons('Next', 'Next');
 
     expect(screen.getByRole('button', {name: 'Enter values'})).toBeVisible();
   });
@@ -138,22 +138,22 @@ describe('Next', () => {
 
 describe('a draft', () => {
   test('survives the process being killed as the camera opens', async () => {
-    const {user, services, navigationRef} = await renderSheet();
+    const {services, navigationRef} = await renderSheet();
     const restartedStore = new Promise(resolve => {
       navigationRef.addListener('state', () =>
         resolve(loadStoreAfterKill(services)),
       );
     });
 
-    await typeValue(user, '496');
-    await pressButtons(user, 'Photograph point');
+    await typeValue('496');
+    await pressButtons('Photograph point');
 
     expect(getFirstActualValue(await restartedStore)).toBe('496');
   });
 
   test('survives the process being killed in the background', async () => {
-    const {user, services} = await renderSheet();
-    await typeValue(user, '496');
+    const {services} = await renderSheet();
+    await typeValue('496');
 
     await act(async () => services.device.setAppState('background'));
 
@@ -161,11 +161,11 @@ describe('a draft', () => {
   });
 
   test('can still be erased after the background stored it', async () => {
-    const {user, services, store} = await renderSheet();
-    await typeValue(user, '4');
+    const {services, store} = await renderSheet();
+    await typeValue('4');
     await act(async () => services.device.setAppState('background'));
 
-    await pressButtons(user, 'Backspace', 'Next');
+    await pressButtons('Backspace', 'Next');
 
     expect(getFirstActualValue(store)).toBeNull();
   });
@@ -173,10 +173,10 @@ describe('a draft', () => {
   test.each(['Back', 'No.1 · Design', 'Hide keypad'])(
     'is committed by “%s”',
     async buttonName => {
-      const {user, store} = await renderSheet();
-      await typeValue(user, '496');
+      const {store} = await renderSheet();
+      await typeValue('496');
 
-      await pressButtons(user, buttonName);
+      await pressButtons(buttonName);
 
       expect(getFirstActualValue(store)).toBe('496');
     },
@@ -187,23 +187,44 @@ describe('an overwritten value', () => {
   const TOAST_TIMEOUT_MS = 10_000;
 
   test.each(['Next', 'Back'])('can be undone after “%s”', async buttonName => {
-    const {user, store} = await renderSheet({point: MEASURED_POINT});
-    await typeValue(user, '503');
+    const {store} = await renderSheet({point: MEASURED_POINT});
+    await typeValue('503');
 
-    await pressButtons(user, buttonName, 'Undo');
+    await pressButtons(buttonName, 'Undo');
 
     expect(getFirstActualValue(store)).toBe('496');
   });
 
   test('can be undone from the menu after the toast has gone', async () => {
-    const {user, store} = await renderSheet({point: MEASURED_POINT});
-    await typeValue(user, '503');
-    await pressButtons(user, 'Next');
+    const {store} = await renderSheet({point: MEASURED_POINT});
+    await typeValue('503');
+    await pressButtons('Next');
     await advanceTime(TOAST_TIMEOUT_MS);
 
-    await pressButtons(user, 'More actions', 'Undo');
+    await pressButtons('More actions', 'Undo');
 
     expect(getFirstActualValue(store)).toBe('496');
+  });
+
+  test('can be undone from the menu that committed it', async () => {
+    const {store} = await renderSheet({point: MEASURED_POINT});
+    await typeValue('503');
+    await pressButtons('More actions', 'Dismiss');
+
+    await pressButtons('Undo');
+
+    expect(getFirstActualValue(store)).toBe('496');
+  });
+
+  test('is not restored over a value that was measured since', async () => {
+    const {store} = await renderSheet({point: MEASURED_POINT});
+    await typeValue('<<<');
+    await pressButtons('Next', 'No.0 · Actual');
+    await typeValue('503');
+
+    await pressButtons('Next', 'Undo');
+
+    expect(getFirstActualValue(store)).toBe('503');
   });
 });
 
@@ -213,41 +234,50 @@ describe('31.50 typed for 3.150', () => {
       ...METER_ITEM,
       point: {designValue: '3.150'},
     });
-    await typeValue(app.user, '31.50');
+    await typeValue('31.50');
     return app;
   }
 
   test('is questioned before it is stored', async () => {
-    const {user, store} = await typeOutlier();
+    const {store} = await typeOutlier();
 
-    await pressButtons(user, 'Photograph point');
+    await pressButtons('Photograph point');
 
     expect(screen.getByText('Is 31.50 m right?')).toBeOnTheScreen();
     expect(getFirstActualValue(store)).toBeNull();
   });
 
   test('is stored once the user keeps it', async () => {
-    const {user, store} = await typeOutlier();
+    const {store} = await typeOutlier();
 
-    await pressButtons(user, 'Next', 'Keep 31.50');
+    await pressButtons('Next', 'Keep 31.50');
 
     expect(getFirstActualValue(store)).toBe('31.50');
   });
 
   test('is replaced by the next digit after “Type again”', async () => {
-    const {user} = await typeOutlier();
+    await typeOutlier();
 
-    await pressButtons(user, 'Next', 'Type again', '3');
+    await pressButtons('Next', 'Type again', '3');
 
     expect(getActiveCell()).toHaveTextContent('3');
   });
 
   test('can be discarded on leaving the sheet', async () => {
-    const {user, store} = await typeOutlier();
+    const {store} = await typeOutlier();
 
-    await pressButtons(user, 'Back', 'Discard');
+    await pressButtons('Back', 'Discard');
 
     expect(getFirstActualValue(store)).toBeNull();
+  });
+
+  test('is kept when the back button dismisses the question on leaving', async () => {
+    const {services, store} = await typeOutlier();
+    await pressButtons('Back');
+
+    await act(async () => services.device.pressBackButton());
+
+    expect(getFirstActualValue(store)).toBe('31.50');
   });
 });
 
@@ -255,15 +285,15 @@ describe('a photographed point', () => {
   const OUTDATED_TEXT = 'Value changed since photo';
 
   async function changeValueAfterPhoto(user) {
-    await photographPoint(user);
-    await pressButtons(user, 'No.0 · Actual');
-    await typeValue(user, '503');
+    await photographPoint();
+    await pressButtons('No.0 · Actual');
+    await typeValue('503');
   }
 
   test('is marked, and the next point is ready for typing', async () => {
-    const {user} = await renderSheet({point: MEASURED_POINT});
+    await renderSheet({point: MEASURED_POINT});
 
-    await photographPoint(user);
+    await photographPoint();
 
     expect(await getRow('No.0').findByLabelText('Photographed')).toBeVisible();
     expect(getActiveCell()).toHaveAccessibleName('No.1 · Actual');
@@ -273,7 +303,7 @@ describe('a photographed point', () => {
     const {user} = await renderSheet({point: MEASURED_POINT});
 
     await changeValueAfterPhoto(user);
-    await pressButtons(user, 'Next');
+    await pressButtons('Next');
 
     expect(getRow('No.0').getByText(OUTDATED_TEXT)).toBeVisible();
   });
@@ -282,7 +312,7 @@ describe('a photographed point', () => {
     const {user, store} = await renderSheet({point: MEASURED_POINT});
     await changeValueAfterPhoto(user);
 
-    await photographPoint(user);
+    await photographPoint();
 
     expect(getRow('No.0').queryByText(OUTDATED_TEXT)).toBeNull();
     expect(selectItem(store.getState(), itemId).photos).toHaveLength(2);

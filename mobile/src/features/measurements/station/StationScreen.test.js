@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
+import {pressButtons} from '../../../../../test/helpers/controls.js';
 import {
   getActiveCell,
   getRow,
   listPointValues,
   photographPoint,
-  pressButtons,
   typeValue,
 } from '../../../../../test/helpers/measurementScreens.js';
 import {renderApp} from '../../../../../test/helpers/renderApp.js';
@@ -42,26 +42,26 @@ test('opens at the first station left to measure', async () => {
 });
 
 test('Next moves to the next item of the station', async () => {
-  const {user} = await renderStation();
+  await renderStation();
 
-  await pressButtons(user, 'Next');
+  await pressButtons('Next');
 
   expect(getActiveCell()).toHaveAccessibleName('Width · Actual');
 });
 
 test('Next at the last item moves to the next station', async () => {
-  const {user} = await renderStation();
+  await renderStation();
 
-  await pressButtons(user, 'Next', 'Next');
+  await pressButtons('Next', 'Next');
 
   expectStation('No.2');
 });
 
 test('stepping to another station commits the draft to the one left', async () => {
-  const {user, store} = await renderStation();
-  await typeValue(user, '203');
+  const {store} = await renderStation();
+  await typeValue('203');
 
-  await pressButtons(user, 'Next station');
+  await pressButtons('Next station');
 
   expect(listPointValues(store, 'thickness', 'actualValue')).toEqual([
     '196',
@@ -73,37 +73,46 @@ test('stepping to another station commits the draft to the one left', async () =
 test('the list of stations jumps to one', async () => {
   const {user} = await renderStation();
 
-  await pressButtons(user, 'Go to station');
+  await pressButtons('Go to station');
   await user.press(screen.getByRole('radio', {name: 'No.0'}));
 
   expectStation('No.0');
 });
 
 test('after Save the next station is ready for typing', async () => {
-  const {user} = await renderStation({stationLabel: 'No.0'});
+  await renderStation({stationLabel: 'No.0'});
 
-  await photographPoint(user);
+  await photographPoint();
 
   expectStation('No.1');
   expect(getActiveCell()).toHaveAccessibleName('Thickness · Actual');
 });
 
 test('one photo marks every item of the station', async () => {
-  const {user} = await renderStation({stationLabel: 'No.2'});
+  await renderStation({stationLabel: 'No.2'});
 
-  await photographPoint(user);
+  await photographPoint();
 
   expect(screen.getAllByLabelText('Photographed')).toHaveLength(ITEMS.length);
 });
 
 test('deleting one point of a station photo keeps the photo for the other', async () => {
-  const {user} = await renderStation({stationLabel: 'No.2'});
-  await photographPoint(user);
+  await renderStation({stationLabel: 'No.2'});
+  await photographPoint();
 
-  await pressButtons(user, 'Actions for Thickness', 'Delete point', 'Delete');
+  await pressButtons('Actions for Thickness', 'Delete point', 'Delete');
 
   expect(screen.queryByLabelText('Thickness')).toBeNull();
   expect(getRow('Width').getByLabelText('Photographed')).toBeVisible();
+});
+
+test('the station that replaces a deleted one stays open once it is measured', async () => {
+  await renderStation({items: [ITEMS[0]], stationLabel: 'No.0'});
+  await pressButtons('Actions for Thickness', 'Delete point', 'Delete');
+
+  await pressButtons('Thickness · Actual', '2', 'Thickness · Design');
+
+  expectStation('No.1');
 });
 
 test.each([
@@ -114,9 +123,9 @@ test.each([
   async (itemCount, expected) => {
     await renderStation({items: Array(itemCount).fill({points: POINTS})});
 
-    expect(screen.queryAllByRole('button', {name: 'Choose'})).toHaveLength(
-      expected,
-    );
+    expect(
+      screen.queryAllByRole('button', {name: 'Choose items'}),
+    ).toHaveLength(expected);
   },
 );
 

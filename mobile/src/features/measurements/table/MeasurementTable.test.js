@@ -1,8 +1,6 @@
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
-import {
-  pressButtons,
-  typeValue,
-} from '../../../../../test/helpers/measurementScreens.js';
+import {pressButtons} from '../../../../../test/helpers/controls.js';
+import {typeValue} from '../../../../../test/helpers/measurementScreens.js';
 import {advanceTime, renderApp} from '../../../../../test/helpers/renderApp.js';
 import {JudgementBadge} from '../../../components/JudgementBadge.js';
 
@@ -34,17 +32,17 @@ function listRenderedLabels() {
 }
 
 test('a key press on a 500-point sheet renders only the active row', async () => {
-  const {user} = await renderLargeSheet(3);
+  await renderLargeSheet(3);
 
-  await typeValue(user, '7');
+  await typeValue('7');
 
   expect(listRenderedLabels()).toEqual(['No.3']);
 });
 
 test('Next renders only the row that it leaves and the row that it enters', async () => {
-  const {user} = await renderLargeSheet(3);
+  await renderLargeSheet(3);
 
-  await pressButtons(user, '7', 'Next');
+  await pressButtons('7', 'Next');
 
   expect(new Set(listRenderedLabels())).toEqual(new Set(['No.3', 'No.4']));
 });

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
+import {pressButtons} from '../../../../../test/helpers/controls.js';
 import {
   getActiveCell,
-  pressButtons,
   typeValue,
 } from '../../../../../test/helpers/measurementScreens.js';
 import {renderApp} from '../../../../../test/helpers/renderApp.js';
@@ -23,19 +23,19 @@ function renderTodo(filter) {
 }
 
 test('a row opens its sheet at its point', async () => {
-  const {user} = await renderTodo('failed');
+  await renderTodo('failed');
 
-  await pressButtons(user, FAILED_ROW_NAME);
+  await pressButtons(FAILED_ROW_NAME);
 
   expect(getActiveCell()).toHaveAccessibleName('No.1 · Actual');
 });
 
 test('a corrected point has left the list on return', async () => {
-  const {user} = await renderTodo('failed');
-  await pressButtons(user, FAILED_ROW_NAME);
-  await typeValue(user, '498');
+  await renderTodo('failed');
+  await pressButtons(FAILED_ROW_NAME);
+  await typeValue('498');
 
-  await pressButtons(user, 'Back');
+  await pressButtons('Back');
 
   expect(screen.getByText('No failed points')).toBeVisible();
 });

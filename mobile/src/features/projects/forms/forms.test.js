@@ -1,10 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
+import {getButton, pressButtons} from '../../../../../test/helpers/controls.js';
 import {listKeyNames} from '../../../../../test/helpers/keypad.js';
 import {advanceTime, renderApp} from '../../../../../test/helpers/renderApp.js';
+import {
+  sketchDeleted,
+  sketchStored,
+} from '../../../store/sketches/sketchesSlice.js';
 
-const getButton = name => screen.getByRole('button', {name});
 const listRecords = (store, tableName) =>
   Object.values(store.getState()[tableName]);
 
@@ -43,6 +47,23 @@ describe('project form', () => {
     expect(listRecords(store, 'projects')).toHaveLength(1);
   });
 
+  test('stores the picked start date', async () => {
+    const {store} = await renderProjectForm();
+    jest.setSystemTime(new Date(2027, 0, 31));
+    typeName('Road Repair');
+
+    await pressButtons(
+      'Start date',
+      'Next month',
+      '15 Feb 2027',
+      'Create project',
+    );
+
+    expect(listRecords(store, 'projects')).toMatchObject([
+      {startDate: '2027-02-15'},
+    ]);
+  });
+
   test('asks before it discards typed text', async () => {
     const {user} = await renderProjectForm();
     typeName('Road Repair');
@@ -57,21 +78,46 @@ describe('work type form', () => {
   const projectData = buildProjectData();
   const projectId = projectData.project.id;
 
-  test('adds the measured items of a picked sketch', async () => {
-    const pickedSketch = {
+  function renderWithPickedSketch() {
+    const sketch = {
       id: 'u-ditch',
       title: 'U-shaped ditch',
-      measuredItems: [
-        {name: {en: 'Elevation'}, symbol: '▽', unit: 'm'},
-        {name: {en: 'Evenness'}, symbol: null, unit: 'mm'},
-      ],
+      imageUri: 'sketches/u-ditch.json',
     };
-    const {store, user} = await renderApp({
+    const measuredItems = [
+      {name: 'Elevation ▽', unit: 'm'},
+      {name: 'Evenness', unit: 'mm'},
+    ];
+    return renderApp({
       projectData,
-      route: ['WorkTypeForm', {projectId, pickedSketch}],
+      actions: [sketchStored(sketch)],
+      route: [
+        'WorkTypeForm',
+        {projectId, pickedSketch: {...sketch, measuredItems}},
+      ],
     });
+  }
 
-    await user.press(getButton('Save and continue'));
+  test('clears the name that a removed sketch filled in', async () => {
+    await renderWithPickedSketch();
+
+    await pressButtons('Remove sketch');
+
+    expect(screen.getByLabelText('Work type name')).toHaveDisplayValue('');
+  });
+
+  test('drops a picked sketch that is then deleted', async () => {
+    const {store} = await renderWithPickedSketch();
+
+    await act(async () => store.dispatch(sketchDeleted('u-ditch')));
+
+    expect(screen.queryByRole('checkbox', {name: 'Evenness'})).toBeNull();
+  });
+
+  test('adds the measured items of a picked sketch', async () => {
+    const {store} = await renderWithPickedSketch();
+
+    await pressButtons('Save and continue');
 
     expect(listRecords(store, 'items')).toMatchObject([
       {name: 'Elevation ▽', unit: 'm', sketchId: 'u-ditch'},
@@ -133,7 +179,7 @@ describe('item form', () => {
     expect(screen.getByText(/Choose the unit that the standard/)).toBeVisible();
   });
 
-  test('keeps the size of the standard when its unit changes', async () => {
+  test('converts the standard when its unit changes', async () => {
     const {user} = await renderItemForm({
       unit: 'm',
       differenceUnit: 'mm',
@@ -143,7 +189,7 @@ describe('item form', () => {
 
     await user.press(screen.getByRole('radio', {name: 'm', checked: false}));
 
-    expect(screen.getByText('Passes at ±0.040 m')).toBeVisible();
+    expect(screen.getByText('Pass range: ±0.040 m')).toBeVisible();
   });
 
   test('warns of a standard that fails the design value', async () => {
