@@ -32,6 +32,7 @@ export function createApp(dependencies) {
   app.use('/sketches', createSketchesRouter(dependencies));
   app.use('/exports', createExportsRouter(dependencies));
   app.use('/office', createOfficeRouter(dependencies));
+  app.get('/', (request, response) => response.redirect('/office'));
 
   app.use(rejectUnknownRoute, createErrorHandler(dependencies));
   return app;

@@ -5,6 +5,7 @@ import supertest from 'supertest';
 
 import {startTestServer} from '../../test/helpers/startTestServer.js';
 import {createApp} from './createApp.js';
+import {runTransaction} from './db/database.js';
 
 const server = await startTestServer();
 const {request} = server;
@@ -15,6 +16,20 @@ const postLogin = body => request.post('/auth/login').type('json').send(body);
 
 test('reports a reachable database as healthy', async () => {
   await request.get('/health').expect(200, {status: 'ok'});
+});
+
+test('stays healthy after a connection is lost during a transaction', async () => {
+  await assert.rejects(
+    runTransaction(server.database, client =>
+      client.query('SELECT pg_terminate_backend(pg_backend_pid())'),
+    ),
+  );
+
+  await request.get('/health').expect(200);
+});
+
+test('redirects the root path to the office', async () => {
+  await request.get('/').expect('Location', '/office');
 });
 
 describe('error responses', () => {

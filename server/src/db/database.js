@@ -4,10 +4,14 @@ const CONNECTION_TIMEOUT_MS = 5000;
 
 /** Returns a connection pool. The functions in this directory take it, or a transaction's client, as `database`. */
 export function connectDatabase(databaseUrl) {
-  return new pg.Pool({
+  const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
+  // A connection lost during a transaction rejects its query, and also emits an
+  // error event that would end the process without a listener.
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
 }
 
 /** Runs `operation(database)` on a pool of its own and closes the pool afterwards. */
