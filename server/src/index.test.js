@@ -16,8 +16,8 @@ const server = await startTestServer();
 
 after(() => server.stop());
 
-function spawnServer(variables) {
-  const env = {
+function buildEnvironment(variables) {
+  return {
     ...process.env,
     DATABASE_URL: server.databaseUrl,
     EXPORT_DIRECTORY: server.exportDirectory,
@@ -26,11 +26,12 @@ function spawnServer(variables) {
     LOG_LEVEL: 'info',
     ...variables,
   };
-  return spawn(process.execPath, [ENTRY_PATH], {env});
 }
 
 async function assertStartFails(variables, expectedMessage) {
-  const child = spawnServer(variables);
+  const child = spawn(process.execPath, [ENTRY_PATH], {
+    env: buildEnvironment(variables),
+  });
   const [message] = await Promise.all([
     text(child.stderr),
     once(child, 'exit'),
@@ -39,8 +40,11 @@ async function assertStartFails(variables, expectedMessage) {
   assert.match(message, expectedMessage);
 }
 
-test('exits with code 0 on SIGTERM', async () => {
-  const child = spawnServer();
+test('exits with code 0 when npm start receives SIGTERM', async () => {
+  const child = spawn('npm', ['start', '--silent'], {
+    cwd: import.meta.dirname,
+    env: buildEnvironment(),
+  });
   const exit = once(child, 'exit');
   await Promise.race([once(child.stdout, 'data'), exit]);
 
