@@ -8,7 +8,8 @@ const MS_PER_SECOND = 1000;
 
 /** Attempts allowed per window. */
 export const RATE_LIMITS = {
-  registrationsPerAddress: 20,
+  // A company's staff may all register at one briefing, on one network.
+  registrationsPerAddress: 100,
   failedSignInsPerAddress: 100,
   wrongPasswordsPerEmailAndAddress: 10,
   unknownKeysPerAddress: 20,

@@ -51,9 +51,11 @@ export async function listItemPhotos(
 
 export async function listAlteredPhotos(database, transferId, {limit, offset}) {
   const {rows} = await database.query(
-    `SELECT record FROM transfer_photos
-     WHERE transfer_id = $1 AND tamper_state = 'altered'
-     ORDER BY record->>'takenAt', photo_id LIMIT $2 OFFSET $3`,
+    `SELECT record,
+       (SELECT min(taken_at) FROM transfer_ledger_entries
+        WHERE transfer_id = $1 AND photo_id = transfer_photos.photo_id) AS taken_at
+     FROM transfer_photos WHERE transfer_id = $1 AND tamper_state = 'altered'
+     ORDER BY taken_at, photo_id LIMIT $2 OFFSET $3`,
     [transferId, limit, offset],
   );
   return rows.map(row => row.record);

@@ -82,6 +82,14 @@ export async function deleteTransferParts(database, partIds) {
   ]);
 }
 
+export async function hasAnyPhoto(database, transferId, photoIds) {
+  const {rowCount} = await database.query(
+    'SELECT FROM transfer_photos WHERE transfer_id = $1 AND photo_id = ANY($2)',
+    [transferId, photoIds],
+  );
+  return rowCount > 0;
+}
+
 async function insertPhotos(database, transferId, {id, photos}) {
   await database.query(
     `INSERT INTO transfer_photos
@@ -148,12 +156,12 @@ export async function sumStoredBytes(database, senderId) {
   return Number(rows[0].byteCount);
 }
 
-/** Returns the ids of the deleted parts, or null if `senderId` sent no such transfer. */
+/** Returns the ids of the deleted parts: none if `senderId` sent no such transfer. */
 export async function deleteTransferRow(database, {transferId, senderId}) {
   const {rows} = await database.query(
     `DELETE FROM transfers WHERE id = $1 AND sender_id = $2
      RETURNING array(SELECT id FROM transfer_parts WHERE transfer_id = $1) AS "partIds"`,
     [transferId, senderId],
   );
-  return rows[0]?.partIds ?? null;
+  return rows[0]?.partIds ?? [];
 }

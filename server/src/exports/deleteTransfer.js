@@ -2,7 +2,7 @@ import {runTransaction} from '../db/database.js';
 import {deleteTransferRow, lockSender} from '../db/transfers.js';
 import {deletePartFiles} from './exportFiles.js';
 
-/** Deletes a transfer's rows, then its files. Resolves to false unless `senderId` sent it. */
+/** Deletes a transfer's rows, then its files. Deletes nothing unless `senderId` sent it. */
 export async function deleteTransfer(
   {database, exportDirectory},
   {transferId, senderId},
@@ -11,9 +11,5 @@ export async function deleteTransfer(
     await lockSender(client, senderId);
     return deleteTransferRow(client, {transferId, senderId});
   });
-  if (partIds === null) {
-    return false;
-  }
   await deletePartFiles(exportDirectory, {senderId, partIds});
-  return true;
 }

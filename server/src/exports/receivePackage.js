@@ -7,6 +7,7 @@ import {runTransaction} from '../db/database.js';
 import {
   deleteTransferParts,
   findTransferOfManifest,
+  hasAnyPhoto,
   insertTransferPart,
   listTransferParts,
   lockSender,
@@ -61,6 +62,16 @@ async function assertWithinQuota(client, senderId, accountByteCount) {
   }
 }
 
+async function assertPhotosAreNew(client, transferId, {manifest, photos}) {
+  const photoIds = photos.map(photo => photo.record.id);
+  if (await hasAnyPhoto(client, transferId, photoIds)) {
+    throw new AppError(
+      'packageDamaged',
+      `Part ${manifest.partNumber} repeats a photo id of another part`,
+    );
+  }
+}
+
 async function recordPart(client, sender, part) {
   if (!(await lockSender(client, sender.id))) {
     throw new AppError('sessionInvalid', 'The account has been deleted');
@@ -70,6 +81,7 @@ async function recordPart(client, sender, part) {
   await deleteTransferParts(client, replacedPartIds);
 
   const id = await upsertTransfer(client, sender, manifest);
+  await assertPhotosAreNew(client, id, part);
   await replaceTransferItems(client, id, manifest.projectData.items);
   await insertTransferPart(client, id, part);
 

@@ -44,6 +44,7 @@ test('a malformed or unknown id gets the not-found page', async () => {
   const {office, path} = await sendProject(server);
 
   for (const pagePath of [
+    '/assets/unknown.css',
     '/transfers/1',
     `${path}?item=x`,
     `${path}/photos/%00`,

@@ -107,6 +107,15 @@ test('keeps one copy of a part that is sent again', async () => {
   assert.equal((await listStoredPaths(server)).length, 1);
 });
 
+test('answers 422 for a part that repeats the photo of another part', async () => {
+  await uploadPart(server, sender, parts[0]).expect(201);
+  const renumberedPart = editManifest(parts[0], manifest => {
+    manifest.partNumber = 2;
+  });
+
+  await uploadPart(server, sender, renumberedPart).expect(422);
+});
+
 test('replaces every earlier part with a later revision', async () => {
   await uploadPart(server, sender, parts[1]).expect(201);
   const revisedPart = editManifest(parts[0], manifest => {

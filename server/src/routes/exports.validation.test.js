@@ -17,7 +17,6 @@ import {
   corruptStoredFile,
   editManifest,
   editZipFiles,
-  ONE_PHOTO_PER_PART,
 } from '../../../test/helpers/transferPackages.js';
 import {receivePackage} from '../exports/receivePackage.js';
 
@@ -28,10 +27,6 @@ const license = await server.createLicense();
 const project = await buildPhotographedProject();
 const [firstPhotoBytes] = project.bytesByFileUri.values();
 const [wholePackage] = await buildTransferParts(project);
-const parts = await buildTransferParts({
-  ...project,
-  maxPartByteCount: ONE_PHOTO_PER_PART,
-});
 
 let sender;
 
@@ -66,7 +61,7 @@ test('flags an edited photo that the manifest calls ok', async () => {
 });
 
 test('flags a photo whose hash differs from the manifest', async () => {
-  const editedPart = editManifest(parts[0], manifest => {
+  const editedPart = editManifest(wholePackage, manifest => {
     manifest.projectData.items[0].photos[0].hash = 'b'.repeat(64);
   });
 
@@ -74,9 +69,9 @@ test('flags a photo whose hash differs from the manifest', async () => {
 
   const states = await queryColumn(
     server,
-    'SELECT tamper_state FROM transfer_photos',
+    'SELECT tamper_state FROM transfer_photos ORDER BY photo_id',
   );
-  assert.deepEqual(states, ['altered']);
+  assert.deepEqual(states, ['altered', 'ok', 'ok']);
 });
 
 test("never uses an entry's name as a path", async () => {
@@ -106,13 +101,26 @@ for (const [code, bytes] of [
   ['packageDamaged', corruptStoredFile(wholePackage, firstPhotoBytes)],
   ['packageTooLarge', Buffer.alloc(exportLimits.uploadByteCount + 1)],
 ]) {
-  test(`answers ${code} and keeps no file`, async () => {
+  test(`answers ${code}`, async () => {
     const {body} = await uploadPart(server, sender, bytes);
 
     assert.equal(body.error.code, code);
+  });
+
+  test(`keeps no file after ${code}`, async () => {
+    await uploadPart(server, sender, bytes);
+
     assert.deepEqual(await listStoredPaths(server), []);
   });
 }
+
+test('says that a multipart form is not accepted', async () => {
+  await server.request
+    .post('/exports')
+    .auth(sender.token, {type: 'bearer'})
+    .attach('file', Buffer.from(wholePackage), 'part.zip')
+    .expect(400, /not a multipart form/);
+});
 
 test('answers 413 for an oversized upload without Content-Length', async () => {
   const response = await fetch(`${server.url}/exports`, {

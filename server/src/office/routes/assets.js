@@ -4,6 +4,8 @@ import {dirname, join} from 'node:path';
 import {COLOR_TOKENS} from '@sokuten/core';
 import {Router, static as serveDirectory} from 'express';
 
+import {rejectUnknownRoute} from '../../middleware/errors.js';
+
 const require = createRequire(import.meta.url);
 const FONT_DIRECTORY = dirname(
   require.resolve('@fontsource-variable/noto-sans-jp'),
@@ -17,20 +19,25 @@ function formatThemeRule([theme, colors]) {
   return `[data-theme='${theme}'] { ${properties.join(' ')} }`;
 }
 
+function allowCaching(response) {
+  response.set('Cache-Control', 'public, max-age=3600');
+}
+
 export function createAssetRouter() {
   const router = Router();
 
-  router.use((request, response, next) => {
-    response.set('Cache-Control', 'public, max-age=3600');
-    next();
-  });
   router.get('/tokens.css', (request, response) => {
+    allowCaching(response);
     response
       .type('css')
       .send(Object.entries(COLOR_TOKENS).map(formatThemeRule).join('\n'));
   });
-  router.use('/fonts', serveDirectory(FONT_DIRECTORY));
-  router.use(serveDirectory(PUBLIC_DIRECTORY, {fallthrough: false}));
+  router.use(
+    '/fonts',
+    serveDirectory(FONT_DIRECTORY, {setHeaders: allowCaching}),
+  );
+  router.use(serveDirectory(PUBLIC_DIRECTORY, {setHeaders: allowCaching}));
+  router.use(rejectUnknownRoute);
 
   return router;
 }

@@ -13,7 +13,8 @@ import {
   loadItemPoints,
 } from '../../db/transferContents.js';
 import {assertFound} from '../assertFound.js';
-import {loadItemPhotos, loadSketchGraphics} from '../transferData.js';
+import {loadSketchGraphics} from '../loadSketchGraphics.js';
+import {loadItemPhotos} from '../transferData.js';
 import {buildPagination} from '../views/pagination.js';
 import {hasPhotoFile} from '../views/photoViews.js';
 import {renderPage, renderPartial} from '../views/renderPage.js';

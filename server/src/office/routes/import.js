@@ -1,7 +1,7 @@
 import {PACKAGE_LIMITS} from '@sokuten/core';
 import {Router} from 'express';
 
-import {receivePackage} from '../../exports/receivePackage.js';
+import {createUploadHandler} from '../../exports/createUploadHandler.js';
 import {requireActiveLicense} from '../../middleware/sessions.js';
 import {renderPage} from '../views/renderPage.js';
 
@@ -17,10 +17,7 @@ export function createImportRouter(dependencies) {
     response.send(renderPage(request, 'import', view));
   });
 
-  router.post('/', requireActiveLicense, async (request, response) => {
-    const upload = {user: request.user, stream: request};
-    response.status(201).json(await receivePackage(dependencies, upload));
-  });
+  router.post('/', requireActiveLicense, createUploadHandler(dependencies));
 
   return router;
 }

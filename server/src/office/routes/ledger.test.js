@@ -57,4 +57,13 @@ describe('a project', () => {
 
     assert.deepEqual(extractText(response).match(/No\.\d+/g), ['No.2', 'No.0']);
   });
+
+  test('lists an altered photo whose board holds a null character', async () => {
+    const {office, path} = await sendEditedProject(server, ({photo}) => {
+      photo.hash = WRONG_HASH;
+      photo.blackboardSnapshot.projectName = 'Road\u0000Repair';
+    });
+
+    await office.get(`${path}?filter=altered`).expect(200);
+  });
 });
