@@ -8,11 +8,11 @@ import {ListRow} from '../../components/ListRow.js';
 import {Notice} from '../../components/Notice.js';
 import {useDialogs} from '../../hooks/useDialogs.js';
 import {useFormatters} from '../../hooks/useFormatters.js';
+import {useKeyLinkPrompt} from '../../hooks/useKeyLinkPrompt.js';
 import {selectUser} from '../../store/account/accountSlice.js';
 import {selectCanLinkKey} from '../../store/license/licenseSelectors.js';
 import {keyRemoved} from '../../store/license/licenseSlice.js';
 import {CheckKeyButton} from './CheckKeyButton.js';
-import {useKeyLinkOffer} from './useKeyLinkOffer.js';
 
 function LastCheckRow({license, hasCheckButton}) {
   const {t} = useTranslation('account', {keyPrefix: 'license'});
@@ -72,7 +72,7 @@ export function LicenseStatus({license, hasCheckButton = true}) {
   const {t} = useTranslation('account', {keyPrefix: 'license'});
   const {formatDate} = useFormatters();
   const canLinkKey = useSelector(selectCanLinkKey);
-  const offerKeyLink = useKeyLinkOffer();
+  const promptKeyLink = useKeyLinkPrompt();
   const {status} = license;
 
   return (
@@ -83,7 +83,7 @@ export function LicenseStatus({license, hasCheckButton = true}) {
       {canLinkKey && (
         <Notice
           message={t('link.reason')}
-          action={{title: t('link.action'), onPress: offerKeyLink}}
+          action={{title: t('link.action'), onPress: promptKeyLink}}
         />
       )}
       <ListCard>

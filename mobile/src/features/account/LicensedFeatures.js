@@ -2,15 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Icon} from '../../components/Icon.js';
-import {ListCard} from '../../components/ListCard.js';
 import {ListRow} from '../../components/ListRow.js';
-import {SectionLabel} from '../../components/SectionLabel.js';
+import {ListSection} from '../../components/ListSection.js';
 import {Text} from '../../components/Text.js';
 import {SPACING} from '../../theme/index.js';
 
 const ICONS_BY_FEATURE = {
   blackboards: 'easel-outline',
   office: 'desktop-outline',
+  album: 'book-outline',
   delivery: 'disc-outline',
 };
 
@@ -24,8 +24,7 @@ export function LicensedFeatures({isUnlocked}) {
 
   return (
     <View>
-      <SectionLabel title={t('title')} />
-      <ListCard>
+      <ListSection title={t('title')}>
         {Object.entries(ICONS_BY_FEATURE).map(([feature, icon]) => (
           <ListRow
             key={feature}
@@ -35,7 +34,7 @@ export function LicensedFeatures({isUnlocked}) {
             trailing={statusIcon}
           />
         ))}
-      </ListCard>
+      </ListSection>
       {!isUnlocked && (
         <Text size="small" color="textMuted" style={styles.footnote}>
           {t('freeFeatures')}

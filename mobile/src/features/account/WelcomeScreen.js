@@ -6,17 +6,17 @@ import {Button} from '../../components/Button.js';
 import {Glow} from '../../components/Glow.js';
 import {IconButton} from '../../components/IconButton.js';
 import {Screen} from '../../components/Screen.js';
+import {useKeyLinkPrompt} from '../../hooks/useKeyLinkPrompt.js';
 import {settingsChanged} from '../../store/settings/settingsSlice.js';
 import {SIZES, SPACING} from '../../theme/index.js';
 import {CredentialsForm} from './CredentialsForm.js';
-import {useKeyLinkOffer} from './useKeyLinkOffer.js';
 import {WelcomeHeading} from './WelcomeHeading.js';
 
 /** The first screen of a fresh install. Opened later, it returns to the screen that opened it. */
 export function WelcomeScreen({navigation, route}) {
   const {t} = useTranslation('account');
   const dispatch = useDispatch();
-  const offerKeyLink = useKeyLinkOffer();
+  const promptKeyLink = useKeyLinkPrompt();
 
   function leaveScreen() {
     dispatch(settingsChanged({hasSeenWelcome: true}));
@@ -28,7 +28,7 @@ export function WelcomeScreen({navigation, route}) {
   }
 
   async function finishSignIn() {
-    await offerKeyLink();
+    await promptKeyLink();
     // The user may have left during a slow request.
     if (navigation.isFocused()) {
       leaveScreen();

@@ -22,7 +22,7 @@ function ActionText({title}) {
 
 function ProblemHeading({row, actions}) {
   const {t} = useTranslation('delivery');
-  const {problem, acceptedCount, leftOutCount, canAccept} = row;
+  const {problem, acceptedCount, excludedCount, canAccept} = row;
   const title = t(`problems.${problem}.title`);
   return (
     <>
@@ -38,10 +38,10 @@ function ProblemHeading({row, actions}) {
                 title={t('acceptedCount', {count: acceptedCount})}
               />
             )}
-            {leftOutCount > 0 && (
+            {excludedCount > 0 && (
               <Badge
                 tone="warning"
-                title={t('leftOutCount', {count: leftOutCount})}
+                title={t('excludedCount', {count: excludedCount})}
               />
             )}
           </View>
@@ -86,13 +86,13 @@ function PhotoRow({row: {problem, photo, hasSubstitute}, actions}) {
   );
 }
 
-function UnfoldRow({row: {problem, photoCount}, actions}) {
+function ExpandRow({row: {problem, photoCount}, actions}) {
   const {t} = useTranslation('delivery');
   return (
     <Button
       variant="link"
       title={t('showAll', {photoCount})}
-      onPress={() => actions.unfoldProblem(problem)}
+      onPress={() => actions.expandProblem(problem)}
     />
   );
 }
@@ -141,7 +141,7 @@ function ReplacementRow({row: {character, replacement}, actions}) {
 const ROW_COMPONENTS = {
   problem: ProblemHeading,
   photo: PhotoRow,
-  unfold: UnfoldRow,
+  expand: ExpandRow,
   character: CharacterRow,
   replacement: ReplacementRow,
 };

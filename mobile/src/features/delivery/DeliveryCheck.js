@@ -4,93 +4,24 @@ import {
   filterDeliverableEntries,
   listDeliveryEntries,
 } from '@sokuten/core';
-import {memo, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {Button} from '../../components/Button.js';
-import {ChipGroup} from '../../components/ChipGroup.js';
 import {Notice} from '../../components/Notice.js';
 import {ProgressDialog} from '../../components/ProgressDialog.js';
 import {Screen} from '../../components/Screen.js';
-import {SectionLabel} from '../../components/SectionLabel.js';
-import {StatTiles} from '../../components/StatTiles.js';
-import {Text} from '../../components/Text.js';
-import {useFormatters} from '../../hooks/useFormatters.js';
 import {useTask} from '../../hooks/useTask.js';
 import {writeDeliveryPackage} from '../../store/delivery/writeDeliveryPackage.js';
 import {projectUpdated} from '../../store/projects/projectsSlice.js';
 import {SPACING} from '../../theme/index.js';
 import {CheckRow} from './CheckRow.js';
+import {CheckSummary} from './CheckSummary.js';
 import {listCheckRows} from './listCheckRows.js';
+import {MediumChoice} from './MediumChoice.js';
 import {ReplacementSheet} from './ReplacementSheet.js';
-
-const CheckSummary = memo(function CheckSummary({entries, includedEntries}) {
-  const {t} = useTranslation('delivery');
-  const countIncluded = isCounted => includedEntries.filter(isCounted).length;
-  const leftOutCount = entries.length - includedEntries.length;
-  const truncatedCount = countIncluded(entry => entry.isTruncated);
-  return (
-    <View style={styles.summary}>
-      <StatTiles
-        tiles={[
-          {title: t('summary.included'), value: includedEntries.length},
-          {
-            title: t('summary.leftOut'),
-            value: leftOutCount,
-            color: leftOutCount > 0 ? 'warning' : 'text',
-          },
-          {
-            title: t('summary.representative'),
-            value: countIncluded(entry => entry.photo.isRepresentative),
-          },
-        ]}
-      />
-      {entries.every(entry => entry.problems.length === 0) && (
-        <Notice
-          tone="success"
-          title={t('passed.title')}
-          message={t('passed.message')}
-        />
-      )}
-      {truncatedCount > 0 && (
-        <Notice
-          title={t('truncated.title', {count: truncatedCount})}
-          message={t('truncated.message')}
-        />
-      )}
-    </View>
-  );
-});
-
-function MediumChoice({capacityByteCount, onChange}) {
-  const {t} = useTranslation('delivery');
-  const {formatByteCount} = useFormatters();
-  const options = DELIVERY_MEDIA.map(medium => ({
-    value: medium.capacityByteCount,
-    title: `${t(`media.${medium.id}`)} · ${formatByteCount(medium.capacityByteCount)}`,
-  }));
-  return (
-    <View style={styles.media}>
-      <SectionLabel title={t('media.title')} />
-      <ChipGroup
-        label={t('media.title')}
-        options={options}
-        value={capacityByteCount}
-        onChange={onChange}
-      />
-      <Text size="small" color="textMuted" style={styles.hint}>
-        {t('media.hint')}
-      </Text>
-      <Notice
-        title={t('standard.title')}
-        message={t('standard.message')}
-        style={styles.standard}
-      />
-    </View>
-  );
-}
 
 /** Lists what the client would reject in verified `projectData`, and exports the rest. */
 export function DeliveryCheck({header, projectData, onExported}) {
@@ -99,7 +30,7 @@ export function DeliveryCheck({header, projectData, onExported}) {
   const dispatch = useDispatch();
   const task = useTask({hasInlineError: true});
   const [acceptedProblems, setAcceptedProblems] = useState([]);
-  const [unfoldedProblems, setUnfoldedProblems] = useState([]);
+  const [expandedProblems, setExpandedProblems] = useState([]);
   const [capacityByteCount, setCapacityByteCount] = useState(
     DELIVERY_MEDIA[0].capacityByteCount,
   );
@@ -120,9 +51,9 @@ export function DeliveryCheck({header, projectData, onExported}) {
         entries,
         includedEntries,
         replacements: deliveryReplacements ?? {},
-        unfoldedProblems,
+        expandedProblems,
       }),
-    [entries, includedEntries, deliveryReplacements, unfoldedProblems],
+    [entries, includedEntries, deliveryReplacements, expandedProblems],
   );
 
   const actions = {
@@ -133,8 +64,8 @@ export function DeliveryCheck({header, projectData, onExported}) {
         isAccepted ? [...otherProblems, problem] : otherProblems,
       );
     },
-    unfoldProblem: problem =>
-      setUnfoldedProblems([...unfoldedProblems, problem]),
+    expandProblem: problem =>
+      setExpandedProblems([...expandedProblems, problem]),
     openPhoto: photo =>
       navigation.navigate('PhotoDetail', {
         projectId,
@@ -164,9 +95,9 @@ export function DeliveryCheck({header, projectData, onExported}) {
 
   const footer = (
     <>
-      {task.error && <Notice tone="danger" title={task.errorText} />}
+      {task.error && <Notice tone="danger" message={task.errorText} />}
       <Button
-        icon="disc-outline"
+        icon={task.error ? 'refresh' : 'disc-outline'}
         title={t('export', {count: includedEntries.length})}
         isDisabled={includedEntries.length === 0}
         onPress={() => task.run(exportPackage)}
@@ -183,10 +114,16 @@ export function DeliveryCheck({header, projectData, onExported}) {
           <CheckSummary entries={entries} includedEntries={includedEntries} />
         }
         ListFooterComponent={
-          <MediumChoice
-            capacityByteCount={capacityByteCount}
-            onChange={setCapacityByteCount}
-          />
+          <View style={styles.listFooter}>
+            <MediumChoice
+              capacityByteCount={capacityByteCount}
+              onChange={setCapacityByteCount}
+            />
+            <Notice
+              title={t('standard.title')}
+              message={t('standard.message')}
+            />
+          </View>
         }
       />
       {editedReplacement && (
@@ -210,8 +147,5 @@ export function DeliveryCheck({header, projectData, onExported}) {
 
 const styles = StyleSheet.create({
   list: {padding: SPACING.lg, paddingTop: SPACING.xs},
-  summary: {gap: SPACING.md},
-  media: {marginTop: SPACING.md},
-  hint: {paddingHorizontal: SPACING.xs},
-  standard: {marginTop: SPACING.lg},
+  listFooter: {gap: SPACING.lg, marginTop: SPACING.md},
 });

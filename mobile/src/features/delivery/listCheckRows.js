@@ -4,8 +4,8 @@ import {
   summarizeForbiddenCharacters,
 } from '@sokuten/core';
 
-// A longer list is folded, so that it does not hide the problems below it.
-const FOLDED_PHOTO_COUNT = 3;
+// A longer list is collapsed, so that it does not hide the problems below it.
+const COLLAPSED_PHOTO_COUNT = 3;
 
 function createHeadingRow(problem, entries, includedEntrySet) {
   const acceptedCount = entries.filter(entry =>
@@ -16,7 +16,7 @@ function createHeadingRow(problem, entries, includedEntrySet) {
     id: 'heading',
     problem,
     acceptedCount,
-    leftOutCount: entries.length - acceptedCount,
+    excludedCount: entries.length - acceptedCount,
     canAccept:
       ACCEPTABLE_DELIVERY_PROBLEMS.includes(problem) &&
       entries.some(entry => !entry.hasSubstitute),
@@ -31,10 +31,10 @@ function listCharacterRows(entries) {
   }));
 }
 
-function listPhotoRows({problem, entries, isUnfolded}) {
-  const shownEntries = isUnfolded
+function listPhotoRows({problem, entries, isExpanded}) {
+  const shownEntries = isExpanded
     ? entries
-    : entries.slice(0, FOLDED_PHOTO_COUNT);
+    : entries.slice(0, COLLAPSED_PHOTO_COUNT);
   const rows = shownEntries.map(({photo, hasSubstitute}) => ({
     type: 'photo',
     id: photo.id,
@@ -44,8 +44,8 @@ function listPhotoRows({problem, entries, isUnfolded}) {
   }));
   if (shownEntries.length < entries.length) {
     rows.push({
-      type: 'unfold',
-      id: 'unfold',
+      type: 'expand',
+      id: 'expand',
       problem,
       photoCount: entries.length,
     });
@@ -68,7 +68,7 @@ export function listCheckRows({
   entries,
   includedEntries,
   replacements,
-  unfoldedProblems,
+  expandedProblems,
 }) {
   const includedEntrySet = new Set(includedEntries);
 
@@ -86,7 +86,7 @@ export function listCheckRows({
         : listPhotoRows({
             problem,
             entries: problemEntries,
-            isUnfolded: unfoldedProblems.includes(problem),
+            isExpanded: expandedProblems.includes(problem),
           });
     return createCard(problem, [heading, ...rows]);
   });

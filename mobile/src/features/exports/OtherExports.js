@@ -1,21 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
-import {ListCard} from '../../components/ListCard.js';
 import {ListRow} from '../../components/ListRow.js';
-import {useBackupStatus} from './backup/useBackupStatus.js';
-import {Section} from './Section.js';
+import {ListSection} from '../../components/ListSection.js';
+import {useBackupStatus} from '../../hooks/useBackupStatus.js';
+import {selectProject} from '../../store/projects/projectSelectors.js';
 
 export function OtherExports({projectId}) {
   const {t} = useTranslation('exports');
   const navigation = useNavigation();
-  const backupStatus = useBackupStatus(projectId);
+  const project = useSelector(state => selectProject(state, projectId));
+  const backupStatus = useBackupStatus(project);
   const rows = [
     {
       routeName: 'Backup',
-      icon: 'shield-checkmark-outline',
+      icon: 'archive-outline',
       title: t('backup.title'),
-      subtitle: backupStatus.title,
+      subtitle: backupStatus.summary,
     },
     {
       routeName: 'Album',
@@ -31,17 +33,15 @@ export function OtherExports({projectId}) {
     },
   ];
   return (
-    <Section title={t('otherExports.title')}>
-      <ListCard>
-        {rows.map(({routeName, ...row}) => (
-          <ListRow
-            key={routeName}
-            hasChevron
-            {...row}
-            onPress={() => navigation.navigate(routeName, {projectId})}
-          />
-        ))}
-      </ListCard>
-    </Section>
+    <ListSection title={t('otherExports.title')}>
+      {rows.map(({routeName, ...row}) => (
+        <ListRow
+          key={routeName}
+          hasChevron
+          {...row}
+          onPress={() => navigation.navigate(routeName, {projectId})}
+        />
+      ))}
+    </ListSection>
   );
 }

@@ -17,7 +17,7 @@ const BYTES_PER_POINT = 50;
 
 /** The approximate size of the project's package, or null until its files have been measured. */
 function usePackageByteCount(projectData) {
-  const {fileSystem} = useServices();
+  const services = useServices();
   const {reportError} = useErrorHandler();
   const [byteCount, setByteCount] = useState(null);
 
@@ -25,13 +25,13 @@ function usePackageByteCount(projectData) {
     const controller = new AbortController();
     const recordByteCount =
       BASE_BYTE_COUNT + countPoints(projectData) * BYTES_PER_POINT;
-    readFileSizes(fileSystem, projectData, controller.signal)
+    readFileSizes(services, projectData, controller.signal)
       .then(sizes =>
         [...sizes.values()].reduce((sum, size) => sum + size, recordByteCount),
       )
       .then(setByteCount, reportError);
     return () => controller.abort();
-  }, [fileSystem, projectData, reportError]);
+  }, [services, projectData, reportError]);
 
   return byteCount;
 }

@@ -1,71 +1,21 @@
 import {listAlbumEntries} from '@sokuten/core';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {Button} from '../../components/Button.js';
-import {CardSegment} from '../../components/CardSegment.js';
-import {ChoiceRow} from '../../components/ChoiceRow.js';
 import {ExportedFilesView} from '../../components/ExportedFilesView.js';
 import {Header} from '../../components/Header.js';
-import {LicenseLock} from '../../components/LicenseLock.js';
+import {LicenseGate} from '../../components/LicenseGate.js';
 import {Notice} from '../../components/Notice.js';
-import {PhotoThumbnail} from '../../components/PhotoThumbnail.js';
 import {ProgressDialog} from '../../components/ProgressDialog.js';
 import {Screen} from '../../components/Screen.js';
-import {SectionLabel} from '../../components/SectionLabel.js';
-import {StateView} from '../../components/StateView.js';
+import {StartMeasuringScreen} from '../../components/StartMeasuringScreen.js';
 import {useTask} from '../../hooks/useTask.js';
-import {selectIsLicenseActive} from '../../store/license/licenseSelectors.js';
 import {selectLedgerEntries} from '../../store/photos/ledgerSelectors.js';
-import {
-  countAlbumFiles,
-  writeAlbumFiles,
-} from '../../store/photos/writeAlbumFiles.js';
+import {writeAlbumFiles} from '../../store/photos/writeAlbumFiles.js';
 import {selectProjectData} from '../../store/projects/projectSelectors.js';
-import {SPACING} from '../../theme/index.js';
-import {AlbumPreview} from './album/AlbumPreview.js';
-
-function AlbumList({albums, workTypeId, onSelect}) {
-  const {t} = useTranslation('ledger');
-  const selectedAlbum = albums.find(({workType}) => workType.id === workTypeId);
-
-  function renderAlbum({item: {workType, entries}, index}) {
-    const counts = [
-      t('photoCount', {count: entries.length}),
-      t('album.fileCount', {count: countAlbumFiles(entries.length)}),
-    ];
-    return (
-      <CardSegment isFirst={index === 0} isLast={index === albums.length - 1}>
-        <ChoiceRow
-          isBold
-          role="radio"
-          title={workType.name}
-          subtitle={counts.join(' · ')}
-          trailing={<PhotoThumbnail photo={entries[0].photo} />}
-          isChecked={workType.id === workTypeId}
-          onPress={() => onSelect(workType.id)}
-        />
-      </CardSegment>
-    );
-  }
-
-  return (
-    <FlatList
-      data={albums}
-      keyExtractor={album => album.workType.id}
-      renderItem={renderAlbum}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        <>
-          <AlbumPreview entries={selectedAlbum.entries} />
-          <SectionLabel title={t('album.workType')} style={styles.label} />
-        </>
-      }
-    />
-  );
-}
+import {AlbumList} from './album/AlbumList.js';
 
 function AlbumWarning({projectId, workTypeId}) {
   const {t} = useTranslation('ledger');
@@ -118,9 +68,9 @@ function AlbumForm({header, projectId, albums}) {
   }
   const footer = (
     <>
-      {task.error && <Notice tone="danger" title={task.errorText} />}
+      {task.error && <Notice tone="danger" message={task.errorText} />}
       <Button
-        icon="document-text-outline"
+        icon={task.error ? 'refresh' : 'document-text-outline'}
         title={t(task.error ? 'retry' : 'album.create')}
         onPress={() => task.run(createAlbum)}
       />
@@ -153,39 +103,28 @@ export function AlbumScreen({route}) {
   const {projectId} = route.params;
   const {t} = useTranslation('ledger');
   const projectData = useSelector(state => selectProjectData(state, projectId));
-  const isLicenseActive = useSelector(selectIsLicenseActive);
   const albums = useMemo(() => listAlbumEntries(projectData), [projectData]);
   const header = (
     <Header title={t('album.title')} subtitle={projectData.project.name} />
   );
 
-  if (!isLicenseActive) {
-    return (
-      <Screen isScrollable header={header}>
-        <StateView
-          icon="book-outline"
-          title={t('album.lockedTitle')}
-          message={t('album.lockedMessage')}
-        />
-        <LicenseLock title={t('album.title')} />
-      </Screen>
-    );
-  }
-  if (albums.length === 0) {
-    return (
-      <Screen isScrollable header={header}>
-        <StateView
+  return (
+    <LicenseGate
+      header={header}
+      icon="book-outline"
+      title={t('album.lockedTitle')}
+      message={t('album.lockedMessage')}>
+      {albums.length > 0 ? (
+        <AlbumForm header={header} projectId={projectId} albums={albums} />
+      ) : (
+        <StartMeasuringScreen
+          header={header}
+          projectId={projectId}
           icon="book-outline"
           title={t('empty.all.title')}
           message={t('album.emptyMessage')}
         />
-      </Screen>
-    );
-  }
-  return <AlbumForm header={header} projectId={projectId} albums={albums} />;
+      )}
+    </LicenseGate>
+  );
 }
-
-const styles = StyleSheet.create({
-  list: {padding: SPACING.lg, paddingTop: SPACING.xs},
-  label: {marginTop: SPACING.sm},
-});

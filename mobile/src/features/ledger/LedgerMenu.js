@@ -65,7 +65,7 @@ export function LedgerMenu({projectId, rows, onScrollToRow, onCheckFailure}) {
           icon: 'download-outline',
           title: t('reimport.title'),
           subtitle: t('reimport.hint'),
-          onPress: () => reimport.pickAndReimport(),
+          onPress: () => reimport.reimportFiles(),
         },
         {
           icon: 'book-outline',

@@ -1,15 +1,12 @@
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {Button} from '../../components/Button.js';
-import {ButtonRow} from '../../components/ButtonRow.js';
-import {ChipGroup} from '../../components/ChipGroup.js';
-import {Header} from '../../components/Header.js';
 import {ProgressDialog} from '../../components/ProgressDialog.js';
 import {ProjectHeader} from '../../components/ProjectHeader.js';
 import {Screen} from '../../components/Screen.js';
+import {StartMeasuringScreen} from '../../components/StartMeasuringScreen.js';
 import {StateView} from '../../components/StateView.js';
 import {
   selectLedgerCounts,
@@ -17,73 +14,13 @@ import {
   selectLedgerSections,
 } from '../../store/photos/ledgerSelectors.js';
 import {SPACING} from '../../theme/index.js';
+import {FilterChips} from './grid/FilterChips.js';
 import {LedgerGrid} from './grid/LedgerGrid.js';
+import {SelectionActions, SelectionHeader} from './grid/SelectionControls.js';
 import {useLedgerGrid} from './grid/useLedgerGrid.js';
 import {usePhotoSelection} from './grid/usePhotoSelection.js';
 import {LedgerMenu} from './LedgerMenu.js';
 import {usePhotoDeletion} from './usePhotoDeletion.js';
-
-const MIN_WIDTH_FOR_FULL_TITLES = 360;
-
-function FilterChips({counts, filter, onChange}) {
-  const {t} = useTranslation('ledger');
-  const {width} = useWindowDimensions();
-  const context = width < MIN_WIDTH_FOR_FULL_TITLES ? 'narrow' : undefined;
-  const options = Object.entries(counts).map(([value, count]) => ({
-    value,
-    title: `${t(`filters.${value}`, {context})} ${count}`,
-  }));
-  return (
-    <ChipGroup
-      isScrollable
-      label={t('filterLabel')}
-      options={options}
-      value={filter}
-      style={styles.filters}
-      onChange={onChange}
-    />
-  );
-}
-
-function SelectionHeader({selection, entries, selectedCount}) {
-  const {t} = useTranslation('ledger');
-  const areAllSelected = selectedCount === entries.length;
-  return (
-    <Header
-      title={t('selection.title', {count: selectedCount})}
-      subtitle={t('selection.hint')}
-      action={{
-        icon: areAllSelected
-          ? 'checkmark-done-circle'
-          : 'checkmark-done-circle-outline',
-        label: t(areAllSelected ? 'selection.clear' : 'selection.selectAll'),
-        onPress: () => selection.toggleEntries(entries),
-      }}
-      onBack={selection.endSelection}
-    />
-  );
-}
-
-function SelectionActions({isDisabled, onExport, onDelete}) {
-  const {t} = useTranslation('ledger');
-  return (
-    <ButtonRow>
-      <Button
-        icon="share-outline"
-        title={t('selection.export')}
-        isDisabled={isDisabled}
-        onPress={onExport}
-      />
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        title={t('delete')}
-        isDisabled={isDisabled}
-        onPress={onDelete}
-      />
-    </ButtonRow>
-  );
-}
 
 function Ledger({projectId, counts, deletion, navigation}) {
   const {t} = useTranslation('ledger');
@@ -117,7 +54,7 @@ function Ledger({projectId, counts, deletion, navigation}) {
   }
 
   function deleteSelectedPhotos() {
-    return deletion.confirmAndDelete({
+    return deletion.confirmDeletion({
       photos: selectedPhotos,
       title: t('deletion.title', {count: selectedPhotos.length}),
       onConfirm: selection.endSelection,
@@ -186,23 +123,6 @@ function Ledger({projectId, counts, deletion, navigation}) {
   );
 }
 
-function EmptyLedger({projectId, navigation}) {
-  const {t} = useTranslation('ledger');
-  return (
-    <Screen isScrollable header={<ProjectHeader projectId={projectId} />}>
-      <StateView
-        icon="images-outline"
-        title={t('empty.all.title')}
-        message={t('empty.all.message')}
-        action={{
-          title: t('empty.all.action'),
-          onPress: () => navigation.navigate('Measure', {projectId}),
-        }}
-      />
-    </Screen>
-  );
-}
-
 export function LedgerScreen({route, navigation}) {
   const {projectId} = route.params;
   const {t} = useTranslation('ledger');
@@ -212,7 +132,13 @@ export function LedgerScreen({route, navigation}) {
   return (
     <>
       {counts.all === 0 ? (
-        <EmptyLedger projectId={projectId} navigation={navigation} />
+        <StartMeasuringScreen
+          header={<ProjectHeader projectId={projectId} />}
+          projectId={projectId}
+          icon="images-outline"
+          title={t('empty.all.title')}
+          message={t('empty.all.message')}
+        />
       ) : (
         <Ledger
           projectId={projectId}
@@ -233,5 +159,4 @@ export function LedgerScreen({route, navigation}) {
 
 const styles = StyleSheet.create({
   toolbar: {flexDirection: 'row', paddingRight: SPACING.xs},
-  filters: {flex: 1},
 });

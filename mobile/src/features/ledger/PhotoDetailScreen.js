@@ -1,24 +1,16 @@
-import {useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
 
-import {Button} from '../../components/Button.js';
-import {ButtonRow} from '../../components/ButtonRow.js';
 import {Header} from '../../components/Header.js';
-import {ListCard} from '../../components/ListCard.js';
-import {ListRow} from '../../components/ListRow.js';
 import {Screen} from '../../components/Screen.js';
-import {SwitchRow} from '../../components/SwitchRow.js';
-import {showToast} from '../../components/ToastHost.js';
 import {useBackButton} from '../../hooks/useBackButton.js';
-import {useTask} from '../../hooks/useTask.js';
-import {selectIsLicenseActive} from '../../store/license/licenseSelectors.js';
-import {sharePhoto} from '../../store/photos/sharePhoto.js';
-import {photosUpdated} from '../../store/projects/itemsSlice.js';
 import {SPACING} from '../../theme/index.js';
 import {BoardValues} from './detail/BoardValues.js';
+import {PhotoActions} from './detail/PhotoActions.js';
 import {PhotoNotices} from './detail/PhotoNotices.js';
+import {PhotoOptions} from './detail/PhotoOptions.js';
 import {PhotoProperties} from './detail/PhotoProperties.js';
 import {PhotoViewer} from './detail/PhotoViewer.js';
 import {usePhotoPager} from './detail/usePhotoPager.js';
@@ -26,78 +18,6 @@ import {useTamperCheck} from './detail/useTamperCheck.js';
 import {ReimportOverlay} from './ReimportOverlay.js';
 import {usePhotoDeletion} from './usePhotoDeletion.js';
 import {useReimport} from './useReimport.js';
-
-function PhotoActions({photo, check, onReimport}) {
-  const {t} = useTranslation('ledger');
-  const dispatch = useDispatch();
-  const shareTask = useTask();
-
-  async function checkAgain() {
-    const result = await check.checkPhoto();
-    if (result?.tamperState === 'ok') {
-      showToast({tone: 'success', title: t('check.photoPassed')});
-    } else if (result) {
-      const warning = result.isFileMissing ? 'fileMissing' : 'altered';
-      showToast({tone: 'warning', title: t(`notices.${warning}.title`)});
-    }
-  }
-
-  return (
-    <ButtonRow>
-      {photo.isFileMissing ? (
-        <Button title={t('notices.repair')} onPress={onReimport} />
-      ) : (
-        <Button
-          icon="share-outline"
-          title={t('share')}
-          onPress={() => shareTask.run(() => dispatch(sharePhoto(photo)))}
-        />
-      )}
-      <Button
-        variant="secondary"
-        title={t('check.again')}
-        onPress={checkAgain}
-      />
-    </ButtonRow>
-  );
-}
-
-function PhotoOptions({photo, onReimport}) {
-  const {t} = useTranslation('ledger');
-  const dispatch = useDispatch();
-  const isLicenseActive = useSelector(selectIsLicenseActive);
-  const task = useTask();
-
-  function setRepresentative(isRepresentative) {
-    const update = {
-      itemId: photo.itemId,
-      id: photo.id,
-      changes: {isRepresentative},
-    };
-    return task.run(() => dispatch(photosUpdated([update])));
-  }
-
-  return (
-    <ListCard>
-      {isLicenseActive && (
-        <SwitchRow
-          icon="star-outline"
-          title={t('representative.title')}
-          subtitle={t('representative.hint')}
-          isOn={photo.isRepresentative ?? false}
-          onChange={setRepresentative}
-        />
-      )}
-      <ListRow
-        hasChevron
-        icon="download-outline"
-        title={t('reimport.title')}
-        subtitle={t('reimport.photoHint')}
-        onPress={onReimport}
-      />
-    </ListCard>
-  );
-}
 
 function PhotoDetail({
   pager,
@@ -109,7 +29,7 @@ function PhotoDetail({
   const {t} = useTranslation('ledger');
   const {photo, point} = pager.entry;
   const {workTypeName, rows} = photo.blackboardSnapshot;
-  const check = useTamperCheck(photo);
+  const tamperCheck = useTamperCheck(photo);
   const label = point?.label ?? t('overview');
 
   const header = (
@@ -128,7 +48,11 @@ function PhotoDetail({
       header={header}
       footer={
         !isExpanded && (
-          <PhotoActions photo={photo} check={check} onReimport={onReimport} />
+          <PhotoActions
+            photo={photo}
+            tamperCheck={tamperCheck}
+            onReimport={onReimport}
+          />
         )
       }>
       <PhotoViewer
@@ -142,7 +66,7 @@ function PhotoDetail({
         <ScrollView contentContainerStyle={styles.content}>
           <PhotoNotices entry={pager.entry} onReimport={onReimport} />
           {point && <BoardValues entry={pager.entry} />}
-          <PhotoProperties photo={photo} check={check} />
+          <PhotoProperties photo={photo} tamperCheck={tamperCheck} />
           {!photo.originalPhotoId && (
             <PhotoOptions photo={photo} onReimport={onReimport} />
           )}
@@ -160,18 +84,26 @@ export function PhotoDetailScreen({route, navigation}) {
   const deletion = usePhotoDeletion(projectId);
   const reimport = useReimport();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isFocused = useIsFocused();
+  const isPhotoDeleted = !pager.entry;
   useBackButton(() => setIsExpanded(false), isExpanded);
 
+  // A second detail screen, opened from the camera during a retake, can also delete the photo.
+  useEffect(() => {
+    if (isPhotoDeleted && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, isPhotoDeleted, navigation]);
+
   function deletePhoto(label) {
-    return deletion.confirmAndDelete({
+    return deletion.confirmDeletion({
       photos: [pager.entry.photo],
       title: t('deletion.photoTitle', {label}),
-      onConfirm: pager.showNext ?? pager.showPrevious ?? navigation.goBack,
+      onConfirm: pager.showNext ?? pager.showPrevious,
     });
   }
 
-  // The last photo was deleted, and the screen is closing.
-  if (!pager.entry) {
+  if (isPhotoDeleted) {
     return <Screen />;
   }
   return (
@@ -183,7 +115,7 @@ export function PhotoDetailScreen({route, navigation}) {
         onToggleExpanded={() => setIsExpanded(!isExpanded)}
         onDelete={deletePhoto}
         onReimport={() =>
-          reimport.pickAndReimport(pager.entry.photo.originalPhotoId ?? photoId)
+          reimport.reimportFiles(pager.entry.photo.originalPhotoId ?? photoId)
         }
       />
       <ReimportOverlay reimport={reimport} onOpenPhoto={navigation.setParams} />

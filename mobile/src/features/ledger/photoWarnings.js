@@ -2,5 +2,5 @@
 export const PHOTO_WARNINGS = {
   fileMissing: {tone: 'danger', icon: 'alert-circle'},
   altered: {tone: 'warning', icon: 'warning'},
-  outdated: {tone: 'warning', icon: 'refresh-circle'},
+  outdated: {tone: 'warning', icon: 'warning'},
 };

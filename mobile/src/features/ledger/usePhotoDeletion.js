@@ -12,25 +12,29 @@ export function usePhotoDeletion(projectId) {
   const {confirm} = useDialogs();
   const task = useTask();
 
-  /** Asks with `title`, then calls `onConfirm` and deletes `photos`. */
-  async function confirmAndDelete({photos, title, onConfirm}) {
-    const count = selectOrphanedPointCount(store.getState(), projectId, photos);
+  /** Asks with `title`, then calls the optional `onConfirm` and deletes `photos`. */
+  async function confirmDeletion({photos, title, onConfirm}) {
+    const pointCount = selectOrphanedPointCount(
+      store.getState(),
+      projectId,
+      photos,
+    );
     const isConfirmed = await confirm({
       title,
       message:
-        count > 0
-          ? t('deletion.lastPhotoMessage', {count})
+        pointCount > 0
+          ? t('deletion.lastPhotoMessage', {count: pointCount})
           : t('deletion.message'),
       confirmTitle: t('delete'),
       isDestructive: true,
     });
     if (isConfirmed) {
-      onConfirm();
+      onConfirm?.();
       await task.run(({onProgress}) =>
         store.dispatch(deletePhotos(photos, onProgress)),
       );
     }
   }
 
-  return {task, confirmAndDelete};
+  return {task, confirmDeletion};
 }

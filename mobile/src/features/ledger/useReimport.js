@@ -13,7 +13,7 @@ export function useReimport() {
   const [results, setResults] = useState([]);
 
   /** With `photoId`, picks one file and matches it to that photo when it carries no id. */
-  function pickAndReimport(photoId) {
+  function reimportFiles(photoId) {
     return task.run(async ({onProgress, signal}) => {
       // Android's photo picker strips the GPS bytes, which would read as tampering.
       const files = await documentPicker.pickFiles({
@@ -25,5 +25,5 @@ export function useReimport() {
     });
   }
 
-  return {task, results, pickAndReimport, clearResults: () => setResults([])};
+  return {task, results, reimportFiles, clearResults: () => setResults([])};
 }

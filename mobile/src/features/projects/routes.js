@@ -1,7 +1,8 @@
-import {ItemOrderScreen, WorkTypeOrderScreen} from './detail/OrderScreens.js';
 import {ItemFormScreen} from './forms/ItemFormScreen.js';
 import {ProjectFormScreen} from './forms/ProjectFormScreen.js';
 import {WorkTypeFormScreen} from './forms/WorkTypeFormScreen.js';
+import {ItemOrderScreen} from './order/ItemOrderScreen.js';
+import {WorkTypeOrderScreen} from './order/WorkTypeOrderScreen.js';
 
 export const projectRoutes = [
   {name: 'ProjectForm', component: ProjectFormScreen},

@@ -9,7 +9,7 @@ import {StateView} from '../../components/StateView.js';
 import {useDialogs} from '../../hooks/useDialogs.js';
 import {useTask} from '../../hooks/useTask.js';
 import {selectStorageStatus} from '../../store/persistence/storageStatusSlice.js';
-import {rebuildStore} from '../../store/recovery/recoveryThunks.js';
+import {rebuildStore} from '../../store/recovery/rebuildStore.js';
 
 /** Shown after a failed read. It has no Retry: on iOS a second read looks like an empty store. */
 export function RecoveryScreen() {
@@ -26,7 +26,7 @@ export function RecoveryScreen() {
       confirmTitle: t('confirm'),
     });
     if (isConfirmed) {
-      await task.run(() => dispatch(rebuildStore()));
+      await task.run(() => dispatch(rebuildStore(t('fallbackProjectName'))));
     }
   }
 

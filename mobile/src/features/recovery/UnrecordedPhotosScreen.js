@@ -50,16 +50,16 @@ export function UnrecordedPhotosScreen({navigation, route}) {
       <PhotoThumbnail photo={{fileUri: path}} width={photoWidth} />
       <ButtonRow>
         <Button
-          variant="danger"
-          icon="trash-outline"
-          title={t('delete')}
-          onPress={() => task.run(() => deletePhoto(path))}
-        />
-        <Button
           variant="secondary"
           icon="share-outline"
           title={t('unrecorded.share')}
           onPress={() => task.run(() => sharePhoto(path))}
+        />
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          title={t('delete')}
+          onPress={() => task.run(() => deletePhoto(path))}
         />
       </ButtonRow>
     </View>

@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import packageManifest from '../../../package.json';
 import {Header} from '../../components/Header.js';
 import {ListRow} from '../../components/ListRow.js';
+import {ListSection} from '../../components/ListSection.js';
 import {Logo} from '../../components/Logo.js';
 import {Screen} from '../../components/Screen.js';
 import {Text} from '../../components/Text.js';
 import {SPACING} from '../../theme/index.js';
-import {SettingsSection} from './SettingsSection.js';
 
 const LOGO_SIZE = 64;
 
@@ -39,7 +39,7 @@ export function AboutScreen() {
         </Text>
       </View>
       {Object.entries(ICONS_BY_SECTION).map(([section, iconsByTopic]) => (
-        <SettingsSection key={section} title={t(section)}>
+        <ListSection key={section} title={t(section)}>
           {Object.entries(iconsByTopic).map(([topic, icon]) => (
             <ListRow
               key={topic}
@@ -50,7 +50,7 @@ export function AboutScreen() {
               style={styles.topic}
             />
           ))}
-        </SettingsSection>
+        </ListSection>
       ))}
     </Screen>
   );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {ListRow} from '../../components/ListRow.js';
+import {ListSection} from '../../components/ListSection.js';
 import {
   formatResolution,
   ResolutionSheet,
@@ -13,7 +14,6 @@ import {
   selectSettings,
   settingsChanged,
 } from '../../store/settings/settingsSlice.js';
-import {SettingsSection} from './SettingsSection.js';
 
 export function CameraSection() {
   const {t} = useTranslation('settings');
@@ -26,7 +26,7 @@ export function CameraSection() {
 
   return (
     <>
-      <SettingsSection title={t('camera')}>
+      <ListSection title={t('camera')}>
         <ListRow
           hasChevron
           icon="image-outline"
@@ -40,7 +40,7 @@ export function CameraSection() {
           subtitle={t('locationHint')}
           {...locationSwitch}
         />
-      </SettingsSection>
+      </ListSection>
       {isSheetOpen && (
         <ResolutionSheet
           title={t('defaultResolution')}

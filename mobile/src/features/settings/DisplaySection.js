@@ -4,13 +4,13 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {ChipGroup} from '../../components/ChipGroup.js';
 import {ListRow} from '../../components/ListRow.js';
+import {ListSection} from '../../components/ListSection.js';
 import {OptionSheet} from '../../components/OptionSheet.js';
 import {
   selectSettings,
   settingsChanged,
 } from '../../store/settings/settingsSlice.js';
 import {THEMES} from '../../theme/index.js';
-import {SettingsSection} from './SettingsSection.js';
 
 // Each language is named in itself, so that a reader finds theirs from any other.
 const LANGUAGE_NAMES = {ja: '日本語', en: 'English'};
@@ -32,7 +32,7 @@ export function DisplaySection() {
 
   return (
     <>
-      <SettingsSection title={t('display')}>
+      <ListSection title={t('display')}>
         <ListRow
           icon="sunny-outline"
           title={t('theme')}
@@ -52,7 +52,7 @@ export function DisplaySection() {
           value={LANGUAGE_NAMES[i18n.language]}
           onPress={() => setIsSheetOpen(true)}
         />
-      </SettingsSection>
+      </ListSection>
       {isSheetOpen && (
         <OptionSheet
           title={t('language')}

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {Header} from '../../components/Header.js';
 import {LicenseRow} from '../../components/LicenseRow.js';
 import {ListRow} from '../../components/ListRow.js';
+import {ListSection} from '../../components/ListSection.js';
 import {Screen} from '../../components/Screen.js';
 import {selectUser} from '../../store/account/accountSlice.js';
 import {selectLicense} from '../../store/license/licenseSelectors.js';
@@ -12,7 +13,6 @@ import {SPACING} from '../../theme/index.js';
 import {AccountCard} from './AccountCard.js';
 import {CameraSection} from './CameraSection.js';
 import {DisplaySection} from './DisplaySection.js';
-import {SettingsSection} from './SettingsSection.js';
 
 export function SettingsScreen({navigation}) {
   const {t} = useTranslation('settings');
@@ -25,15 +25,15 @@ export function SettingsScreen({navigation}) {
       header={<Header title={t('title')} />}
       contentStyle={styles.content}>
       <AccountCard />
-      <SettingsSection title={t('account:license.title')}>
+      <ListSection title={t('account:license.title')}>
         <LicenseRow
           license={license}
           onPress={() => navigation.navigate('License')}
         />
-      </SettingsSection>
+      </ListSection>
       <CameraSection />
       <DisplaySection />
-      <SettingsSection title={t('other')}>
+      <ListSection title={t('other')}>
         <ListRow
           hasChevron
           icon="information-circle-outline"
@@ -50,7 +50,7 @@ export function SettingsScreen({navigation}) {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         )}
-      </SettingsSection>
+      </ListSection>
     </Screen>
   );
 }

@@ -175,9 +175,9 @@ describe('signed in', () => {
 
     await act(() => app.store.dispatch(signOutUser()));
 
-    expect(
-      await loadSketchGraphic(app.services.fileSystem, getAttachedSketch()),
-    ).toEqual({drawing: wall.drawing});
+    expect(await loadSketchGraphic(app.services, getAttachedSketch())).toEqual({
+      drawing: wall.drawing,
+    });
   });
 
   test('starts a work type with the sketch on each of its measured items', async () => {

@@ -4,14 +4,14 @@ import {useDispatch} from 'react-redux';
 import {setItemSketch} from '../../store/sketches/sketchThunks.js';
 
 /**
- * Returns a function that delivers a stored sketch and closes the picker.
- * `target` is `{itemId}` to attach it, or `{returnTo}` to hand it to that route.
+ * Returns a function that submits a stored sketch and closes the picker.
+ * `target` is `{itemId}` to attach it, or `{returnTo}` to pass it to that route as `pickedSketch`.
  */
 export function useSketchTarget({itemId, returnTo}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
 
-  return function deliverSketch({id, title}, measuredItems = []) {
+  return function submitSketch({id, title}, measuredItems = []) {
     if (returnTo) {
       navigation.popTo(
         returnTo,

@@ -57,13 +57,15 @@ export default {
     features: {
       title: 'With a license',
       blackboards: 'Custom blackboards',
-      blackboardsDetail: 'Your own fields, rules and layout',
-      office: 'Export to PC',
+      blackboardsDetail: 'Your own fields and lines',
+      office: 'Send to PC',
       officeDetail: 'Photos and values go to the office ledger',
+      album: 'Photo album',
+      albumDetail: 'A PDF per work type, ready to print',
       delivery: 'Electronic delivery',
       deliveryDetail: 'Photo information and PHOTO.XML',
       freeFeatures:
-        'Measuring, photos, the 33 blackboards, report forms and CSV need no license.',
+        'Measuring, photos, the 33 blackboards, report forms, CSV and backups need no license.',
     },
     link: {
       reason: 'Link this key to your account to send to the office.',

@@ -1,7 +1,7 @@
 export default {
   title: 'Electronic delivery',
   locked: {
-    title: 'Ready for the client',
+    title: 'Photo data for your client',
     message:
       'Checks your photos and builds the PHOTO folder, with PHOTO.XML and the sketches.',
   },
@@ -12,7 +12,7 @@ export default {
   verificationFailed: 'The check did not finish',
   summary: {
     included: 'To deliver',
-    leftOut: 'Left out',
+    excluded: 'Left out',
     representative: 'Representative',
   },
   passed: {
@@ -34,7 +34,7 @@ export default {
     altered: {
       title: 'Altered',
       message:
-        'An edited photo may not be delivered. Re-importing an untouched copy repairs it.',
+        'An edited photo cannot be delivered. Re-importing an untouched copy repairs it.',
     },
     forbiddenCharacters: {
       title: 'Characters not allowed',
@@ -51,7 +51,7 @@ export default {
         'The blackboard no longer matches the report form. Retake if you can.',
     },
   },
-  leftOutCount: '{{count}} left out',
+  excludedCount: '{{count}} left out',
   acceptedCount: '{{count}} accepted',
   accept: 'Deliver anyway',
   acceptHint: 'Only if the client has agreed',
@@ -81,7 +81,7 @@ export default {
     dropped: '{{character}} is dropped',
   },
   media: {
-    title: 'Medium',
+    title: 'Disc',
     cd: 'CD-R',
     dvd: 'DVD-R',
     hint: 'A larger delivery is split by medium number, into one zip file for each disc.',

@@ -20,7 +20,6 @@ export default {
     emptyTitle: 'Nothing to export yet',
     emptyMessage:
       'Each point becomes one row, ready to paste into a spreadsheet. Add points first.',
-    emptyAction: 'Go to Measure',
   },
   contents: {
     photos: 'Photos',
@@ -47,13 +46,13 @@ export default {
   transfer: {
     title: 'Share / export to PC',
     lockedMessage:
-      'A license key sends photos, values and blackboards to the PC ledger, sorted by work type.',
+      'With a license, you can send photos, values and blackboards to the PC ledger, sorted by work type.',
     contents: 'What is sent',
     destination: 'Send with',
     office: 'Sokuten Office',
     officeHint: 'Goes straight into the PC ledger. Needs a connection.',
-    share: 'Share sheet',
-    shareHint: 'A zip file for a cloud drive, mail or a nearby PC.',
+    share: 'Zip file',
+    shareHint: 'Share it to a cloud drive, mail or a nearby PC.',
     upload: 'Upload to Sokuten Office',
     signIn: 'Sign in to upload',
     linkKey: 'Link the key to your account',
@@ -88,7 +87,7 @@ export default {
     pending: 'In progress',
     done: 'Done',
     failed: 'Failed',
-    canceled: 'You canceled this export.',
+    canceled: 'Canceled',
     retryJob: 'Retry {{title}}',
   },
   backup: {
@@ -98,6 +97,8 @@ export default {
     neverMessage:
       'If this phone is lost or broken, its photos and values are lost with it.',
     outdatedMessage: 'The project has changed since then.',
+    outdatedSummary:
+      'Last backed up {{date}}. The project has changed since then.',
     currentMessage: 'No values or photos have changed since then.',
     contents: 'What is saved',
     steps: {
@@ -116,7 +117,7 @@ export default {
   },
   restore: {
     title: 'Restore project',
-    introTitle: 'Bring back a backup',
+    introTitle: 'Restore from a backup',
     introMessage:
       'Choose its zip file, or all its parts. Only what this phone lacks is added, and nothing is overwritten.',
     choose: 'Choose backup files',
@@ -142,8 +143,8 @@ export default {
     fields: {
       designValue: 'Design',
       actualValue: 'Actual',
-      standardMin: 'Lower limit',
-      standardMax: 'Upper limit',
+      standardMin: 'Standard minimum',
+      standardMax: 'Standard maximum',
     },
   },
   errors: {

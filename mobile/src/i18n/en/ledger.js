@@ -20,7 +20,6 @@ export default {
       title: 'No photos yet',
       message:
         'Photograph a point from its measurement sheet. The photo files itself here, by work type and item.',
-      action: 'Go to Measure',
     },
     failed: {
       title: 'No failed points',
@@ -121,6 +120,8 @@ export default {
     outdated: {
       title: 'Value changed since photo',
       message: 'The blackboard shows the earlier value.',
+      retakenMessage:
+        'Another photo shows the current value, so no retake is needed.',
     },
   },
   reimport: {
@@ -173,7 +174,7 @@ export default {
     title: 'Photo album',
     layout: 'A4 with a cover, three photos a page',
     limits:
-      'Each PDF holds up to {{photoCount}} photos, as reduced copies. The originals are not changed.',
+      'Each PDF holds up to {{photoCount}} reduced copies. A station photo is printed under each of its items.',
     workType: 'Work type',
     fileCount_one: '{{count}} PDF',
     fileCount_other: '{{count}} PDFs',

@@ -10,6 +10,7 @@ export default {
   noPoints: 'No points yet',
   saveAndContinue: 'Save and continue',
   show: 'Show',
+  startMeasuring: 'Start measuring',
   list: {
     title: 'Projects',
     emptyTitle: 'Create your first project',
@@ -46,11 +47,6 @@ export default {
     message_one: '{{count}} point needs a new photo.',
     message_other: '{{count}} points need a new photo.',
   },
-  backup: {
-    title: 'Back up',
-    never: 'Never backed up',
-    last: 'Last backed up {{date}}',
-  },
   menu: {
     sketch: 'Choose a sketch',
     blackboard: 'Blackboard',
@@ -73,7 +69,24 @@ export default {
       'Its points and values go with it. A station photo that also shows another item stays. This cannot be undone.',
     progress: 'Deleting…',
   },
-  date: {choose: 'Choose a date', clear: 'Clear date'},
+  date: {
+    choose: 'Choose a date',
+    clear: 'Clear date',
+    monthFormat: 'MMM YYYY',
+    previousYear: 'Previous year',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    nextYear: 'Next year',
+    weekdays: {
+      sunday: 'Sun',
+      monday: 'Mon',
+      tuesday: 'Tue',
+      wednesday: 'Wed',
+      thursday: 'Thu',
+      friday: 'Fri',
+      saturday: 'Sat',
+    },
+  },
   sketch: {change: 'Tap to change', remove: 'Remove sketch'},
   projectForm: {
     newTitle: 'New project',
@@ -86,7 +99,7 @@ export default {
     contractNo: 'Contract number',
     contractor: 'Contractor',
     startDate: 'Start date',
-    measurerName: 'Measurer',
+    measurerName: 'Measured by',
     measurerHint: 'Printed on the report form.',
   },
   workTypeForm: {
@@ -111,6 +124,7 @@ export default {
     newTitle: 'Add item',
     editTitle: 'Edit item',
     copyTitle: 'Duplicate item',
+    sequenceTitle: 'Standard {{itemNumber}} of {{itemCount}}',
     copyMessage:
       'The copy gets the points and design values, without actual values or photos. Give it its own name.',
     name: 'Item name',
@@ -135,7 +149,7 @@ export default {
     tolerance: 'Tolerance',
     minimum: 'Minimum',
     maximum: 'Maximum',
-    summary: 'Passes at {{standard}}',
+    summary: 'Pass range: {{standard}}',
     summaryMessage: 'Judged on the difference: actual minus design.',
     zeroFails:
       'A value exactly on the design would fail. Check the sign, and enter the allowed difference rather than the dimension.',

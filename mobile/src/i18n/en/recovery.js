@@ -12,6 +12,7 @@ export default {
   confirmMessage:
     'A recovery copy dates from the last time you left the project or the app. Check the values that you entered after that.',
   confirm: 'Restore',
+  fallbackProjectName: 'Recovered measurements',
   offerTitle: '“{{name}}” can be restored',
   offerMessage:
     'It is missing from the list, but its recovery copy of {{date}} is on this phone.',

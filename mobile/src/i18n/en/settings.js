@@ -28,7 +28,7 @@ export default {
     title: 'Delete account',
     deleted: 'Deleted for good',
     deletedDetail:
-      'Your account, and everything that you sent to the office with it.',
+      'Your account, and everything that you sent to the office with it. A license key on the account has to be entered again.',
     kept: 'Kept on this phone',
     keptDetail:
       'Your projects, measurements, photos and the sketches on your items.',

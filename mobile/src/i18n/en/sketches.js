@@ -6,7 +6,7 @@ export default {
   searchWithoutPack: 'Search sketches',
   category: 'Category',
   all: 'All',
-  mine: 'My sketches',
+  userSketches: 'My sketches',
   categories: 'Categories',
   showCategories: 'Show all categories',
   sketchCount_one: '{{count}} sketch',
@@ -58,6 +58,7 @@ export default {
     rotate: 'Rotate',
     reset: 'Reset',
     edges: {left: 'Left', top: 'Top', bottom: 'Bottom', right: 'Right'},
+    trimTitle: 'Trim an edge',
     trim: 'Trim: {{edge}}',
   },
   errors: {

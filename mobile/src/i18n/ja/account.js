@@ -53,17 +53,19 @@ export default {
     lastChecked: '最終確認',
     checkNow: '今すぐ確認',
     checkResult: 'キーを確認しました：{{status}}',
-    owners: {account: 'アカウントに登録済み', phone: 'この端末のみ'},
+    owners: {account: 'アカウントに紐付け済み', phone: 'この端末のみ'},
     features: {
       title: 'ライセンスで使える機能',
       blackboards: 'カスタム黒板',
-      blackboardsDetail: '項目・罫線・配置を自由に作成',
-      office: 'PC連携',
+      blackboardsDetail: '欄や罫線を自由に配置',
+      office: 'PCへ送る',
       officeDetail: '写真と測定値を事務所へ送信',
+      album: '工事写真帳',
+      albumDetail: '工種ごとのPDFを作成',
       delivery: '電子納品',
       deliveryDetail: '写真情報とPHOTO.XMLを出力',
       freeFeatures:
-        '測定、撮影、33種類の黒板、出来形管理図表、CSVはライセンスなしで使えます。',
+        '測定、撮影、33種類の黒板、出来形管理図表、CSV、バックアップはライセンスなしで使えます。',
     },
     link: {
       reason: '事務所への送信には、キーとアカウントの紐付けが必要です。',

@@ -12,7 +12,7 @@ export default {
   verificationFailed: '確認を完了できません',
   summary: {
     included: '納品する写真',
-    leftOut: '除外',
+    excluded: '除外',
     representative: '代表写真',
   },
   passed: {
@@ -27,12 +27,12 @@ export default {
   problems: {
     fileMissing: {
       title: 'ファイルなし',
-      message: '写真を開いて再取込するか、バックアップから復元してください。',
+      message: '写真を開いて再度取り込むか、バックアップから復元してください。',
     },
     altered: {
       title: '改ざんあり',
       message:
-        '編集された写真は納品できません。未編集のファイルを再取込すると修復できます。',
+        '編集された写真は納品できません。未編集のファイルを再度取り込むと修復できます。',
     },
     forbiddenCharacters: {
       title: '使用できない文字',
@@ -49,8 +49,8 @@ export default {
         '黒板の値が出来形管理図表と一致しません。可能なら撮り直してください。',
     },
   },
-  leftOutCount: '{{count}}枚を除外',
-  acceptedCount: '{{count}}枚を承諾済み',
+  excludedCount: '{{count}}枚を除外',
+  acceptedCount: '{{count}}枚を納品',
   accept: 'このまま納品する',
   acceptHint: '発注者の承諾がある場合のみ',
   hasSubstitute: 'この測点は別の写真を納品します',
@@ -70,10 +70,10 @@ export default {
   replacement: {
     title: '「{{character}}」を置き換える',
     scope: 'PHOTO.XMLだけに適用し、写真は変更しません。',
-    label: '置き換える文字',
+    label: '置き換え後の文字',
     hint: '空欄にすると、この文字を省きます。',
     notAllowed:
-      'この文字も使用できません。一般的な漢字かかなを入力してください。',
+      'この文字も使用できません。一般的な漢字やかなを入力してください。',
     action: '置換',
     change: '変更',
     inUse: '「{{character}}」は「{{replacement}}」と記載',
@@ -88,7 +88,7 @@ export default {
   standard: {
     title: 'デジタル写真管理情報基準（令和5年3月）の形式',
     message:
-      '提出前に発注者のチェックシステムで確認してください。改ざん検知はJ-COMSIAの認定を受けていないため、発注者の承諾が必要です。',
+      '提出前に発注者のチェックシステムで確認してください。改ざんチェックはJ-COMSIAの認定を受けていないため、発注者の承諾が必要です。',
   },
   export: '写真{{count}}枚を出力',
   progress: 'PHOTOフォルダを作成中…',

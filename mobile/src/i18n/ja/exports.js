@@ -11,7 +11,7 @@ export default {
     changeProject: '工事を変更',
     selectAll: 'すべて選択',
     selectAllOf: '{{name}}をすべて選択',
-    clear: '解除',
+    clear: '選択を解除',
     clearOf: '{{name}}の選択を解除',
     wholeProject: '工事全体',
     nothingSelected: '測定項目を1つ以上選んでください。',
@@ -19,7 +19,6 @@ export default {
     emptyTitle: '出力する測点がありません',
     emptyMessage:
       '1測点が1行になり、表計算ソフトにそのまま貼り付けられます。先に測点を追加してください。',
-    emptyAction: '測定へ',
   },
   contents: {
     photos: '写真',
@@ -45,16 +44,16 @@ export default {
     title: '共有・PCへ出力',
     lockedMessage:
       'ライセンスキーがあれば、写真・測定値・黒板情報を工種別にPCの写真台帳へ送れます。',
-    contents: '送る内容',
-    destination: '送り方',
+    contents: '送信内容',
+    destination: '送信方法',
     office: 'Sokuten Office',
     officeHint: 'PCの写真台帳へ直接届きます。通信が必要です。',
-    share: '共有メニュー',
-    shareHint: 'zipファイルをクラウドやメールで渡します。',
+    share: 'zipファイル',
+    shareHint: 'クラウドやメールで渡します。',
     upload: 'Sokuten Officeへ送信',
     signIn: 'ログインして送信',
-    linkKey: 'キーをアカウントに登録',
-    failedTitle: '送れませんでした。データは端末に残っています。',
+    linkKey: 'キーをアカウントに紐付ける',
+    failedTitle: '送信できませんでした。データは端末に残っています。',
     createZip: 'zipファイルを作成',
     readyTitle: '共有の準備ができました',
     readyMessage: '{{count}}個のファイルをPCへ渡します。',
@@ -84,16 +83,17 @@ export default {
     pending: '処理中',
     done: '完了',
     failed: '失敗',
-    canceled: '途中でキャンセルしました。',
+    canceled: '中止',
     retryJob: '{{title}}を再試行',
   },
   backup: {
     title: '工事をバックアップ',
-    never: 'バックアップはまだありません',
+    never: 'まだバックアップしていません',
     last: '最終バックアップ {{date}}',
     neverMessage:
       '端末をなくしたり壊したりすると、この工事の写真と測定値も失われます。',
     outdatedMessage: 'その後に変更があります。',
+    outdatedSummary: '最終バックアップ {{date}}（その後に変更あり）',
     currentMessage: '測定値と写真に変更はありません。',
     contents: '保存する内容',
     steps: {
@@ -113,7 +113,7 @@ export default {
   },
   restore: {
     title: '工事を復元',
-    introTitle: 'バックアップから戻す',
+    introTitle: 'バックアップから復元',
     introMessage:
       'zipファイルを選んでください（複数選択できます）。この端末にないものだけを追加し、上書きはしません。',
     choose: 'バックアップを選ぶ',

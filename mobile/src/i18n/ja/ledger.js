@@ -20,14 +20,13 @@ export default {
       title: '写真はまだありません',
       message:
         '測定画面から測点を撮影すると、工種・測定項目ごとに自動で整理されます。',
-      action: '測定へ',
     },
     failed: {
-      title: '不合格はありません',
+      title: '不合格の写真はありません',
       message: '規格値を外れた値の写真はありません。',
     },
     attention: {
-      title: '要確認はありません',
+      title: '要確認の写真はありません',
       message:
         '改ざんを検知した写真、ファイルのない写真、撮影後に値を変更した写真がここに並びます。',
     },
@@ -35,8 +34,8 @@ export default {
   menu: {
     label: '写真台帳の操作',
     goToWorkType: '工種へ移動',
-    checkAll: 'すべてチェック',
-    checkAllHint: 'すべての写真の改ざんチェックを行います',
+    checkAll: '改ざんチェック',
+    checkAllHint: 'すべての写真を確認します',
   },
   selection: {
     start: '写真を選択',
@@ -52,7 +51,7 @@ export default {
     action: '写真を削除',
     photoTitle: '{{label}}のこの写真を削除しますか？',
     title: '写真{{count}}枚を削除しますか？',
-    message: '元に戻せません。測定値は残ります。',
+    message: '元に戻せません。実測値は残ります。',
     lastPhotoMessage:
       '{{count}}測点の写真がなくなります。元に戻せません。不可視部分は撮り直せないため、よく確認してください。',
     progress: '写真を削除中…',
@@ -66,7 +65,7 @@ export default {
     progress: '写真を確認中…',
     photoPassed: 'この写真に改ざんはありません',
     passed: '写真{{count}}枚に改ざんはありません',
-    failed: '改ざんまたはファイルの欠落が{{count}}枚あります',
+    failed: '改ざんまたはファイルなしの写真が{{count}}枚あります',
   },
   viewer: {
     photoOf: '{{label}}の写真',
@@ -102,7 +101,7 @@ export default {
     fileMissing: {
       title: '写真のファイルがありません',
       message:
-        '以前に共有したファイルを再取込するか、バックアップから復元してください。',
+        '以前に共有したファイルを再度取り込むか、バックアップから復元してください。',
     },
     altered: {
       title: '改ざんを検知しました',
@@ -117,6 +116,7 @@ export default {
     outdated: {
       title: '撮影後に値を変更',
       message: '黒板は変更前の値です。',
+      retakenMessage: '現在の値の写真がほかにあるため、撮り直しは不要です。',
     },
   },
   reimport: {
@@ -151,7 +151,7 @@ export default {
       unknown: {
         title: '判定不可',
         message:
-          'Sokutenの改ざん検知情報がありません。編集で消えた場合は、台帳でその写真を開いてから再取込してください。',
+          'Sokutenの改ざん検知情報がありません。編集で消えた場合は、台帳でその写真を開いてから再度取り込んでください。',
       },
       unreadable: {
         title: 'JPEGとして読み込めません',
@@ -168,7 +168,7 @@ export default {
     title: '工事写真帳',
     layout: 'A4縦・表紙付き\n1ページ3枚',
     limits:
-      '写真は縮小して載せ、{{photoCount}}枚ごとにPDFを分けます。原本は変更しません。',
+      '写真は縮小して載せ、{{photoCount}}枚ごとにPDFを分けます。複数項目の写真は項目ごとに載せます。',
     workType: '工種',
     fileCount: 'PDF {{count}}個',
     create: 'PDFを作成',
@@ -176,10 +176,10 @@ export default {
     readyTitle: '写真帳ができました',
     readyMessage: 'PDFを共有して、印刷または事務所へ送付してください。',
     warningTitle: '写真{{count}}枚に警告が印字されます',
-    warningMessage: '提出前に、写真台帳の「要確認」を確認してください。',
+    warningMessage: '提出前に、写真台帳の「要確認」をご覧ください。',
     emptyMessage: '写真を撮影すると、工種ごとに写真帳を作成できます。',
     lockedTitle: '工種ごとの写真帳',
     lockedMessage:
-      '1ページ3枚の写真に測定値と略図を添えて、そのまま印刷できるPDFにします。',
+      '1ページ3枚の写真に実測値と略図を添えて、そのまま印刷できるPDFにします。',
   },
 };

@@ -7,6 +7,7 @@ export default {
   noPoints: '測点なし',
   saveAndContinue: '保存して次へ',
   show: '表示',
+  startMeasuring: '測定を始める',
   list: {
     title: '工事一覧',
     emptyTitle: '最初の工事を作成',
@@ -15,7 +16,7 @@ export default {
     continue: '続きから',
     search: '工事を検索',
     noMatchTitle: '該当する工事がありません',
-    noMatchMessage: '工事名、契約番号、受注者の一部で検索できます。',
+    noMatchMessage: '工事名、工事番号、受注者の一部で検索できます。',
     restore: '工事を復元',
     summary: '{{count}}工種 · 更新 {{date}}',
     toRetake: '要再撮影 {{count}}',
@@ -26,7 +27,7 @@ export default {
     emptyTitle: '最初の工種を追加',
     emptyMessage:
       '下層路盤工などの工種ごとに、基準高・幅・厚さといった測定項目をまとめます。',
-    byStation: '測点別',
+    byStation: '測点ごと',
     noStandard: '規格値なし',
     fieldsTitle: '工事情報',
   },
@@ -38,13 +39,8 @@ export default {
     remaining: '残り{{count}}',
   },
   outdated: {
-    title: '撮影後に値が変更されています',
-    message: '{{count}}点の撮り直しが必要です。',
-  },
-  backup: {
-    title: 'バックアップ',
-    never: 'まだバックアップしていません',
-    last: '最終バックアップ {{date}}',
+    title: '撮影後に値を変更',
+    message: '{{count}}測点の撮り直しが必要です。',
   },
   menu: {
     sketch: '略図を選ぶ',
@@ -64,9 +60,26 @@ export default {
       '測定項目、測点、測定値もすべて削除されます。元に戻せません。',
     itemMessage:
       '測点と測定値も削除されます。ほかの測定項目と一緒に撮った写真は残ります。元に戻せません。',
-    progress: '削除しています…',
+    progress: '削除中…',
   },
-  date: {choose: '日付を選ぶ', clear: '日付を消去'},
+  date: {
+    choose: '日付を選ぶ',
+    clear: '日付を消去',
+    monthFormat: 'YYYY年M月',
+    previousYear: '前の年',
+    previousMonth: '前の月',
+    nextMonth: '次の月',
+    nextYear: '次の年',
+    weekdays: {
+      sunday: '日',
+      monday: '月',
+      tuesday: '火',
+      wednesday: '水',
+      thursday: '木',
+      friday: '金',
+      saturday: '土',
+    },
+  },
   sketch: {change: 'タップして変更', remove: '略図を外す'},
   projectForm: {
     newTitle: '新しい工事',
@@ -76,7 +89,7 @@ export default {
     namePlaceholder: '例：国道18号 舗装修繕工事',
     nameHint: '黒板に表示されます。契約書のとおりに入力してください。',
     optionalFields: '任意',
-    contractNo: '契約番号',
+    contractNo: '工事番号',
     contractor: '受注者',
     startDate: '着工日',
     measurerName: '測定者',
@@ -104,6 +117,7 @@ export default {
     newTitle: '測定項目を追加',
     editTitle: '測定項目を編集',
     copyTitle: '測定項目を複製',
+    sequenceTitle: '規格値の入力 {{itemNumber}} / {{itemCount}}',
     copyMessage:
       '測点と設計値を複製します。実測値と写真は引き継ぎません。新しい名前を付けてください。',
     name: '測定項目名',
@@ -128,7 +142,7 @@ export default {
     tolerance: '許容差',
     minimum: '下限',
     maximum: '上限',
-    summary: '{{standard}} で合格',
+    summary: '合格範囲：{{standard}}',
     summaryMessage: '差（実測値 − 設計値）で判定します。',
     zeroFails:
       '設計値どおりでも不合格になります。符号を確認し、寸法ではなく許容する差を入力してください。',

@@ -1,7 +1,7 @@
 export default {
   title: '設定',
   camera: 'カメラ',
-  defaultResolution: '標準の画素数',
+  defaultResolution: '撮影サイズ',
   locationHint: '写真に緯度・経度を記録',
   display: '表示',
   theme: '配色',
@@ -28,7 +28,7 @@ export default {
     title: 'アカウント削除',
     deleted: '完全に削除されるもの',
     deletedDetail:
-      'アカウントと、このアカウントで事務所へ送信したすべてのデータ',
+      'アカウントと、このアカウントで事務所へ送信したすべてのデータ。アカウントのライセンスキーは再入力が必要になります。',
     kept: 'この端末に残るもの',
     keptDetail: '工事、測定値、写真、測定項目に設定済みの略図',
     passwordHint: '確認のためパスワードを入力してください。',
@@ -42,7 +42,7 @@ export default {
     delivery: '電子納品',
     deliveryDetail:
       '国土交通省「デジタル写真管理情報基準」（令和5年3月）に沿って出力します。電子納品チェックシステムでは未確認のため、納品前にチェックしてください。',
-    tamperCheck: '改ざん検知',
+    tamperCheck: '改ざんチェック',
     tamperCheckDetail:
       '独自の公開方式（SHA-256）です。J-COMSIAの信憑性確認の認定は受けていないため、発注者の承諾が必要です。',
     blackboardData: '写真内の黒板情報',

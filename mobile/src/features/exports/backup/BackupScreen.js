@@ -10,6 +10,7 @@ import {Screen} from '../../../components/Screen.js';
 import {ShareNextArchiveButton} from '../../../components/ShareNextArchiveButton.js';
 import {showToast} from '../../../components/ToastHost.js';
 import {useArchiveSharing} from '../../../hooks/useArchiveSharing.js';
+import {useBackupStatus} from '../../../hooks/useBackupStatus.js';
 import {useTask} from '../../../hooks/useTask.js';
 import {countPhotoProblems} from '../../../store/archives/packageContents.js';
 import {createBackup} from '../../../store/backups/createBackup.js';
@@ -20,7 +21,6 @@ import {PackageProgressDialog} from '../PackageProgressDialog.js';
 import {PhotoWarnings} from '../PhotoWarnings.js';
 import {Section} from '../Section.js';
 import {BackupSteps} from './BackupSteps.js';
-import {useBackupStatus} from './useBackupStatus.js';
 
 function getCurrentStep({archives, nextArchive}) {
   if (archives.length === 0) {
@@ -34,7 +34,7 @@ export function BackupScreen({navigation, route}) {
   const {t, i18n} = useTranslation('exports');
   const dispatch = useDispatch();
   const projectData = useSelector(state => selectProjectData(state, projectId));
-  const status = useBackupStatus(projectId);
+  const backupStatus = useBackupStatus(projectData.project);
   const task = useTask({hasInlineError: true});
   const [archives, setArchives] = useState([]);
   const sharing = useArchiveSharing(archives);
@@ -88,7 +88,7 @@ export function BackupScreen({navigation, route}) {
       }
       footer={footer}>
       {currentStep === 'create' ? (
-        <Notice {...status} />
+        <Notice {...backupStatus.notice} />
       ) : (
         <ArchiveList sharing={sharing} />
       )}

@@ -12,7 +12,7 @@ const MIME_TYPES = ['*/*'];
 
 /**
  * Restores the files that the user picks, each on its own, so that a damaged part
- * does not hold back the others. `failures` is `[{file, error}]` of the last pick.
+ * does not block the others. `failures` is `[{file, error}]` of the last pick.
  */
 export function useRestore() {
   const dispatch = useDispatch();

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,7 +6,7 @@ import {useSelector} from 'react-redux';
 import {ChoiceRow} from '../../../components/ChoiceRow.js';
 import {ListCard} from '../../../components/ListCard.js';
 import {Screen} from '../../../components/Screen.js';
-import {StateView} from '../../../components/StateView.js';
+import {StartMeasuringScreen} from '../../../components/StartMeasuringScreen.js';
 import {countPoints} from '../../../store/archives/packageContents.js';
 import {formatCsvFileName} from '../../../store/exportJobs/shareCsv.js';
 import {
@@ -32,7 +31,6 @@ function listExportableSections(projectSections) {
 
 export function CsvPanel({projectId, header}) {
   const {t} = useTranslation('exports');
-  const navigation = useNavigation();
   const project = useSelector(state => selectProject(state, projectId));
   const projectSections = useSelector(state =>
     selectProjectSections(state, projectId),
@@ -66,17 +64,13 @@ export function CsvPanel({projectId, header}) {
 
   if (items.length === 0) {
     return (
-      <Screen isScrollable header={header}>
-        <StateView
-          icon="document-text-outline"
-          title={t('csv.emptyTitle')}
-          message={t('csv.emptyMessage')}
-          action={{
-            title: t('csv.emptyAction'),
-            onPress: () => navigation.navigate('Measure'),
-          }}
-        />
-      </Screen>
+      <StartMeasuringScreen
+        header={header}
+        projectId={projectId}
+        icon="document-text-outline"
+        title={t('csv.emptyTitle')}
+        message={t('csv.emptyMessage')}
+      />
     );
   }
 

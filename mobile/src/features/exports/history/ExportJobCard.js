@@ -15,7 +15,12 @@ const ICONS_BY_JOB_TYPE = {
   office: 'cloud-upload-outline',
   share: 'archive-outline',
 };
-const TONES_BY_STATUS = {pending: 'info', done: 'success', failed: 'danger'};
+const TONES_BY_STATUS = {
+  pending: 'info',
+  done: 'success',
+  failed: 'danger',
+  canceled: 'neutral',
+};
 
 export function ExportJobCard({job, onRetry}) {
   const {t} = useTranslation('exports');
@@ -23,6 +28,7 @@ export function ExportJobCard({job, onRetry}) {
   const {formatDateTime} = useFormatters();
 
   const jobType = job.kind === 'csv' ? 'csv' : job.destination;
+  const status = job.error?.code === 'canceled' ? 'canceled' : job.status;
   const title = t(`history.${jobType}`);
   const contentText =
     job.kind === 'csv'
@@ -39,8 +45,8 @@ export function ExportJobCard({job, onRetry}) {
               {title}
             </Text>
             <Badge
-              tone={TONES_BY_STATUS[job.status]}
-              title={t(`history.${job.status}`)}
+              tone={TONES_BY_STATUS[status]}
+              title={t(`history.${status}`)}
             />
           </View>
           <Text size="small" color="textSecondary">
@@ -51,21 +57,19 @@ export function ExportJobCard({job, onRetry}) {
           </Text>
         </View>
       </View>
+      {status === 'failed' && (
+        <Text size="small" color="textSecondary">
+          {getErrorText(job.error)}
+        </Text>
+      )}
       {job.status === 'failed' && (
-        <>
-          <Text size="small" color="textSecondary">
-            {job.error.code === 'canceled'
-              ? t('history.canceled')
-              : getErrorText(job.error)}
-          </Text>
-          <Button
-            variant="secondary"
-            icon="refresh"
-            title={t('retry')}
-            label={t('history.retryJob', {title})}
-            onPress={onRetry}
-          />
-        </>
+        <Button
+          variant="secondary"
+          icon="refresh"
+          title={t('retry')}
+          label={t('history.retryJob', {title})}
+          onPress={onRetry}
+        />
       )}
     </Card>
   );

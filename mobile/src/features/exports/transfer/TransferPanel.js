@@ -95,6 +95,8 @@ export function TransferPanel({projectId, photoIds, header, children}) {
   }
 
   function sendTransfer() {
+    // Otherwise a 401 during the upload would change the default destination.
+    setChosenDestination(destination);
     runner.startJob({
       projectId,
       kind: 'pc_transfer',

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useDialogs} from '../../../hooks/useDialogs.js';
+import {useKeyLinkPrompt} from '../../../hooks/useKeyLinkPrompt.js';
 import {useServices} from '../../../hooks/useServices.js';
 import {selectUser} from '../../../store/account/accountSlice.js';
 import {
@@ -15,12 +16,6 @@ import {
   selectSettings,
   settingsChanged,
 } from '../../../store/settings/settingsSlice.js';
-
-const ROUTES_BY_STEP = {
-  enterKey: ['License'],
-  signIn: ['Welcome', {mode: 'signIn'}],
-  linkKey: ['License'],
-};
 
 function selectNextStep(state) {
   if (!selectIsLicenseActive(state)) {
@@ -34,7 +29,7 @@ function selectNextStep(state) {
 
 /**
  * `nextStep` is 'enterKey', 'signIn', 'linkKey' or 'upload'. `requestUploadAccess()`
- * resolves to whether an upload may start, and otherwise opens that step's screen.
+ * resolves to whether an upload may start, and otherwise starts that step.
  * Before the first upload under a license key, it says who will see the transfer.
  */
 export function useUploadAccess() {
@@ -43,13 +38,14 @@ export function useUploadAccess() {
   const dispatch = useDispatch();
   const {confirm} = useDialogs();
   const {crypto} = useServices();
+  const promptKeyLink = useKeyLinkPrompt();
   const nextStep = useSelector(selectNextStep);
   const licenseKey = useSelector(state => selectLicense(state).key);
   const acceptedKeyHash = useSelector(
     state => selectSettings(state).uploadNoticeKeyHash,
   );
 
-  async function confirmAudience() {
+  async function confirmUploadNotice() {
     // A hash, so that the settings do not retain a key that has been removed.
     const keyHash = await crypto.computeSha256(encodeUtf8(licenseKey));
     if (keyHash === acceptedKeyHash) {
@@ -68,9 +64,15 @@ export function useUploadAccess() {
 
   async function requestUploadAccess() {
     if (nextStep === 'upload') {
-      return confirmAudience();
+      return confirmUploadNotice();
     }
-    navigation.navigate(...ROUTES_BY_STEP[nextStep]);
+    if (nextStep === 'enterKey') {
+      navigation.navigate('License');
+    } else if (nextStep === 'signIn') {
+      navigation.navigate('Welcome', {mode: 'signIn'});
+    } else {
+      await promptKeyLink();
+    }
     return false;
   }
 

@@ -14,7 +14,7 @@ const PAGE_WIDTH = scaleSize(112);
 const PHOTO_WIDTH = scaleSize(58);
 const CAPTION_LINE_WIDTHS = ['100%', '70%', '90%', '55%'];
 
-function MiniaturePage({entries}) {
+function PageThumbnail({entries}) {
   return (
     <View aria-hidden style={styles.page}>
       {entries.map(({item, photo}) => (
@@ -35,12 +35,12 @@ function MiniaturePage({entries}) {
   );
 }
 
-/** The first photo page of an album's `entries` in miniature, beside the PDF's format and limits. */
+/** A thumbnail of the first photo page of an album's `entries`, beside the PDF's format and limits. */
 export function AlbumPreview({entries}) {
   const {t} = useTranslation('ledger');
   return (
     <Card style={styles.card}>
-      <MiniaturePage entries={entries.slice(0, PHOTOS_PER_ALBUM_PAGE)} />
+      <PageThumbnail entries={entries.slice(0, PHOTOS_PER_ALBUM_PAGE)} />
       <View style={styles.texts}>
         <Text isBold>{t('album.layout')}</Text>
         <Text size="small" color="textMuted">

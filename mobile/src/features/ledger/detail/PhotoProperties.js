@@ -16,7 +16,7 @@ const TAMPER_BADGES = {
   unknown: {tone: 'neutral', icon: 'help-circle'},
 };
 
-function TamperRow({photo, check}) {
+function TamperRow({photo, tamperCheck}) {
   const {t} = useTranslation('ledger');
   const {formatRecentDate} = useFormatters();
   const rowProps = {icon: 'shield-checkmark-outline', title: t('check.title')};
@@ -24,7 +24,7 @@ function TamperRow({photo, check}) {
     <Badge title={t(`tamperStates.${state}`)} {...TAMPER_BADGES[state]} />
   );
 
-  if (check.hasFailed) {
+  if (tamperCheck.hasFailed) {
     return (
       <ListRow
         {...rowProps}
@@ -33,13 +33,15 @@ function TamperRow({photo, check}) {
       />
     );
   }
-  if (check.isChecking || !check.checkedAt) {
+  if (tamperCheck.isChecking || !tamperCheck.checkedAt) {
     return <ListRow {...rowProps} subtitle={t('check.checking')} />;
   }
   return (
     <ListRow
       {...rowProps}
-      subtitle={t('check.checkedAt', {time: formatRecentDate(check.checkedAt)})}
+      subtitle={t('check.checkedAt', {
+        time: formatRecentDate(tamperCheck.checkedAt),
+      })}
       trailing={renderBadge(photo.tamperState)}
     />
   );
@@ -91,14 +93,13 @@ function SizeRow({photo: {widthPx, heightPx, mode, megapixels}}) {
   );
 }
 
-/** `check` comes from `useTamperCheck`. */
-export function PhotoProperties({photo, check}) {
+export function PhotoProperties({photo, tamperCheck}) {
   const {formatDateTime} = useFormatters();
   // The time on site, as in the photo's Exif, wherever the phone is now.
   const localCaptureTime = photo.takenAt.replace(UTC_OFFSET_PATTERN, '');
   return (
     <ListCard>
-      <TamperRow photo={photo} check={check} />
+      <TamperRow photo={photo} tamperCheck={tamperCheck} />
       <LocationRow photo={photo} />
       <ListRow icon="time-outline" title={formatDateTime(localCaptureTime)} />
       <SizeRow photo={photo} />

@@ -26,7 +26,7 @@ export function PanButtons({zoom}) {
       icon={direction.icon}
       label={t(`viewer.pan.${direction.name}`)}
       style={[styles.panButton, styles[direction.name]]}
-      onPress={() => zoom.panToward(direction)}
+      onPress={() => zoom.panPhoto(direction)}
     />
   ));
 }
@@ -52,7 +52,10 @@ export function ViewerToolbar({
         color="textSecondary"
         align="center"
         style={styles.position}>
-        {`${pager.index + 1} / ${pager.count}`}
+        {t('progressCount', {
+          completedCount: pager.index + 1,
+          totalCount: pager.photoCount,
+        })}
       </Text>
       <IconButton
         icon="chevron-forward"

@@ -29,7 +29,7 @@ export function usePhotoPager({projectId, photoId, filter = 'all'}) {
     return {
       entry: entries[index],
       index,
-      count: entries.length,
+      photoCount: entries.length,
       showPrevious: createHandler(entries[index - 1]),
       showNext: createHandler(entries[index + 1]),
     };

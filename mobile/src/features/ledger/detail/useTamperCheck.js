@@ -18,9 +18,9 @@ export function useTamperCheck(photo) {
     });
   }
 
-  const checkOnMount = useEffectEvent(checkPhoto);
+  const checkPhotoOnMount = useEffectEvent(checkPhoto);
   useEffect(() => {
-    checkOnMount();
+    checkPhotoOnMount();
   }, []);
 
   return {

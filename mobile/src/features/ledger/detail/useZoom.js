@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {clamp} from 'react-native-reanimated';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 8;
@@ -6,10 +7,6 @@ export const ZOOM_FACTOR = 2;
 // An animation or a pinch ends near a limit, not exactly on it.
 const ZOOM_TOLERANCE = 0.02;
 const PAN_STEP_FRACTION = 0.5;
-
-function clampValue(value, minimum, maximum) {
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 /** The distance of one step along an axis, in screen points, shortened to stop at the photo's edge. */
 function calculatePanDistance({
@@ -23,7 +20,7 @@ function calculatePanDistance({
   const position = offset * zoomLevel;
   const target = position - direction * viewportLength * PAN_STEP_FRACTION;
   // The library ignores a move that passes the edge, even by a rounding error.
-  return Math.trunc(position - clampValue(target, -limit, limit));
+  return Math.trunc(position - clamp(target, -limit, limit));
 }
 
 /** Drives a ReactNativeZoomableView from buttons. Both sizes are `{width, height}`. */
@@ -50,14 +47,14 @@ export function useZoom({viewportSize, contentSize}) {
 
   function multiplyZoom(factor) {
     const {zoomLevel} = transformRef.current;
-    viewRef.current.zoomTo(clampValue(zoomLevel * factor, MIN_ZOOM, MAX_ZOOM), {
+    viewRef.current.zoomTo(clamp(zoomLevel * factor, MIN_ZOOM, MAX_ZOOM), {
       x: viewportSize.width / 2,
       y: viewportSize.height / 2,
     });
   }
 
   /** `x` and `y` are −1, 0 or 1: the side of the photo to bring into view. */
-  function panToward({x, y}) {
+  function panPhoto({x, y}) {
     const {zoomLevel, offsetX, offsetY} = transformRef.current;
     const calculateDistance = (direction, offset, dimension) =>
       calculatePanDistance({
@@ -80,7 +77,7 @@ export function useZoom({viewportSize, contentSize}) {
     canPanHorizontally,
     canPanVertically,
     handleTransform,
-    panToward,
+    panPhoto,
     zoomIn: () => multiplyZoom(ZOOM_FACTOR),
     zoomOut: () => multiplyZoom(1 / ZOOM_FACTOR),
   };

@@ -15,6 +15,7 @@ import {useDeletion} from '../useDeletion.js';
 import {ItemRow} from './ItemRow.js';
 import {ProjectFields} from './ProjectFields.js';
 import {ProjectSummary} from './ProjectSummary.js';
+import {UnrecordedPhotosNotice} from './UnrecordedPhotosNotice.js';
 import {useItemMenu} from './useItemMenu.js';
 import {useWorkTypeMenu} from './useWorkTypeMenu.js';
 import {WorkTypeHeading} from './WorkTypeHeading.js';
@@ -79,11 +80,14 @@ export function ProjectScreen({navigation, route}) {
       header={<ProjectHeader projectId={projectId} action={editAction} />}
       footer={isEmpty && addWorkTypeButton}>
       {isEmpty ? (
-        <StateView
-          illustration={<BoardIllustration />}
-          title={t('detail.emptyTitle')}
-          message={t('detail.emptyMessage')}
-        />
+        <>
+          <UnrecordedPhotosNotice projectId={projectId} />
+          <StateView
+            illustration={<BoardIllustration />}
+            title={t('detail.emptyTitle')}
+            message={t('detail.emptyMessage')}
+          />
+        </>
       ) : (
         <SectionList
           sections={sections.map(({workType, items}) => ({

@@ -5,9 +5,9 @@ import {useSelector} from 'react-redux';
 
 import {Notice} from '../../../components/Notice.js';
 import {StatTiles} from '../../../components/StatTiles.js';
-import {useUnrecordedPhotos} from '../../../hooks/useUnrecordedPhotos.js';
 import {selectProjectProgress} from '../../../store/projects/progressSelectors.js';
 import {SPACING} from '../../../theme/index.js';
+import {UnrecordedPhotosNotice} from './UnrecordedPhotosNotice.js';
 
 /** The project's counts. Each opens what is left to do. */
 export function ProjectSummary({projectId}) {
@@ -16,7 +16,6 @@ export function ProjectSummary({projectId}) {
   const progress = useSelector(state =>
     selectProjectProgress(state, projectId),
   );
-  const {paths: unrecordedPaths} = useUnrecordedPhotos(projectId);
   const openTodo = filter => navigation.navigate('Todo', {projectId, filter});
   const formatRemaining = count =>
     count > 0 ? t('tiles.remaining', {count}) : null;
@@ -62,17 +61,7 @@ export function ProjectSummary({projectId}) {
           }}
         />
       )}
-      {unrecordedPaths?.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t('recovery:unrecorded.title')}
-          message={t('photoCount', {count: unrecordedPaths.length})}
-          action={{
-            title: t('show'),
-            onPress: () => navigation.navigate('UnrecordedPhotos', {projectId}),
-          }}
-        />
-      )}
+      <UnrecordedPhotosNotice projectId={projectId} />
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function useWorkTypeMenu(confirmDeletion) {
           onPress: () => navigate('WorkTypeForm', {projectId, workTypeId}),
         },
         items.length > 0 && {
-          icon: 'grid-outline',
+          icon: 'clipboard-outline',
           title: t('menu.importPoints'),
           onPress: () => navigate('ImportPoints', {workTypeId}),
         },

@@ -39,15 +39,18 @@ function getDefaultValues({item, items, isAwaitingStandard}) {
   return isAwaitingStandard ? {...values, standardKind: 'symmetric'} : values;
 }
 
-/** `nextItemIds` is set while the form goes through the items that a sketch has just added. */
+/** `sequenceItemIds` lists the items that a sketch has just added, whose standards the form asks for in turn. */
 export function ItemFormScreen({navigation, route}) {
-  const {workTypeId, itemId, isCopy, nextItemIds} = route.params;
+  const {workTypeId, itemId, isCopy, sequenceItemIds = []} = route.params;
   const {t} = useTranslation('projects');
   const dispatch = useDispatch();
   const workType = useSelector(state => selectWorkType(state, workTypeId));
   const items = useSelector(state => selectItems(state, workTypeId));
   const item = useSelector(state => selectItem(state, itemId));
   const mode = getFormMode(item, isCopy);
+  const isInSequence = sequenceItemIds.length > 0;
+  const itemNumber = sequenceItemIds.indexOf(itemId) + 1;
+  const nextItemId = sequenceItemIds[itemNumber];
   const {form, submitForm} = useRecordForm({
     schema: createItemSchema(
       t,
@@ -56,11 +59,16 @@ export function ItemFormScreen({navigation, route}) {
     defaultValues: getDefaultValues({
       item,
       items,
-      isAwaitingStandard: nextItemIds !== undefined,
+      isAwaitingStandard: isInSequence,
     }),
   });
   const sketchId = useWatch({control: form.control, name: 'sketchId'});
-  const [nextItemId, ...laterItemIds] = nextItemIds ?? [];
+  const title = isInSequence
+    ? t('itemForm.sequenceTitle', {
+        itemNumber,
+        itemCount: sequenceItemIds.length,
+      })
+    : t(`itemForm.${mode}Title`);
 
   function storeItem(values) {
     const fields = getItemFields(values);
@@ -77,7 +85,7 @@ export function ItemFormScreen({navigation, route}) {
       navigation.replace('ItemForm', {
         workTypeId,
         itemId: nextItemId,
-        nextItemIds: laterItemIds,
+        sequenceItemIds,
       });
     } else {
       navigation.goBack();
@@ -96,9 +104,7 @@ export function ItemFormScreen({navigation, route}) {
   return (
     <Screen
       isScrollable
-      header={
-        <Header title={t(`itemForm.${mode}Title`)} subtitle={workType.name} />
-      }
+      header={<Header title={title} subtitle={workType.name} />}
       footer={
         <ButtonRow>
           {mode === 'new' && (

@@ -12,20 +12,28 @@ import {scaleSize, SPACING} from '../../../theme/index.js';
 
 const SKETCH_WIDTH = scaleSize(80);
 
-/** Opens the sketch picker. `onChange` receives `{id, title, measuredItems}`, or null on removal. */
+/** Opens the sketch picker. `onChange` receives `{id, title, measuredItems: [{name, unit}]}`, or null on removal. */
 export function SketchField({sketchId, label, hint, onChange}) {
   const {t} = useTranslation('projects');
   const navigation = useNavigation();
   const route = useRoute();
   const {pickedSketch} = route.params;
   const sketch = useSelector(state => state.sketches[sketchId]);
-  const handlePickedSketch = useEffectEvent(onChange);
+  const isSketchDeleted = sketchId !== null && !sketch;
+  const changeSketch = useEffectEvent(onChange);
 
   useEffect(() => {
     if (pickedSketch) {
-      handlePickedSketch(pickedSketch);
+      changeSketch(pickedSketch);
     }
   }, [pickedSketch]);
+
+  // The picker can also delete the sketch that the form holds.
+  useEffect(() => {
+    if (isSketchDeleted) {
+      changeSketch(null);
+    }
+  }, [isSketchDeleted]);
 
   return (
     <Card style={[styles.card, sketch && styles.cardWithButton]}>

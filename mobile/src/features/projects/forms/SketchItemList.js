@@ -6,15 +6,6 @@ import {ChoiceRow} from '../../../components/ChoiceRow.js';
 import {Field} from '../../../components/Field.js';
 import {ListCard} from '../../../components/ListCard.js';
 
-/** Lists a picked sketch's measured items as `{name, unit, isChecked}`. */
-export function listSketchItems(sketch, language) {
-  return sketch.measuredItems.map(({name, symbol, unit}) => ({
-    name: symbol ? `${name[language]} ${symbol}` : name[language],
-    unit,
-    isChecked: true,
-  }));
-}
-
 /** Chooses which entries of the field `sketchItems` become items. */
 export function SketchItemList({control}) {
   const {t} = useTranslation('projects');

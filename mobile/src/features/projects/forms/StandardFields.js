@@ -49,7 +49,7 @@ export function StandardFields({form, isUnitLocked}) {
     }
   }
 
-  /** Bounds that already have a unit keep their size: 40 mm becomes 0.040 m. */
+  /** Bounds that already have a unit keep their magnitude: 40 mm becomes 0.040 m. */
   function changeDifferenceUnit(nextDifferenceUnit) {
     const changes = {differenceUnit: nextDifferenceUnit};
     if (differenceUnit !== null) {

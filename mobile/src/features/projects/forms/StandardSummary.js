@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/Notice.js';
 import {getItemFields, listStandardErrors} from './itemFormValues.js';
 
-const EXACT_POINT = {designValue: '0', actualValue: '0'};
+const ZERO_DIFFERENCE_POINT = {designValue: '0', actualValue: '0'};
 
-/** Reads the typed standard back, and warns of a forgotten minus sign. */
+/** Shows the typed standard, with a warning when a difference of zero would fail it. */
 export function StandardSummary({values}) {
   const {t, i18n} = useTranslation('projects');
   if (listStandardErrors(values).length > 0) {
@@ -19,7 +19,7 @@ export function StandardSummary({values}) {
     return <Notice message={t('standard.noneMessage')} />;
   }
   const title = t('standard.summary', {standard});
-  if (evaluatePoint(item, EXACT_POINT).judgement === 'fail') {
+  if (evaluatePoint(item, ZERO_DIFFERENCE_POINT).judgement === 'fail') {
     return (
       <Notice tone="warning" title={title} message={t('standard.zeroFails')} />
     );

@@ -20,7 +20,7 @@ import {
 import {workTypeUpdated} from '../../../store/projects/workTypesSlice.js';
 import {createUniqueNameSchema} from './nameSchema.js';
 import {SketchField} from './SketchField.js';
-import {listSketchItems, SketchItemList} from './SketchItemList.js';
+import {SketchItemList} from './SketchItemList.js';
 import {getFormMode, useRecordForm} from './useRecordForm.js';
 
 function createWorkTypeSchema(t, otherWorkTypes) {
@@ -33,7 +33,7 @@ function createWorkTypeSchema(t, otherWorkTypes) {
 
 export function WorkTypeFormScreen({navigation, route}) {
   const {projectId, workTypeId, isCopy} = route.params;
-  const {t, i18n} = useTranslation('projects');
+  const {t} = useTranslation('projects');
   const dispatch = useDispatch();
   const project = useSelector(state => selectProject(state, projectId));
   const workTypes = useSelector(state => selectWorkTypes(state, projectId));
@@ -57,16 +57,19 @@ export function WorkTypeFormScreen({navigation, route}) {
   const currentSketch = useWatch({control, name: 'sketch'});
 
   function applySketch(sketch) {
+    const measuredItems = sketch?.measuredItems ?? [];
     const name = getValues('name');
     const isNameTyped = name !== '' && name !== currentSketch?.title;
-    const isBuiltIn = sketch?.measuredItems.length > 0;
-    if (isBuiltIn && !isNameTyped) {
-      setValue('name', sketch.title, {shouldValidate: true});
+    if (!isNameTyped) {
+      const isBuiltIn = measuredItems.length > 0;
+      setValue('name', isBuiltIn ? sketch.title : '', {
+        shouldValidate: isBuiltIn,
+      });
     }
     setValue('sketch', sketch, {shouldDirty: true});
     setValue(
       'sketchItems',
-      sketch ? listSketchItems(sketch, i18n.language) : [],
+      measuredItems.map(item => ({...item, isChecked: true})),
     );
   }
 
@@ -83,11 +86,11 @@ export function WorkTypeFormScreen({navigation, route}) {
         .map(({name, unit}) => ({name, unit, sketchId: sketch.id}));
       const added = dispatch(addWorkType({...fields, projectId}, itemFields));
       // The item form asks for each item's standard in turn, or for a first item.
-      const [itemId, ...nextItemIds] = added.items.map(item => item.id);
+      const sequenceItemIds = added.items.map(item => item.id);
       navigation.replace('ItemForm', {
         workTypeId: added.workType.id,
-        itemId,
-        nextItemIds,
+        itemId: sequenceItemIds[0],
+        sequenceItemIds,
         pickedSketch: sketch,
       });
     }

@@ -17,9 +17,13 @@ export function ContinueCard({item}) {
   const {pointId, mode} = item.lastEntry;
   const {label} = item.points.find(point => point.id === pointId);
   const isStation = mode === 'station';
-  const subject = isStation ? workType.name : `${workType.name} · ${item.name}`;
+  const details = isStation ? [label] : [item.name, label];
 
   function openLastPoint() {
+    // The second tap of a double tap would push both screens again.
+    if (!navigation.isFocused()) {
+      return;
+    }
     navigation.navigate('Project', {projectId: workType.projectId});
     if (isStation) {
       navigation.navigate('Station', {
@@ -35,7 +39,7 @@ export function ContinueCard({item}) {
     <Card
       isSelected
       label={t('list.continue')}
-      accessibilityHint={`${subject} · ${label}`}
+      accessibilityHint={[workType.name, ...details].join(' · ')}
       style={styles.card}
       onPress={openLastPoint}>
       <View style={styles.texts}>
@@ -43,13 +47,14 @@ export function ContinueCard({item}) {
           {t('list.continue')}
         </Text>
         <View style={styles.line}>
-          <Text isBold numberOfLines={1} style={styles.subject}>
-            {subject}
+          <Text isBold numberOfLines={1} style={styles.workTypeName}>
+            {workType.name}
           </Text>
-          <Text
-            isBold
-            numberOfLines={1}
-            style={styles.label}>{`· ${label}`}</Text>
+          {details.map((text, index) => (
+            <Text key={index} isBold numberOfLines={1} style={styles.detail}>
+              · {text}
+            </Text>
+          ))}
         </View>
       </View>
       <Icon name="arrow-forward-circle" size="hero" color="link" />
@@ -67,7 +72,7 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1},
   line: {flexDirection: 'row', gap: SPACING.xs},
-  subject: {flexShrink: 1},
-  label: {flexShrink: 0, maxWidth: '50%'},
+  workTypeName: {flexShrink: 1},
+  detail: {flexShrink: 0, maxWidth: '40%'},
   caption: {letterSpacing: 1, textTransform: 'uppercase'},
 });

@@ -18,6 +18,7 @@ import {
 } from '../../../store/projects/projectSelectors.js';
 import {scaleSize, SPACING} from '../../../theme/index.js';
 import {MeasuredBar} from '../MeasuredBar.js';
+import {useProjectMenu} from './useProjectMenu.js';
 
 const COVER_WIDTH = scaleSize(80);
 
@@ -33,7 +34,7 @@ function ProjectCover({projectId}) {
   );
 }
 
-/** Returns the Badge props of the most urgent status, or null while measuring goes well. */
+/** Returns the Badge props of the most urgent status, or null when none applies. */
 function getStatusBadge(t, progress) {
   const {pointCount, passedCount, failedCount} = progress;
   const {outdatedCount, unphotographedCount} = progress;
@@ -56,11 +57,12 @@ function getStatusBadge(t, progress) {
   return {tone: 'success', title: t('list.complete')};
 }
 
-export function ProjectCard({project, onOpenMenu}) {
+export function ProjectCard({project, confirmDeletion}) {
   const {id: projectId, name} = project;
   const {t} = useTranslation('projects');
   const navigation = useNavigation();
   const {formatRecentDate} = useFormatters();
+  const openMenu = useProjectMenu(project, confirmDeletion);
   const workTypeCount = useSelector(
     state => selectWorkTypes(state, projectId).length,
   );
@@ -85,7 +87,7 @@ export function ProjectCard({project, onOpenMenu}) {
         accessibilityHint={[summary, progressText, badge?.title].join(', ')}
         style={styles.card}
         onPress={() => navigation.navigate('Project', {projectId})}
-        onLongPress={() => onOpenMenu(project)}>
+        onLongPress={openMenu}>
         <View style={styles.heading}>
           <ProjectCover projectId={projectId} />
           <View style={styles.texts}>
@@ -110,7 +112,7 @@ export function ProjectCard({project, onOpenMenu}) {
         color="textMuted"
         label={t('actionsFor', {name})}
         style={styles.menuButton}
-        onPress={() => onOpenMenu(project)}
+        onPress={openMenu}
       />
     </View>
   );

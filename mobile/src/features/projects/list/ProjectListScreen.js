@@ -21,7 +21,6 @@ import {ContinueCard} from './ContinueCard.js';
 import {ListTitle} from './ListTitle.js';
 import {ProjectCard} from './ProjectCard.js';
 import {RecoveryOffer} from './RecoveryOffer.js';
-import {useProjectMenu} from './useProjectMenu.js';
 import {useRecoverableProjects} from './useRecoverableProjects.js';
 
 const MIN_PROJECT_COUNT_FOR_SEARCH = 6;
@@ -40,7 +39,6 @@ export function ProjectListScreen({navigation}) {
   const lastEnteredItem = useSelector(selectLastEnteredItem);
   const [query, setQuery] = useState('');
   const {confirmDeletion, isDeleting, progress} = useDeletion();
-  const openProjectMenu = useProjectMenu(confirmDeletion);
   const recoveryFiles = useRecoverableProjects({isPaused: isDeleting});
   const hasSearch = projects.length >= MIN_PROJECT_COUNT_FOR_SEARCH;
 
@@ -102,7 +100,7 @@ export function ProjectListScreen({navigation}) {
           />
         }
         renderItem={({item: project}) => (
-          <ProjectCard project={project} onOpenMenu={openProjectMenu} />
+          <ProjectCard project={project} confirmDeletion={confirmDeletion} />
         )}
       />
       {isDeleting && (

@@ -2,30 +2,30 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
+import {useBackupStatus} from '../../../hooks/useBackupStatus.js';
 import {useDialogs} from '../../../hooks/useDialogs.js';
 import {deleteProject} from '../../../store/projects/deletionThunks.js';
 import {selectProjectProgress} from '../../../store/projects/progressSelectors.js';
-import {useBackupText} from '../useBackupText.js';
 
-/** Returns the function that opens a project's menu. */
-export function useProjectMenu(confirmDeletion) {
+/** Returns the function that opens the menu of `project`. */
+export function useProjectMenu(project, confirmDeletion) {
   const {t} = useTranslation('projects');
   const navigation = useNavigation();
   const store = useStore();
   const {showMenu} = useDialogs();
-  const getBackupText = useBackupText();
+  const backupStatus = useBackupStatus(project);
 
-  function confirmProjectDeletion(project) {
+  function confirmProjectDeletion() {
     const {photoCount} = selectProjectProgress(store.getState(), project.id);
     return confirmDeletion({
       name: project.name,
       photoCount,
-      message: `${t('deletion.projectMessage')}\n\n${getBackupText(project)}`,
+      message: `${t('deletion.projectMessage')}\n\n${backupStatus.summary}`,
       createThunk: onProgress => deleteProject(project.id, onProgress),
     });
   }
 
-  return function openProjectMenu(project) {
+  return function openProjectMenu() {
     const params = {projectId: project.id};
     showMenu({
       title: project.name,
@@ -37,15 +37,15 @@ export function useProjectMenu(confirmDeletion) {
         },
         {
           icon: 'archive-outline',
-          title: t('backup.title'),
-          subtitle: getBackupText(project),
+          title: t('exports:backup.title'),
+          subtitle: backupStatus.summary,
           onPress: () => navigation.navigate('Backup', params),
         },
         {
           icon: 'trash-outline',
           title: t('menu.deleteProject'),
           isDestructive: true,
-          onPress: () => confirmProjectDeletion(project),
+          onPress: confirmProjectDeletion,
         },
       ],
     });

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Icon} from '../../../components/Icon.js';
+import {SectionLabel} from '../../../components/SectionLabel.js';
 import {Text} from '../../../components/Text.js';
 import {Touchable} from '../../../components/Touchable.js';
 import {createStyles, RADII, SIZES, SPACING} from '../../../theme/index.js';
@@ -30,23 +31,27 @@ export function CropControls({onTrim, onRotate}) {
   const styles = useStyles();
 
   return (
-    <View style={styles.row}>
-      {Object.entries(ICONS_BY_EDGE).map(([edge, icon]) => (
-        <ToolButton
-          key={edge}
-          icon={icon}
-          title={t(`edges.${edge}`)}
-          label={t('trim', {edge: t(`edges.${edge}`)})}
-          onPress={() => onTrim(edge)}
-        />
-      ))}
-      <ToolButton icon="refresh" title={t('rotate')} onPress={onRotate} />
+    <View style={styles.controls}>
+      <SectionLabel title={t('trimTitle')} />
+      <View style={styles.row}>
+        {Object.entries(ICONS_BY_EDGE).map(([edge, icon]) => (
+          <ToolButton
+            key={edge}
+            icon={icon}
+            title={t(`edges.${edge}`)}
+            label={t('trim', {edge: t(`edges.${edge}`)})}
+            onPress={() => onTrim(edge)}
+          />
+        ))}
+        <ToolButton icon="refresh" title={t('rotate')} onPress={onRotate} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  row: {flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg},
+  controls: {paddingHorizontal: SPACING.lg},
+  row: {flexDirection: 'row', gap: SPACING.sm},
   button: {
     flex: 1,
     minHeight: SIZES.key,

@@ -17,11 +17,11 @@ const HANDLE_RADIUS = SIZES.touchTarget / 2;
 const HALF_TURN_DEGREES = 180;
 
 /** Returns the displayed size of `image` before rotation, and of its frame after it. */
-function fitImage(image, rotationDegrees, space) {
-  const isSideways = rotationDegrees % HALF_TURN_DEGREES !== 0;
+function fitImage(image, rotationDegrees, containerSize) {
+  const areAxesSwapped = rotationDegrees % HALF_TURN_DEGREES !== 0;
   const rotateSize = ({width, height}) =>
-    isSideways ? {width: height, height: width} : {width, height};
-  const availableSize = rotateSize(space);
+    areAxesSwapped ? {width: height, height: width} : {width, height};
+  const availableSize = rotateSize(containerSize);
   const scale = Math.min(
     (availableSize.width - 2 * HANDLE_RADIUS) / image.widthPx,
     (availableSize.height - 2 * HANDLE_RADIUS) / image.heightPx,
@@ -59,7 +59,7 @@ function CropOverlay({crop, frame, setCrop}) {
     right: crop.right * frame.width,
     bottom: crop.bottom * frame.height,
   };
-  const shadeWidths = {
+  const maskWidths = {
     borderLeftWidth: edges.left,
     borderTopWidth: edges.top,
     borderRightWidth: frame.width - edges.right,
@@ -68,7 +68,7 @@ function CropOverlay({crop, frame, setCrop}) {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <View style={[styles.shade, shadeWidths]}>
+      <View style={[styles.mask, maskWidths]}>
         <DragArea
           frame={frame}
           style={styles.selection}
@@ -93,13 +93,14 @@ function CropOverlay({crop, frame, setCrop}) {
 /** The rotated `image` with a draggable `crop`. `setCrop` takes an updater function. */
 export function CropView({image, rotationDegrees, crop, setCrop}) {
   const styles = useStyles();
-  const [space, setSpace] = useState(null);
-  const layout = space && fitImage(image, rotationDegrees, space);
+  const [containerSize, setContainerSize] = useState(null);
+  const layout =
+    containerSize && fitImage(image, rotationDegrees, containerSize);
 
   return (
     <View
-      style={styles.space}
-      onLayout={event => setSpace(event.nativeEvent.layout)}>
+      style={styles.container}
+      onLayout={event => setContainerSize(event.nativeEvent.layout)}>
       {layout && (
         <View style={styles.canvas}>
           <View style={[styles.frame, layout.frame]}>
@@ -120,10 +121,10 @@ export function CropView({image, rotationDegrees, crop, setCrop}) {
 }
 
 const useStyles = createStyles(colors => ({
-  space: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  container: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   canvas: {position: 'absolute', padding: HANDLE_RADIUS},
   frame: {alignItems: 'center', justifyContent: 'center'},
-  shade: {flex: 1, margin: HANDLE_RADIUS, borderColor: colors.scrim},
+  mask: {flex: 1, margin: HANDLE_RADIUS, borderColor: colors.scrim},
   selection: {
     flex: 1,
     borderWidth: SIZES.activeBorder,

@@ -27,7 +27,7 @@ export function SketchCropScreen({route}) {
   const {t} = useTranslation('sketches');
   const dispatch = useDispatch();
   const {formatDateTime} = useFormatters();
-  const deliverSketch = useSketchTarget(target);
+  const submitSketch = useSketchTarget(target);
   const task = useTask();
   const [crop, setCrop] = useState(FULL_CROP);
   const [rotationDegrees, setRotationDegrees] = useState(0);
@@ -55,7 +55,7 @@ export function SketchCropScreen({route}) {
       }),
     );
     if (!signal.aborted) {
-      deliverSketch(sketch);
+      submitSketch(sketch);
     }
   }
 

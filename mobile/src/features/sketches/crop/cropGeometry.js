@@ -1,3 +1,5 @@
+import {clamp} from 'react-native-reanimated';
+
 // A crop is its four edges, each a fraction of the rotated image's width or height.
 
 export const FULL_CROP = {left: 0, top: 0, right: 1, bottom: 1};
@@ -7,10 +9,6 @@ const MIN_SIZE = 0.15;
 const TRIM_STEP = 0.05;
 const INWARD_SIGNS = {left: 1, top: 1, right: -1, bottom: -1};
 
-function clampValue(value, minimum, maximum) {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 function moveEdge(crop, edge, distance) {
   const rangesByEdge = {
     left: [0, crop.right - MIN_SIZE],
@@ -18,9 +16,9 @@ function moveEdge(crop, edge, distance) {
     right: [crop.left + MIN_SIZE, 1],
     bottom: [crop.top + MIN_SIZE, 1],
   };
-  const position = clampValue(crop[edge] + distance, ...rangesByEdge[edge]);
+  const position = clamp(crop[edge] + distance, ...rangesByEdge[edge]);
   // Rounding can put a range's limit just outside the image.
-  return {...crop, [edge]: clampValue(position, 0, 1)};
+  return {...crop, [edge]: clamp(position, 0, 1)};
 }
 
 export function trimEdge(crop, edge) {
@@ -33,8 +31,8 @@ export function moveCorner(crop, [xEdge, yEdge], offset) {
 }
 
 export function moveCrop(crop, offset) {
-  const x = clampValue(offset.x, -crop.left, 1 - crop.right);
-  const y = clampValue(offset.y, -crop.top, 1 - crop.bottom);
+  const x = clamp(offset.x, -crop.left, 1 - crop.right);
+  const y = clamp(offset.y, -crop.top, 1 - crop.bottom);
   return {
     left: crop.left + x,
     top: crop.top + y,

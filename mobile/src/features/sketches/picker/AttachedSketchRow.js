@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import {Button} from '../../../components/Button.js';
 import {ListCard} from '../../../components/ListCard.js';
@@ -15,17 +15,23 @@ const THUMBNAIL_WIDTH = 64;
 export function AttachedSketchRow({item}) {
   const {t} = useTranslation('sketches');
   const dispatch = useDispatch();
+  const store = useStore();
   const sketch = useSelector(state => state.sketches[item.sketchId]);
+
+  function reattachSketch() {
+    // The toast can outlast the item and the sketch.
+    const {items, sketches} = store.getState();
+    if (items[item.id] && sketches[sketch.id]) {
+      dispatch(setItemSketch(item.id, sketch.id));
+    }
+  }
 
   function detachSketch() {
     dispatch(setItemSketch(item.id, null));
     // Signed out, the user could not pick a built-in sketch again.
     showToast({
       title: t('detached'),
-      action: {
-        title: t('undo'),
-        onPress: () => dispatch(setItemSketch(item.id, sketch.id)),
-      },
+      action: {title: t('undo'), onPress: reattachSketch},
     });
   }
 

@@ -13,7 +13,7 @@ export function CategoryChips({categories, filter, onChange}) {
   const offsetsByFilterRef = useRef({});
   const options = [
     {value: ALL_FILTER, title: t('all')},
-    {value: USER_FILTER, title: t('mine')},
+    {value: USER_FILTER, title: t('userSketches')},
     ...categories.map(({id, name}) => ({
       value: id,
       title: name[i18n.language],

@@ -23,22 +23,22 @@ import {
 } from '../../../store/sketches/sketchThunks.js';
 import {createStyles, RADII, SPACING} from '../../../theme/index.js';
 import {useSketchTarget} from '../useSketchTarget.js';
-import {getSketchTitle, isPackSketch} from './pickerSketches.js';
+import {
+  getSketchTitle,
+  isPackSketch,
+  listMeasuredItems,
+} from './pickerSketches.js';
 import {SketchPicture} from './SketchPicture.js';
 
 function MeasuredItems({items}) {
-  const {t, i18n} = useTranslation('sketches');
+  const {t} = useTranslation('sketches');
   const styles = useStyles();
-  const titles = items.map(({name, symbol}) =>
-    [name[i18n.language], symbol].filter(Boolean).join(' '),
-  );
-
   return (
     <View>
       <SectionLabel title={t('measuredItems')} />
       <View style={styles.badges}>
-        {titles.map(title => (
-          <Badge key={title} title={title} />
+        {items.map(({name}) => (
+          <Badge key={name} title={name} />
         ))}
       </View>
     </View>
@@ -75,22 +75,25 @@ function UserSketchActions({sketch, onRename, onClose}) {
   );
 }
 
-/** Enlarges `sketch` on a blackboard, and delivers it to `target` when the user confirms. */
+/** Enlarges `sketch` on a blackboard, and submits it to `target` when the user confirms. */
 export function SketchPreviewSheet({sketch, isLocked, target, onClose}) {
   const {t, i18n} = useTranslation('sketches');
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const deliverSketch = useSketchTarget(target);
+  const submitSketch = useSketchTarget(target);
   const task = useTask();
   const [isRenaming, setIsRenaming] = useState(false);
+  const measuredItems = listMeasuredItems(sketch, i18n.language);
 
-  async function chooseSketch() {
+  async function chooseSketch({signal}) {
     const record = isPackSketch(sketch)
       ? await dispatch(storePackSketch(sketch, i18n.language))
       : sketch;
-    onClose();
-    deliverSketch(record, sketch.measuredItems);
+    if (!signal.aborted) {
+      onClose();
+      submitSketch(record, measuredItems);
+    }
   }
 
   function openRegistration() {
@@ -113,7 +116,9 @@ export function SketchPreviewSheet({sketch, isLocked, target, onClose}) {
     <Sheet
       title={getSketchTitle(sketch, i18n.language)}
       subtitle={
-        isPackSketch(sketch) ? sketch.category[i18n.language] : t('mine')
+        isPackSketch(sketch)
+          ? sketch.category[i18n.language]
+          : t('userSketches')
       }
       footer={
         isLocked ? (
@@ -135,7 +140,7 @@ export function SketchPreviewSheet({sketch, isLocked, target, onClose}) {
         <SketchPicture sketch={sketch} color="onBoard" />
       </View>
       {isPackSketch(sketch) ? (
-        <MeasuredItems items={sketch.measuredItems} />
+        <MeasuredItems items={measuredItems} />
       ) : (
         <UserSketchActions
           sketch={sketch}

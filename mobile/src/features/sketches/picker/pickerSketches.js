@@ -7,3 +7,11 @@ export function isPackSketch(sketch) {
 export function getSketchTitle(sketch, language) {
   return isPackSketch(sketch) ? sketch.title[language] : sketch.title;
 }
+
+/** Returns `[{name, unit}]`, with the symbol in each name. Only a pack sketch has any. */
+export function listMeasuredItems({measuredItems = []}, language) {
+  return measuredItems.map(({name, symbol, unit}) => ({
+    name: symbol ? `${name[language]} ${symbol}` : name[language],
+    unit,
+  }));
+}

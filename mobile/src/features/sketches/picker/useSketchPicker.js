@@ -14,7 +14,7 @@ import {
 
 // A filter is one of these two, or a category id.
 export const ALL_FILTER = 'all';
-export const USER_FILTER = 'mine';
+export const USER_FILTER = 'user';
 
 const COMMON_SKETCH_IDS = SAMPLE_SKETCHES.map(sketch => sketch.id);
 
@@ -44,7 +44,7 @@ function filterSketches({
   return packSketches.filter(sketch => sketch.categoryId === filter);
 }
 
-/** The picker's search, filter and results. Without a usable pack, the bundled summary stands in for it. */
+/** The picker's search, filter and results. Without a usable pack, they come from the bundled summary. */
 export function useSketchPicker() {
   const isSignedIn = useSelector(state => selectUser(state) !== null);
   const downloadedSketches = useSelector(

@@ -1,23 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
-import {useDialogs} from '../../hooks/useDialogs.js';
-import {useErrorHandler} from '../../hooks/useErrorHandler.js';
-import {selectUser} from '../../store/account/accountSlice.js';
+import {useDialogs} from './useDialogs.js';
+import {useErrorHandler} from './useErrorHandler.js';
+import {selectUser} from '../store/account/accountSlice.js';
 import {
   selectCanLinkKey,
   selectLicense,
-} from '../../store/license/licenseSelectors.js';
-import {enterLicenseKey} from '../../store/license/licenseThunks.js';
+} from '../store/license/licenseSelectors.js';
+import {enterLicenseKey} from '../store/license/licenseThunks.js';
 
 /** Returns a function that asks whether to record the phone's key on the account, if the account lacks it. */
-export function useKeyLinkOffer() {
+export function useKeyLinkPrompt() {
   const {t} = useTranslation('account', {keyPrefix: 'license.link'});
   const store = useStore();
   const {confirm} = useDialogs();
   const {showError} = useErrorHandler();
 
-  return async function offerKeyLink() {
+  return async function promptKeyLink() {
     const state = store.getState();
     if (!selectCanLinkKey(state)) {
       return;
