@@ -2,7 +2,11 @@ import {LIMITS} from '../../project/limits.js';
 import {parseDecimal} from '../decimals.js';
 import {normalizeLabel} from '../labels.js';
 import {splitTable} from './tableCells.js';
-import {detectLayout, isTransposed} from './tableLayout.js';
+import {
+  detectLayout,
+  hasSideBySideBlocks,
+  isTransposed,
+} from './tableLayout.js';
 
 export const MAX_TABLE_LENGTH = 1_000_000;
 const MAX_VALUE_COLUMN_COUNT = 100;
@@ -12,6 +16,9 @@ const BLANK_CELL = /^[-−‐–—―ー]*$/;
 const PARENTHESIZED_NUMBER = /^\([\d.,]+\)$/;
 const DECIMAL_COMMA_NUMBER = /^[+−-]?(\d*|\d{1,3}(\.\d{3})+),\d+$/;
 const POINT_GROUPED_NUMBER = /^[+−-]?[1-9]\d{0,2}(\.\d{3})+$/;
+const COMMA_DELIMITERS = [',', '，'];
+const THOUSANDS_GROUP = /^[+−-]?[1-9]\d{0,2}$/;
+const ZERO_PADDED_GROUP = /^0\d\d(\.\d+)?$/;
 
 function parseDecimalCommaCell(cell) {
   if (DECIMAL_COMMA_NUMBER.test(cell)) {
@@ -30,6 +37,23 @@ function selectCellParser(delimiter, pointRows) {
       row.cells.some(cell => DECIMAL_COMMA_NUMBER.test(cell)),
     );
   return hasDecimalCommas ? parseDecimalCommaCell : parseDecimal;
+}
+
+/** Finds a row in which an unquoted `7,050` fills two value columns. Its table may split `7,500` too, unnoticed. */
+function findSplitNumberRow({pointRows, valueColumns}, delimiter) {
+  if (!COMMA_DELIMITERS.includes(delimiter)) {
+    return undefined;
+  }
+  const leftColumns = valueColumns.filter(column =>
+    valueColumns.includes(column + 1),
+  );
+  return pointRows.find(({cells}) =>
+    leftColumns.some(
+      column =>
+        THOUSANDS_GROUP.test(cells[column]) &&
+        ZERO_PADDED_GROUP.test(cells[column + 1]),
+    ),
+  );
 }
 
 function getRowErrorCode({label, cells}, header, usedKeys) {
@@ -118,6 +142,13 @@ export function parsePointTable(text) {
   }
   if (layout.valueColumns.length > MAX_VALUE_COLUMN_COUNT) {
     return rejectTable('tableTooLarge');
+  }
+  if (hasSideBySideBlocks(layout)) {
+    return rejectTable('tableSideBySide');
+  }
+  const splitRow = findSplitNumberRow(layout, delimiter);
+  if (splitRow) {
+    return rejectTable('tableSplitNumber', {rowNumber: splitRow.rowNumber});
   }
   return {
     columnNames: layout.valueColumns.map(

@@ -43,6 +43,10 @@ test.each([
   ['a title that names stations', `No.0～No.1 下層路盤工,,\n${TABLE}`],
   ['a unit row', `${HEADER},(m),(mm)\n${BODY}`],
   ['a repeated header', TABLE.replace('No.1', `${HEADER}No.1`)],
+  [
+    'a standard and statistics',
+    `${HEADER}規格値,-40,-50\n${BODY}最大値,12.345,7000`,
+  ],
   ['a total and a note', `${TABLE}合計,,13500\n※単位に注意,,`],
 ])('reads a table with %s', (_, text) => {
   expect(parsePointTable(text)).toEqual({
@@ -84,6 +88,9 @@ test.each([
   ['Width,Point\n7000,Left pier\n7000,Right pier', ['Left pier', 'Right pier']],
   ['Point,Width\n"=""1-2""",7000', ['1-2']],
   ['Point,Width\nNo.0,7000\nNo.1,', ['No.0', 'No.1']],
+  ['測点,幅,備考\nBP,500,No.0\nEP,520,No.5', ['BP', 'EP']],
+  ['No.1,500\nNo.2,510\nEP,520,No.2と同じ', ['No.1', 'No.2', 'EP']],
+  ['測点,幅\n起点,\nNo.1,500\n終点,', ['起点', 'No.1', '終点']],
 ])('finds in %j the labels %j', (text, expected) => {
   expect(parsePointTable(text).rows.map(row => row.label)).toEqual(expected);
 });
@@ -109,11 +116,14 @@ test('names a bad cell and keeps the rest of its row', () => {
   ]);
 });
 
-test('does not take a first point with a bad cell for the header', () => {
-  const {errors} = parsePointTable('No.0,#REF!\nNo.1,7000');
+test.each(['No.0', 'BP'])(
+  'does not take %s with a bad cell for the header',
+  label => {
+    const {errors} = parsePointTable(`${label},#REF!\nNo.1,7000`);
 
-  expect(errors).toMatchObject([{rowNumber: 1, text: '#REF!'}]);
-});
+    expect(errors).toMatchObject([{rowNumber: 1, text: '#REF!'}]);
+  },
+);
 
 test('does not guess whether (0.425) is negative', () => {
   const {errors} = parsePointTable(`${TABLE}No.2,(0.425),7000`);
@@ -147,6 +157,16 @@ test.each([
   ['a header alone', HEADER, 'tableNoValues'],
   ['values without labels', '12.345\t7000\n12.400\t7000', 'tableNoValues'],
   ['stations along a row', '測点,No.0,No.1\n幅,7000,7000', 'tableTransposed'],
+  [
+    'two blocks side by side',
+    '測点,幅,測点,幅\nNo.1,500,No.3,520\nNo.2,510,No.4,530',
+    'tableSideBySide',
+  ],
+  [
+    'unquoted thousands without a header',
+    'No.1,6,500\nNo.2,7,000',
+    'tableSplitNumber',
+  ],
   ['an unclosed quotation mark', `${HEADER}"${BODY}`, 'tableUnbalancedQuote'],
   ['binary data', 'PK\u0003\u0004\0\0', 'tableNotText'],
   ['too much text', '1'.repeat(MAX_TABLE_LENGTH + 1), 'tableTooLarge'],
