@@ -2,7 +2,7 @@ import {BOARD_COLORS} from '../boardColors.js';
 import {areBoxesOverlapping, getFrameBox, insetBox} from '../boxes.js';
 import {findMissingGlyphs} from './font.js';
 import {layoutField} from './layoutField.js';
-import {placeSketchGraphic} from './layoutSketch.js';
+import {layoutSketchGraphic} from './layoutSketch.js';
 import {
   createFillNode,
   createStrokeNode,
@@ -20,7 +20,7 @@ function layoutSketchBox({font, template, sketchGraphic}) {
   if (!template.sketchBox || !sketchGraphic) {
     return {nodes: [], textRuns: []};
   }
-  return placeSketchGraphic(font, sketchGraphic, {
+  return layoutSketchGraphic(font, sketchGraphic, {
     box: insetBox(template.sketchBox, SKETCH_PADDING, SKETCH_PADDING),
     color: template.textColor,
   });
@@ -86,12 +86,12 @@ export function layoutBlackboard(context) {
  * on each side. The editor moves it as a layer, with no layout during a drag.
  */
 export function layoutElement(context, element, margin) {
-  const placedElement = {...element, x: margin, y: margin};
+  const offsetElement = {...element, x: margin, y: margin};
   const template = {
     ...context.template,
-    fields: element.type === 'field' ? [placedElement] : [],
-    rules: element.type === 'rule' ? [placedElement] : [],
-    sketchBox: element.type === 'sketch' ? placedElement : null,
+    fields: element.type === 'field' ? [offsetElement] : [],
+    rules: element.type === 'rule' ? [offsetElement] : [],
+    sketchBox: element.type === 'sketch' ? offsetElement : null,
   };
   return {
     width: element.width + 2 * margin,

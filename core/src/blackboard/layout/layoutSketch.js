@@ -5,7 +5,7 @@ import {createFillNode, createStrokeNode, createTextNodes} from './nodes.js';
 
 const ANCHOR_RATIOS = {start: 0, middle: 0.5, end: 1};
 
-function placeLabel(font, label, {transform, color}) {
+function layoutLabel(font, label, {transform, color}) {
   const fontSize = label.fontSize * transform.scale;
   const width = measureText(font, label.text) * fontSize;
   const anchorX = transform.x + label.x * transform.scale;
@@ -27,7 +27,7 @@ function createDrawingNode({d, isFilled, strokeWidth}, color) {
     : createStrokeNode(d, color, strokeWidth);
 }
 
-function placeDrawing(font, drawing, {box, color}) {
+function layoutDrawing(font, drawing, {box, color}) {
   const {x, y, width} = containBox(drawing, box);
   const transform = {x, y, scale: width / drawing.width};
   return {
@@ -36,15 +36,15 @@ function placeDrawing(font, drawing, {box, color}) {
       transform,
     })),
     textRuns: drawing.labels.map(label =>
-      placeLabel(font, label, {transform, color}),
+      layoutLabel(font, label, {transform, color}),
     ),
   };
 }
 
 /** Centres `{drawing}` or `{uri, widthPx, heightPx}` in `box`, as `{nodes, textRuns}`. */
-export function placeSketchGraphic(font, graphic, {box, color}) {
+export function layoutSketchGraphic(font, graphic, {box, color}) {
   if (graphic.drawing) {
-    return placeDrawing(font, graphic.drawing, {box, color});
+    return layoutDrawing(font, graphic.drawing, {box, color});
   }
   const size = {width: graphic.widthPx, height: graphic.heightPx};
   return {
@@ -56,7 +56,7 @@ export function placeSketchGraphic(font, graphic, {box, color}) {
 /** Returns the display list of `drawing` alone, in black and without a board. */
 export function layoutSketch(font, drawing) {
   const {width, height} = drawing;
-  const {nodes, textRuns} = placeDrawing(font, drawing, {
+  const {nodes, textRuns} = layoutDrawing(font, drawing, {
     box: {x: 0, y: 0, width, height},
     color: BOARD_COLORS.white.textColors.black,
   });

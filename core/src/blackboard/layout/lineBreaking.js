@@ -26,10 +26,9 @@ function isBreakAllowed(before, after) {
  * `advance` includes its trailing spaces and its `width` does not; both are in em.
  */
 export function splitIntoSegments(font, paragraph) {
+  const tokens = paragraph.match(WORD_OR_CHARACTER).flatMap(splitLongWord);
   const texts = [];
-  for (const token of paragraph
-    .match(WORD_OR_CHARACTER)
-    .flatMap(splitLongWord)) {
+  for (const token of tokens) {
     if (texts.length === 0 || isBreakAllowed(texts.at(-1), token)) {
       texts.push(token);
     } else {

@@ -77,10 +77,10 @@ function divideBox({axis, children}, box) {
   });
 }
 
-function placeGroup(group, box) {
+function layoutGroup(group, box) {
   const boxes = divideBox(group, box);
   const parts = group.children.map((child, index) =>
-    placeBlock(child, boxes[index]),
+    layoutBlock(child, boxes[index]),
   );
   const separators = group.isRuled
     ? boxes.slice(1).map(childBox => ({...childBox, [group.axis.length]: 0}))
@@ -92,9 +92,9 @@ function placeGroup(group, box) {
   };
 }
 
-function placeBlock(block, box) {
+function layoutBlock(block, box) {
   if (block.type === 'group') {
-    return placeGroup(block, box);
+    return layoutGroup(block, box);
   }
   if (block.type === 'sketch') {
     return {fields: [], rules: [], sketchBox: box};
@@ -116,7 +116,7 @@ export function defineTemplate({
   boardColor = 'green',
   rows,
 }) {
-  const {fields, rules, sketchBox} = placeBlock(
+  const {fields, rules, sketchBox} = layoutBlock(
     defineRows(rows),
     getFrameBox({width, height}),
   );
