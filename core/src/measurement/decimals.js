@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-const MAX_DECIMAL_PLACES = 4;
+export const MAX_DECIMAL_PLACES = 4;
 const MAX_INTEGER_DIGITS = 13;
 
 const FULL_WIDTH_ASCII = /[！-～]+/g;
@@ -30,7 +30,7 @@ function getSyntaxErrorCode(text) {
  * that keeps the typed trailing zeros, or `{errorCode}`.
  */
 export function parseDecimal(text) {
-  const normalizedText = convertToHalfWidth(text)
+  const normalizedText = convertToHalfWidth(String(text ?? ''))
     .trim()
     .replace(MINUS_LIKE_PREFIX, '-');
   const ungroupedText = COMMA_GROUPED_NUMBER.test(normalizedText)
@@ -65,6 +65,14 @@ export function isNegative(value) {
 /** Returns -1, 0 or 1. */
 export function compareDecimals(left, right) {
   return new Big(left).cmp(right);
+}
+
+/** Ignores trailing zeros. Null equals only null. */
+export function areDecimalsEqual(left, right) {
+  if (left === right) {
+    return true;
+  }
+  return left !== null && right !== null && compareDecimals(left, right) === 0;
 }
 
 /** Keeps trailing zeros and never returns a negative zero. */

@@ -3,6 +3,7 @@ import {negateDecimal, parseDecimal} from './decimals.js';
 describe('parseDecimal', () => {
   test.each([
     ['496', '496'],
+    [-0.5, '-0.5'],
     ['3.200', '3.200'],
     ['３．２００', '3.200'],
     ['\u3000 12.5 ', '12.5'],
@@ -23,6 +24,7 @@ describe('parseDecimal', () => {
 
   test.each([
     [' ', 'decimalEmpty'],
+    [null, 'decimalEmpty'],
     ['-', 'decimalNotANumber'],
     ['1.2.3', 'decimalNotANumber'],
     ['7000mm', 'decimalNotANumber'],

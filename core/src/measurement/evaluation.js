@@ -6,7 +6,7 @@ import {getUnitPrecision} from './units.js';
 const OUTLIER_FACTOR = 10;
 
 function isPresent(value) {
-  return value !== null && value !== undefined;
+  return value !== null && value !== undefined && value !== '';
 }
 
 export function listBounds(item) {

@@ -28,6 +28,20 @@ test('leaves a point pending when the item has no bound', () => {
   expect(result).toEqual({difference: '0', judgement: 'pending'});
 });
 
+test('leaves a point pending when its actual value is an empty text', () => {
+  const item = {unit: 'mm', standardMin: '-10'};
+
+  const result = evaluatePoint(item, {designValue: '500', actualValue: ''});
+
+  expect(result).toEqual({difference: null, judgement: 'pending'});
+});
+
+test('names an unknown unit', () => {
+  const point = {designValue: '500', actualValue: '496'};
+
+  expect(() => evaluatePoint({unit: 'km'}, point)).toThrow('unit "km"');
+});
+
 test.each([
   ['noActual', '-10', '500', null],
   ['noDesign', '-10', null, '496'],

@@ -1,4 +1,5 @@
 export {
+  areDecimalsEqual,
   compareDecimals,
   negateDecimal,
   parseDecimal,
@@ -10,7 +11,7 @@ export {
   isOutlier,
   isPassedByRounding,
 } from './evaluation.js';
-export {compareStationLabels, normalizeLabel} from './labels.js';
+export {normalizeLabel} from './labels.js';
 export {
   appendUnit,
   formatDifference,
@@ -20,11 +21,13 @@ export {
 export {listStations, sortByStation} from './stations.js';
 export {calculateStatistics} from './statistics.js';
 export {
+  canConvertUnit,
   convertFromDifferenceUnit,
   convertToDifferenceUnit,
   formatUnit,
   getDifferenceUnit,
   getUnitPrecision,
+  listDifferenceUnits,
   UNITS,
 } from './units.js';
 export {applyKey, createDraft, getDraftValue} from './keypadDraft.js';
@@ -34,6 +37,7 @@ export {
   suggestNextPoint,
 } from './labelSeries.js';
 export {mergePoints, summarizeMerge} from './mergePoints.js';
+export {convertColumnUnits} from './pointTable/convertColumnUnits.js';
 export {getColumnUnit, matchColumns} from './pointTable/matchColumns.js';
 export {
   MAX_TABLE_LENGTH,

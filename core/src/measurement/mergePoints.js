@@ -1,5 +1,5 @@
 import {createPoint} from '../project/records.js';
-import {compareDecimals} from './decimals.js';
+import {areDecimalsEqual} from './decimals.js';
 import {normalizeLabel} from './labels.js';
 import {mergeLabelOrders} from './stations.js';
 
@@ -8,12 +8,9 @@ function indexByLabel(records) {
 }
 
 function changesDesignValue(row, point) {
-  if (row.designValue === null) {
-    return false;
-  }
   return (
-    point.designValue === null ||
-    compareDecimals(row.designValue, point.designValue) !== 0
+    row.designValue !== null &&
+    !areDecimalsEqual(row.designValue, point.designValue)
   );
 }
 

@@ -6,6 +6,8 @@ import {
   listBounds,
 } from './evaluation.js';
 
+const DOUBLE_SIGNIFICANT_DIGITS = 15;
+
 /** Returns `[{difference, count}]` in ascending order. Few differences are distinct, so later sums are short. */
 function buildHistogram(item) {
   const counts = new Map();
@@ -17,7 +19,7 @@ function buildHistogram(item) {
   }
   return [...counts]
     .map(([difference, count]) => ({difference, count}))
-    .sort((left, right) => new Big(left.difference).cmp(right.difference));
+    .sort((left, right) => left.difference - right.difference);
 }
 
 function countPoints(histogram) {
@@ -57,7 +59,10 @@ function calculateSampleStandardDeviation(histogram) {
     .times(count)
     .minus(sumPowers(histogram, 1).pow(2))
     .div(count * (count - 1));
-  return variance.sqrt().toFixed();
+  // Big's own square root iterates, and costs more than the rest of a report form.
+  return new Big(Math.sqrt(variance.toNumber()))
+    .prec(DOUBLE_SIGNIFICANT_DIGITS)
+    .toFixed();
 }
 
 function countWithinTolerance(item, histogram, ratio) {

@@ -6,6 +6,11 @@ export {
   isPhotoOutdated,
 } from './pointPhotos.js';
 export {
+  listPhotos,
+  omitUnusedBlackboards,
+  replacePhotos,
+} from './projectData.js';
+export {
   createItem,
   createPoint,
   createProject,

@@ -1,18 +1,10 @@
-import Big from 'big.js';
-
 import {groupBy} from '../common/collections.js';
-
-function areValuesEqual(left, right) {
-  if (left === right) {
-    return true;
-  }
-  return left !== null && right !== null && new Big(left).eq(right);
-}
+import {areDecimalsEqual} from '../measurement/index.js';
 
 function isRowCurrent(row, point) {
   return (
-    areValuesEqual(row.designValue, point.designValue) &&
-    areValuesEqual(row.actualValue, point.actualValue)
+    areDecimalsEqual(row.designValue, point.designValue) &&
+    areDecimalsEqual(row.actualValue, point.actualValue)
   );
 }
 

@@ -4,7 +4,11 @@ import {
   blackboardEditsSchema,
   customBlackboardSchema,
 } from '../blackboard/schemas.js';
-import {UNITS} from '../measurement/index.js';
+import {
+  getDifferenceUnit,
+  listDifferenceUnits,
+  UNITS,
+} from '../measurement/index.js';
 import {LIMITS} from './limits.js';
 
 // Ids and file references become paths, so neither may hold a dot segment.
@@ -30,6 +34,10 @@ const standardFields = {
   standardMin: decimal.nullable(),
   standardMax: decimal.nullable(),
 };
+
+function hasValidDifferenceUnit(item) {
+  return listDifferenceUnits(item.unit).includes(getDifferenceUnit(item));
+}
 
 const valueFields = {
   designValue: decimal.nullable(),
@@ -77,12 +85,14 @@ const snapshotSchema = z.looseObject({
   pointLabel: label.nullable(),
   rows: z
     .array(
-      z.looseObject({
-        pointId: id.nullable(),
-        itemName: name,
-        ...standardFields,
-        ...valueFields,
-      }),
+      z
+        .looseObject({
+          pointId: id.nullable(),
+          itemName: name,
+          ...standardFields,
+          ...valueFields,
+        })
+        .refine(hasValidDifferenceUnit),
     )
     .min(1),
   manualTexts: z.array(
@@ -151,7 +161,7 @@ const sketchSchema = z.looseObject({
 export const projectDataSchema = z.object({
   project: projectSchema,
   workTypes: z.array(workTypeSchema),
-  items: z.array(itemSchema),
+  items: z.array(itemSchema.refine(hasValidDifferenceUnit)),
   sketches: z.array(sketchSchema),
   customBlackboards: z.array(customBlackboardSchema),
 });

@@ -1,7 +1,7 @@
+import {listPhotos} from '../project/index.js';
 import {
   CSV_ENTRY_NAME,
   encodeManifest,
-  listPhotos,
   MANIFEST_ENTRY_NAME,
 } from './manifest.js';
 

@@ -1,22 +1,15 @@
 import {indexById} from '../common/index.js';
-import {compareDecimals} from '../measurement/index.js';
+import {areDecimalsEqual} from '../measurement/index.js';
 
 const ITEM_FIELDS = ['standardMin', 'standardMax'];
 const POINT_FIELDS = ['designValue', 'actualValue'];
-
-function areValuesEqual(left, right) {
-  if (left === right || left === null || right === null) {
-    return left === right;
-  }
-  return compareDecimals(left, right) === 0;
-}
 
 function compareFields(fields, localRecord, backupRecord) {
   if (!backupRecord) {
     return [];
   }
   return fields
-    .filter(field => !areValuesEqual(localRecord[field], backupRecord[field]))
+    .filter(field => !areDecimalsEqual(localRecord[field], backupRecord[field]))
     .map(field => ({
       recordId: localRecord.id,
       pointLabel: localRecord.label ?? null,

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {AppError, decodeUtf8, encodeUtf8} from '../common/index.js';
-import {projectDataSchema} from '../project/index.js';
+import {listPhotos, projectDataSchema} from '../project/index.js';
 import {PACKAGE_LIMITS} from './packageLimits.js';
 
 export const MANIFEST_ENTRY_NAME = 'project.json';
@@ -23,10 +23,6 @@ const manifestSchema = z.object({
   projectData: projectDataSchema,
   files: z.array(z.object({fileUri: z.string(), entryName: z.string()})),
 });
-
-export function listPhotos({items}) {
-  return items.flatMap(item => item.photos);
-}
 
 function areUnique(values) {
   return new Set(values).size === values.length;

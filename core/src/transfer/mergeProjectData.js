@@ -1,7 +1,6 @@
 import {AppError, groupBy, indexById} from '../common/index.js';
 import {normalizeLabel} from '../measurement/index.js';
-import {LIMITS} from '../project/index.js';
-import {listPhotos} from './manifest.js';
+import {LIMITS, listPhotos} from '../project/index.js';
 
 function listAbsentRecords(localRecords, backupRecords) {
   const localIds = new Set(localRecords.map(record => record.id));
@@ -59,7 +58,7 @@ function deduplicateLabels(localPoints, backupPoints) {
   });
 }
 
-function mergePoints(localItem, backupItem) {
+function mergeItemPoints(localItem, backupItem) {
   const points = insertAbsentRecords(
     localItem.points,
     deduplicateLabels(localItem.points, backupItem.points),
@@ -88,7 +87,7 @@ function mergeItem(localItem, backupItem) {
   if (!backupItem) {
     return localItem;
   }
-  const points = mergePoints(localItem, backupItem);
+  const points = mergeItemPoints(localItem, backupItem);
   if (points === localItem.points && backupItem.photos.length === 0) {
     return localItem;
   }

@@ -1,8 +1,7 @@
 import {buildPhoto, buildProjectData} from '../../../test/helpers/builders.js';
+import {listPhotos, replacePhotos} from '../project/index.js';
 import {listValueDifferences} from './listValueDifferences.js';
-import {listPhotos} from './manifest.js';
 import {mergeProjectData} from './mergeProjectData.js';
-import {replacePhotos} from './planTransferPackage.js';
 
 const POINTS = Array(3).fill({designValue: '500', actualValue: '496'});
 

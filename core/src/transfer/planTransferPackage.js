@@ -1,6 +1,6 @@
-import {encodeUtf8, groupBy} from '../common/index.js';
+import {encodeUtf8} from '../common/index.js';
+import {listPhotos, replacePhotos} from '../project/index.js';
 import {formatMeasurementCsv} from '../reports/index.js';
-import {listPhotos} from './manifest.js';
 import {PACKAGE_LIMITS} from './packageLimits.js';
 import {buildPhotoEntryNames} from './photoEntryNames.js';
 import {estimateZipByteCount, splitIntoParts} from './splitIntoParts.js';
@@ -9,16 +9,6 @@ const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 function estimateJsonByteCount(value) {
   return JSON.stringify(value).length * MAX_UTF8_BYTES_PER_CODE_UNIT;
-}
-
-/** Returns `projectData` with all its values and exactly the photo records in `photos`. */
-export function replacePhotos(projectData, photos) {
-  const photosByItemId = groupBy(photos, photo => photo.itemId);
-  const items = projectData.items.map(item => ({
-    ...item,
-    photos: photosByItemId.get(item.id) ?? [],
-  }));
-  return {...projectData, items};
 }
 
 /** A photo whose file is absent keeps its record, so that its board's values are not lost. */
@@ -69,7 +59,7 @@ export function planTransferPackage({
   ]);
   const photoGroups = splitIntoParts(
     planPhotos({projectData, byteCountsByFileUri, language}),
-    {maxByteCount: maxPartByteCount - sharedByteCount},
+    maxPartByteCount - sharedByteCount,
   );
 
   return photoGroups.map((photos, index) => ({

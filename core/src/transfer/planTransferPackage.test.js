@@ -6,7 +6,7 @@ import {
   buildTransferParts,
   ONE_PHOTO_PER_PART,
 } from '../../../test/helpers/transferPackages.js';
-import {listPhotos} from './manifest.js';
+import {listPhotos} from '../project/index.js';
 import {planTransferPackage} from './planTransferPackage.js';
 
 /** One point with `photoCount` photos, all taken in the same second. */

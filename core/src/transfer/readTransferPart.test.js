@@ -144,6 +144,14 @@ test.each([
   expect(await getReadOutcome(bytes)).toBe('packageDamaged');
 });
 
+test('rejects an item whose differenceUnit does not suit its unit', async () => {
+  const bytes = editManifest(zipBytes, manifest => {
+    manifest.projectData.items[0].differenceUnit = 'deg';
+  });
+
+  expect(await getReadOutcome(bytes)).toBe('packageDamaged');
+});
+
 test('rejects more entries than the limit', async () => {
   const entries = Array.from(
     {length: PACKAGE_LIMITS.entryCount + 1},

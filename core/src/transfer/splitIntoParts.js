@@ -15,20 +15,15 @@ export function estimateZipByteCount(files) {
  * Splits `files`, each with a `byteCount`, into consecutive groups that each fit
  * in a zip of `maxByteCount`. Returns at least one group, which may be empty.
  */
-export function splitIntoParts(
-  files,
-  {
-    maxByteCount = PACKAGE_LIMITS.partByteCount,
-    maxFileCount = PACKAGE_LIMITS.photosPerPart,
-  } = {},
-) {
+export function splitIntoParts(files, maxByteCount) {
   const parts = [[]];
   let partByteCount = 0;
   for (const file of files) {
     const fileByteCount = estimateZipByteCount([file]);
     const fileCount = parts.at(-1).length;
     const isPartFull =
-      fileCount >= maxFileCount || partByteCount + fileByteCount > maxByteCount;
+      fileCount >= PACKAGE_LIMITS.photosPerPart ||
+      partByteCount + fileByteCount > maxByteCount;
     if (fileCount > 0 && isPartFull) {
       parts.push([]);
       partByteCount = 0;

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import {sortBySortOrder} from '../../common/index.js';
 import {evaluatePoint} from '../../measurement/index.js';
 import {listItemsByWorkType} from '../listItemsByWorkType.js';
 import {escapeSpreadsheetText} from './escapeSpreadsheetText.js';
@@ -59,7 +60,7 @@ export function formatMeasurementCsv({
       const names = [project.name, workType.name, item.name].map(
         escapeSpreadsheetText,
       );
-      return item.points.map(point => {
+      return sortBySortOrder(item.points).map(point => {
         const {difference, judgement} = evaluatePoint(item, point);
         return [
           ...names,

@@ -83,6 +83,15 @@ test('orders rows by work type, then item', () => {
   expect(records.map(record => record.item)).toEqual(['A', 'B', 'C']);
 });
 
+test('orders the points of an item by sortOrder', () => {
+  const projectData = buildProjectData({items: [{points: [{}, {}]}]});
+  projectData.items[0].points.reverse();
+
+  const records = parseRecords(formatMeasurementCsv(projectData));
+
+  expect(records.map(record => record.point)).toEqual(['No.0', 'No.1']);
+});
+
 describe('a label', () => {
   function getLabelField(label) {
     return parseRecords(formatPointCsv({label}))[0].point;

@@ -55,9 +55,8 @@ function layoutInnerBand(toleranceLines, getY, height) {
     return null;
   }
   const edges = {standardMax: 0, standardMin: height};
-  for (const {side, value} of toleranceLines.filter(
-    line => line.percent === 50,
-  )) {
+  const bandLines = toleranceLines.filter(line => line.percent === 50);
+  for (const {side, value} of bandLines) {
     edges[side] = getY(value);
   }
   return {y: edges.standardMax, height: edges.standardMin - edges.standardMax};
