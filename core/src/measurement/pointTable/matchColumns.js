@@ -1,4 +1,5 @@
 import {normalizeLabel} from '../labels.js';
+import {canConvertUnit} from '../units.js';
 
 const UNIT_SUFFIX = /[([](mm|cm|m|m2|m3|%)[)\]]$/;
 const IGNORED_NAME_PARTS = /[([].*?[)\]]|設計値?|design( value)?/g;
@@ -51,16 +52,24 @@ function matchByName(columnNames, items) {
   return itemIds;
 }
 
+function hasCompatibleUnit(columnName, item) {
+  const unit = getColumnUnit(columnName);
+  return unit === null || unit === item.unit || canConvertUnit(unit, item.unit);
+}
+
 /**
  * Proposes an item id, or null, for each column: by name, or in item order when
  * a table without a header has one column per item. A single column that names
- * no item goes to `defaultItemId`.
+ * no item goes to `defaultItemId`. No item of an incompatible unit is proposed.
  */
 export function matchColumns(columnNames, items, defaultItemId = null) {
   const hasHeader = columnNames.some(name => name !== null);
   if (!hasHeader && columnNames.length === items.length) {
     return items.map(item => item.id);
   }
-  const itemIds = matchByName(columnNames, items);
-  return itemIds.length === 1 ? [itemIds[0] ?? defaultItemId] : itemIds;
+  const fallbackId = columnNames.length === 1 ? defaultItemId : null;
+  return matchByName(columnNames, items).map((itemId, index) => {
+    const item = items.find(({id}) => id === (itemId ?? fallbackId));
+    return item && hasCompatibleUnit(columnNames[index], item) ? item.id : null;
+  });
 }

@@ -1,6 +1,6 @@
 import {getColumnUnit, matchColumns} from './matchColumns.js';
 
-const buildItems = names => names.map(name => ({id: name, name}));
+const buildItems = names => names.map(name => ({id: name, name, unit: 'mm'}));
 
 test.each([
   [
@@ -47,6 +47,12 @@ test('gives a single column that names no item to defaultItemId', () => {
   const items = buildItems(['Height h', 'Width w']);
 
   expect(matchColumns(['Design'], items, 'Width w')).toEqual(['Width w']);
+});
+
+test('proposes no item whose unit the column cannot be converted to', () => {
+  const items = [{id: 'fill', name: 'Fill', unit: 'm3'}];
+
+  expect(matchColumns(['Fill (m2)'], items, 'fill')).toEqual([null]);
 });
 
 test.each([

@@ -1,4 +1,9 @@
-import {formatUnit, formatValue, getColumnUnit} from '@sokuten/core';
+import {
+  canConvertUnit,
+  formatUnit,
+  formatValue,
+  getColumnUnit,
+} from '@sokuten/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -11,7 +16,7 @@ import {SectionLabel} from '../../../components/SectionLabel.js';
 import {Text} from '../../../components/Text.js';
 import {SPACING} from '../../../theme/index.js';
 
-function UnitWarning({column: {name, item}}) {
+function UnitNotice({column: {name, item}}) {
   const {t} = useTranslation('measurements');
   const unit = getColumnUnit(name);
   if (!item || unit === null || unit === item.unit) {
@@ -23,16 +28,20 @@ function UnitWarning({column: {name, item}}) {
     itemName: item.name,
     itemUnit: formatUnit(item.unit),
   };
+  const isConverted = canConvertUnit(unit, item.unit);
   return (
     <Notice
-      tone="warning"
-      message={t('import.unitMismatch', placeholders)}
-      style={styles.warning}
+      tone={isConverted ? 'info' : 'warning'}
+      message={t(
+        isConverted ? 'import.unitConverted' : 'import.unitMismatch',
+        placeholders,
+      )}
+      style={styles.notice}
     />
   );
 }
 
-/** Lists `columns`, each `{index, name, item, rows}`, and lets the user choose each one's item. */
+/** Lists `columns`, each `{index, name, item, sampleRow}`, and lets the user choose each one's item. */
 export function ColumnMatcher({columns, items, onMatch}) {
   const {t} = useTranslation('measurements');
   const [openColumn, setOpenColumn] = useState(null);
@@ -47,7 +56,7 @@ export function ColumnMatcher({columns, items, onMatch}) {
 
   function renderColumn(column) {
     const itemName = column.item?.name ?? t('import.skipColumn');
-    const sampleRow = column.rows.find(row => row.designValue !== null);
+    const {sampleRow} = column;
     return (
       <ListRow
         key={column.index}
@@ -55,7 +64,7 @@ export function ColumnMatcher({columns, items, onMatch}) {
         title={column.name}
         subtitle={
           sampleRow &&
-          `${sampleRow.label}: ${formatValue(sampleRow.designValue)}`
+          `${sampleRow.label}: ${formatValue(sampleRow.designValues[column.index])}`
         }
         aria-valuetext={itemName}
         trailing={
@@ -78,7 +87,7 @@ export function ColumnMatcher({columns, items, onMatch}) {
       <SectionLabel title={t('import.columns')} />
       <ListCard>{columns.map(renderColumn)}</ListCard>
       {columns.map(column => (
-        <UnitWarning key={column.index} column={column} />
+        <UnitNotice key={column.index} column={column} />
       ))}
       {openColumn && (
         <OptionSheet
@@ -95,5 +104,5 @@ export function ColumnMatcher({columns, items, onMatch}) {
 
 const styles = StyleSheet.create({
   itemName: {maxWidth: '50%'},
-  warning: {marginTop: SPACING.sm},
+  notice: {marginTop: SPACING.sm},
 });

@@ -3,7 +3,10 @@ import {Buffer} from 'node:buffer';
 import {screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
-import {pressButtons} from '../../../../../test/helpers/controls.js';
+import {
+  pressButtons,
+  pressControls,
+} from '../../../../../test/helpers/controls.js';
 import {listPointValues} from '../../../../../test/helpers/measurementScreens.js';
 import {renderApp} from '../../../../../test/helpers/renderApp.js';
 
@@ -57,10 +60,10 @@ test('matches pasted columns to items by name', async () => {
 });
 
 test('imports a column into the item that the user chooses', async () => {
-  const {user, store} = await pasteTable('Point\tDepth\nNo.0\t200');
+  const {store} = await pasteTable('Point\tDepth\nNo.0\t200');
 
   await pressButtons('Depth');
-  await user.press(screen.getByRole('radio', {name: '厚さ t'}));
+  await pressControls('radio', '厚さ t');
   await pressButtons('Import');
 
   expect(listDesignValues(store, 'thickness')).toEqual(['200']);
@@ -74,12 +77,12 @@ test('names a bad cell before anything changes', async () => {
   expect(listDesignValues(store, 'thickness')).toEqual([]);
 });
 
-test('warns of a column whose unit is not its item’s', async () => {
-  await pasteTable('測点\t幅(mm)\nNo.0\t7000');
+test('converts a column in mm for an item in m', async () => {
+  const {store} = await pasteTable('測点\t幅(mm)\nNo.0\t7000');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(
-    /is in mm, but “幅 w” is in m/,
-  );
+  await pressButtons('Import');
+
+  expect(listDesignValues(store, 'width')).toEqual(['7.000']);
 });
 
 test.each([

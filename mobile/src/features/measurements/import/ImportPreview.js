@@ -1,4 +1,4 @@
-import {listColumnRows, matchColumns} from '@sokuten/core';
+import {convertColumnUnits, listColumnRows, matchColumns} from '@sokuten/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
@@ -12,7 +12,7 @@ import {StatTiles} from '../../../components/StatTiles.js';
 import {SPACING} from '../../../theme/index.js';
 import {usePointMerge} from '../points/usePointMerge.js';
 import {ColumnMatcher} from './ColumnMatcher.js';
-import {ItemNameRow, ProblemRow, ValueRow} from './PreviewRows.js';
+import {ItemNameRow, ErrorRow, ValueRow} from './PreviewRows.js';
 
 /** Shows what importing `table` into `items` would change, and imports it on request. */
 export function ImportPreview({header, table, items, defaultItemId}) {
@@ -20,11 +20,17 @@ export function ImportPreview({header, table, items, defaultItemId}) {
   const [itemIds, setItemIds] = useState(() =>
     matchColumns(table.columnNames, items, defaultItemId),
   );
+  const columnItems = itemIds.map(id => items.find(item => item.id === id));
+  const convertedTable = convertColumnUnits(
+    table,
+    columnItems.map(item => item?.unit),
+  );
   const columns = table.columnNames.map((name, index) => ({
     index,
     name: name ?? t('import.unnamedColumn', {number: index + 1}),
-    item: items.find(item => item.id === itemIds[index]),
-    rows: listColumnRows(table, index),
+    item: columnItems[index],
+    rows: listColumnRows(convertedTable, index),
+    sampleRow: table.rows.find(row => row.designValues[index] !== null),
   }));
   const matchedColumns = columns.filter(column => column.item);
   const errors = table.errors.filter(
@@ -45,18 +51,10 @@ export function ImportPreview({header, table, items, defaultItemId}) {
     if (limitError !== null) {
       return <Notice tone="danger" message={limitError} />;
     }
-    if (!hasChanges) {
-      return (
-        <Notice
-          message={t(
-            matchedColumns.length === 0
-              ? 'import.noMatches'
-              : 'import.noChanges',
-          )}
-        />
-      );
+    if (matchedColumns.length === 0) {
+      return <Notice message={t('import.noMatches')} />;
     }
-    return null;
+    return hasChanges ? null : <Notice message={t('import.noChanges')} />;
   }
 
   function renderRow({item: row, index, section}) {
@@ -65,7 +63,7 @@ export function ImportPreview({header, table, items, defaultItemId}) {
         isFirst={index === 0}
         isLast={index === section.data.length - 1}>
         {section.key === 'errors' ? (
-          <ProblemRow error={row} columnName={columns[row.columnIndex]?.name} />
+          <ErrorRow error={row} columnName={columns[row.columnIndex]?.name} />
         ) : (
           <>
             {index === 0 && matchedColumns.length > 0 && (
@@ -91,7 +89,7 @@ export function ImportPreview({header, table, items, defaultItemId}) {
     {
       key: 'rows',
       title: t('import.rowCount', {count: table.rows.length}),
-      data: table.rows,
+      data: convertedTable.rows,
     },
   ];
   const tiles = [

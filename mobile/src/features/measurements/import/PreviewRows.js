@@ -8,14 +8,14 @@ import {SPACING} from '../../../theme/index.js';
 
 const MAX_QUOTED_LENGTH = 40;
 
-function shortenText(text) {
+function truncateText(text) {
   return text.length > MAX_QUOTED_LENGTH
     ? `${text.slice(0, MAX_QUOTED_LENGTH)}…`
     : text;
 }
 
 /** Names the cell or row of one of `parsePointTable`'s errors, and its cause. */
-export function ProblemRow({error, columnName}) {
+export function ErrorRow({error, columnName}) {
   const {t} = useTranslation('measurements');
   const cause = t(`errors.${error.errorCode}`);
   const location = [
@@ -28,10 +28,10 @@ export function ProblemRow({error, columnName}) {
       isBold
       icon="alert-circle"
       iconColor="danger"
-      title={location.map(shortenText).join(' · ')}
+      title={location.map(truncateText).join(' · ')}
       subtitle={
         error.text
-          ? t('import.badCell', {text: shortenText(error.text), cause})
+          ? t('import.badCell', {text: truncateText(error.text), cause})
           : cause
       }
     />

@@ -55,11 +55,8 @@ export function useTableSource() {
           `The file has ${size} bytes; the maximum is ${MAX_TABLE_LENGTH}`,
         );
       }
-      setTable(
-        parseReadableTable(
-          decodeTableFile(await fileSystem.readBytes(file.uri)),
-        ),
-      );
+      const text = decodeTableFile(await fileSystem.readBytes(file.uri));
+      setTable(parseReadableTable(text));
     } finally {
       await fileSystem.deleteFile(file.uri);
     }
