@@ -8,6 +8,7 @@ export async function addDraft({item, services, store}, fields) {
   const photo = buildPhoto({entries: [{item, point: item.points[0]}]});
   const draft = {
     id: photo.id,
+    workTypeId: item.workTypeId,
     itemId: item.id,
     snapshot: photo.blackboardSnapshot,
     board: null,

@@ -11,23 +11,22 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from './useDialogs.js';
 import {useServices} from './useServices.js';
 
-/** Returns a function that questions the `field` of a point for which `isOutlier` holds, and resolves to whether to keep it. */
+/**
+ * Questions the `field` of a point for which `isOutlier` holds: `confirmKeep` before
+ * the value is stored, and `confirmDiscard` after. Dismissing resolves to false.
+ */
 export function useOutlierConfirmation() {
   const {t, i18n} = useTranslation('measurements');
   const {confirm} = useDialogs();
   const {haptics} = useServices();
 
-  return function confirmOutlier(
-    item,
-    point,
-    field,
-    {cancelTitle = t('outlier.retype')} = {},
-  ) {
+  function confirmOutlier({item, point, field}, buttonOptions) {
     const {difference} = evaluatePoint(item, point);
-    const value = formatValue(point[field]);
     haptics.playWarning();
     return confirm({
-      title: t('outlier.title', {value: appendUnit(value, item.unit)}),
+      title: t('outlier.title', {
+        value: appendUnit(formatValue(point[field]), item.unit),
+      }),
       message: t('outlier.message', {
         label: point.label,
         difference: appendUnit(
@@ -36,8 +35,33 @@ export function useOutlierConfirmation() {
         ),
         standard: formatStandard(item, i18n.language),
       }),
-      confirmTitle: t('outlier.keep', {value}),
-      cancelTitle,
+      ...buttonOptions,
     });
-  };
+  }
+
+  const getKeepTitle = value => t('outlier.keep', {value: formatValue(value)});
+
+  function confirmKeep(item, point, field) {
+    return confirmOutlier(
+      {item, point, field},
+      {
+        confirmTitle: getKeepTitle(point[field]),
+        cancelTitle: t('outlier.retype'),
+        isCancelPrimary: true,
+      },
+    );
+  }
+
+  function confirmDiscard(item, point, field) {
+    return confirmOutlier(
+      {item, point, field},
+      {
+        confirmTitle: t('discard.confirm'),
+        cancelTitle: getKeepTitle(point[field]),
+        isDestructive: true,
+      },
+    );
+  }
+
+  return {confirmKeep, confirmDiscard};
 }

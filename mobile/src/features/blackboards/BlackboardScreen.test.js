@@ -163,7 +163,7 @@ describe('editor', () => {
 });
 
 describe('station', () => {
-  test('says that 9 items crowd the longest table', async () => {
+  test('says that 9 items overflow the longest table', async () => {
     await openStationBlackboard({itemCount: 9});
 
     expect(

@@ -9,28 +9,34 @@ import {LiveView} from './LiveView.js';
 import {ReviewView} from './review/ReviewView.js';
 import {useCamera} from './useCamera.js';
 
-/** Route params: `{itemId, pointId}`, where a null `pointId` is an overview, or `{workTypeId, stationLabel}`. */
-export function CameraScreen({route}) {
-  const isFocused = useIsFocused();
-  const camera = useCamera(route.params);
+function CameraContent({camera, isReviewOnly}) {
   const {review, session} = camera;
+  const isLive = !review.draft && !isReviewOnly;
+  if (isLive && session.problem) {
+    return <CameraProblem session={session} onClose={camera.closeCamera} />;
+  }
+  return (
+    <SafeAreaView style={styles.screen}>
+      {isLive && <LiveView camera={camera} />}
+      {review.draft && <ReviewView camera={camera} />}
+    </SafeAreaView>
+  );
+}
+
+/**
+ * Route params: `{itemId, pointId}`, where a null `pointId` is an overview, or
+ * `{workTypeId, stationLabel}`. With `isReviewOnly` it closes after the last unsaved photo.
+ */
+export function CameraScreen({route: {params}}) {
+  const isFocused = useIsFocused();
+  const camera = useCamera(params);
 
   return (
     <ThemeProvider name="navy">
       {isFocused && (
         <StatusBar style="light" hidden={camera.orientation === 'landscape'} />
       )}
-      {session.problem && !review.draft ? (
-        <CameraProblem session={session} onClose={camera.closeCamera} />
-      ) : (
-        <SafeAreaView style={styles.screen}>
-          {review.draft ? (
-            <ReviewView camera={camera} />
-          ) : (
-            <LiveView camera={camera} />
-          )}
-        </SafeAreaView>
-      )}
+      <CameraContent camera={camera} isReviewOnly={params.isReviewOnly} />
     </ThemeProvider>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import {useBlackboard} from '../../hooks/useBlackboard.js';
 import {useCameraSession} from '../../hooks/useCameraSession.js';
@@ -23,7 +23,7 @@ export function useCamera(params) {
   const board = useBoardPlacement(blackboard, orientation);
   const fixes = useLocationFixes();
   const review = useReview({fixes, onFinish: returnWithPhoto});
-  const parts = {
+  const cameraState = {
     blackboard,
     board,
     fixes,
@@ -33,7 +33,15 @@ export function useCamera(params) {
     session,
     subject,
   };
-  const shutter = useShutter(parts);
+  const shutter = useShutter(cameraState);
+
+  const isReviewComplete =
+    params.isReviewOnly && !review.isLoading && !review.draft;
+  useEffect(() => {
+    if (isReviewComplete) {
+      navigation.goBack();
+    }
+  }, [isReviewComplete, navigation]);
 
   function returnWithPhoto(photo) {
     const openerName = navigation.getState().routes.at(-2).name;
@@ -63,7 +71,7 @@ export function useCamera(params) {
   }
 
   return {
-    ...parts,
+    ...cameraState,
     shutter,
     panel,
     openPanel,

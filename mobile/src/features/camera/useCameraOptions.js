@@ -5,6 +5,7 @@ import {
   selectSettings,
   settingsChanged,
 } from '../../store/settings/settingsSlice.js';
+import {getNextValue} from './getNextValue.js';
 
 const FLASH_MODES = ['off', 'auto', 'on', 'torch'];
 const TIMER_SECONDS = [0, 3, 10];
@@ -17,11 +18,7 @@ const DEFAULT_OPTIONS = {
   isLandscapePreferred: false,
 };
 
-export function getNextValue(values, value) {
-  return values[(values.indexOf(value) + 1) % values.length];
-}
-
-/** Flash, timer, orientation and board options are remembered. Size and zoom start from their defaults on each visit. */
+/** Flash, timer, orientation and board options are persisted. Size and zoom start from their defaults on each visit. */
 export function useCameraOptions() {
   const dispatch = useDispatch();
   const {cameraOptions, defaultResolutionId} = useSelector(selectSettings);

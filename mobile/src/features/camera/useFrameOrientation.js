@@ -51,7 +51,7 @@ export function useFrameOrientation({
   }, [navigation, requestedOrientation]);
 
   // A tablet that shows apps side by side ignores the request.
-  const handleRefusal = useEffectEvent(() => {
+  const handleRotationTimeout = useEffectEvent(() => {
     requestOrientation(null);
     showToast({title: t('orientation.refused')});
   });
@@ -60,7 +60,10 @@ export function useFrameOrientation({
     if (!isRotationPending) {
       return undefined;
     }
-    const timer = setTimeout(() => handleRefusal(), ROTATION_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => handleRotationTimeout(),
+      ROTATION_TIMEOUT_MS,
+    );
     return () => clearTimeout(timer);
   }, [isRotationPending]);
 

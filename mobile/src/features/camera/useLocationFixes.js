@@ -51,8 +51,8 @@ export function useLocationFixes() {
       }
     }
 
-    const watching = startWatching(location, handleFix);
-    watching.then(stopWatching => {
+    const watchPromise = startWatching(location, handleFix);
+    watchPromise.then(stopWatching => {
       if (isCurrent && !stopWatching) {
         setStatus('unavailable');
       }
@@ -64,7 +64,7 @@ export function useLocationFixes() {
       setStatus('searching');
       // A Save that waits for a fix must finish before the app is suspended.
       tracker.cancelSearch();
-      watching.then(stopWatching => stopWatching?.());
+      watchPromise.then(stopWatching => stopWatching?.());
     };
   }, [isEnabled, isScreenActive, location, tracker]);
 

@@ -28,7 +28,7 @@ export function useSelfTimer({isEnabled, onElapsed}) {
 
   return {
     remainingSeconds,
-    start: setRemainingSeconds,
-    stop: () => setRemainingSeconds(null),
+    startCountdown: setRemainingSeconds,
+    stopCountdown: () => setRemainingSeconds(null),
   };
 }

@@ -30,15 +30,13 @@ export function useShutter({
     const shutterTime = Date.now();
     const fixPromise = fixes.findFix(shutterTime);
     const placement = board.livePlacement.get();
-    // A station's board may leave out its first items.
-    const firstEntry = subject.entries.find(
-      ({point}) => point === null || point.id === snapshot.rows[0].pointId,
-    );
+    const [{item}] = subject.entries;
 
     const {uri, sourceSize, quarterTurns} = await session.capture();
     const draft = {
       id: crypto.createUuid(),
-      itemId: firstEntry.item.id,
+      workTypeId: item.workTypeId,
+      itemId: item.id,
       snapshot,
       board: options.isBoardHidden
         ? null
@@ -64,9 +62,9 @@ export function useShutter({
 
   function pressShutter() {
     if (selfTimer.remainingSeconds !== null) {
-      selfTimer.stop();
+      selfTimer.stopCountdown();
     } else if (options.timerSeconds > 0) {
-      selfTimer.start(options.timerSeconds);
+      selfTimer.startCountdown(options.timerSeconds);
     } else {
       captureTask.run(takePhoto);
     }
@@ -77,6 +75,6 @@ export function useShutter({
     isCapturing: captureTask.isRunning,
     remainingSeconds: selfTimer.remainingSeconds,
     pressShutter,
-    stopSelfTimer: selfTimer.stop,
+    stopSelfTimer: selfTimer.stopCountdown,
   };
 }

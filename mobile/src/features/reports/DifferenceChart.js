@@ -1,4 +1,4 @@
-import {layoutDifferenceChart, truncateStart} from '@sokuten/core';
+import {layoutDifferenceChart, shortenLabel} from '@sokuten/core';
 import Svg, {
   Circle,
   G,
@@ -39,7 +39,7 @@ function getMaxLabelWidth(texts) {
 function listPointLabels(columns, {axisWidth, plotWidth}) {
   const labels = columns.map(({x, label}) => ({
     x,
-    text: truncateStart(label, MAX_POINT_LABEL_LENGTH),
+    text: shortenLabel(label, MAX_POINT_LABEL_LENGTH),
   }));
   const labelWidth = getMaxLabelWidth(labels.map(label => label.text));
   const minStep = ((labelWidth + SPACING.lg) * columns.length) / plotWidth;
@@ -69,7 +69,7 @@ export function DifferenceChart({report, width}) {
     SPACING.sm;
   const plotWidth = width - axisWidth - MARKER_RADII.failed;
   const chart = layoutChart(plotWidth);
-  const hasRoomForMarkers =
+  const canFitMarkers =
     plotWidth / chart.columns.length >= 2 * MARKER_RADII.normal;
   const labelStyle = {
     fill: colors.textMuted,
@@ -117,7 +117,7 @@ export function DifferenceChart({report, width}) {
         )}
         {chart.markers
           .filter(
-            marker => hasRoomForMarkers || marker.isFailed || marker.isIsolated,
+            marker => canFitMarkers || marker.isFailed || marker.isIsolated,
           )
           .map(({x, y, isFailed}) => (
             <Circle

@@ -11,9 +11,9 @@ import {EMPTY_VALUE} from './tableRows.js';
 
 const SKETCH_WIDTH = scaleSize(112);
 
-function Fact({name, value}) {
+function DetailRow({name, value}) {
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={styles.row}>
       <Text size="small" color="textMuted">
         {name}
       </Text>
@@ -32,16 +32,16 @@ export function ReportDetails({report, measurerName, onEditMeasurer}) {
         {item.sketchId !== null && (
           <SketchView sketchId={item.sketchId} width={SKETCH_WIDTH} />
         )}
-        <View style={styles.facts}>
-          <Fact
+        <View style={styles.rows}>
+          <DetailRow
             name={t('standard')}
             value={formatStandard(item, i18n.language)}
           />
-          <Fact
+          <DetailRow
             name={t('statistics.measured')}
             value={`${statistics.measuredPointCount.text} / ${rows.length}`}
           />
-          <Fact name={t('statistics.mode')} value={statistics.mode.text} />
+          <DetailRow name={t('statistics.mode')} value={statistics.mode.text} />
         </View>
       </View>
       <ListRow
@@ -61,8 +61,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  facts: {flex: 1},
-  fact: {
+  rows: {flex: 1},
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -30,15 +30,15 @@ function findLastMeasuredEntry(entries) {
   );
 }
 
+/** Shows the form of the route's `itemId`, or else of the item that was measured last. */
 export function ReportScreen({navigation, route}) {
-  const {projectId} = route.params;
+  const {projectId, itemId} = route.params;
   const {t} = useTranslation('reports');
   const project = useSelector(state => selectProject(state, projectId));
   const sections = useSelector(state =>
     selectProjectSections(state, projectId),
   );
   const entries = useMemo(() => listReportEntries(sections), [sections]);
-  const [chosenItemId, setChosenItemId] = useState(null);
 
   if (entries.length === 0) {
     return (
@@ -61,14 +61,14 @@ export function ReportScreen({navigation, route}) {
   }
 
   const currentEntry =
-    entries.find(({item}) => item.id === chosenItemId) ??
+    entries.find(({item}) => item.id === itemId) ??
     findLastMeasuredEntry(entries);
   return (
     <ReportForm
       project={project}
       entries={entries}
       currentEntry={currentEntry}
-      onChangeItem={setChosenItemId}
+      onChangeItem={id => navigation.setParams({itemId: id})}
     />
   );
 }

@@ -7,13 +7,9 @@ import {JudgementBadge} from '../../components/JudgementBadge.js';
 import {Text} from '../../components/Text.js';
 import {Touchable} from '../../components/Touchable.js';
 import {createStyles, SIZES, SPACING} from '../../theme/index.js';
+import {layoutTable, TABLE_MARGIN} from './tableLayout.js';
 import {TableRowLayout} from './TableRowLayout.js';
-import {
-  buildTableRows,
-  getColumnUnits,
-  layoutTable,
-  TABLE_MARGIN,
-} from './tableRows.js';
+import {buildTableRows, getColumnUnits} from './tableRows.js';
 
 function ColumnTitle({column, unit}) {
   const {t} = useTranslation('reports');

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {SIZES, SPACING} from '../../theme/index.js';
-import {CELL_GAP, NUMBER_COLUMNS, ROW_PADDING} from './tableRows.js';
+import {CELL_GAP, NUMBER_COLUMNS, ROW_PADDING} from './tableLayout.js';
 
 /** Arranges the cells of a row or of the header. `layout` is a result of `layoutTable`. */
 export function TableRowLayout({layout, style, ...cells}) {

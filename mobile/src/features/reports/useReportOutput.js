@@ -2,7 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
+import {showToast} from '../../components/ToastHost.js';
 import {useDialogs} from '../../hooks/useDialogs.js';
+import {useErrorHandler} from '../../hooks/useErrorHandler.js';
 import {useServices} from '../../hooks/useServices.js';
 import {useTask} from '../../hooks/useTask.js';
 import {
@@ -22,28 +24,43 @@ export function useReportOutput({project, scopes}) {
   const dispatch = useDispatch();
   const {printer, sharing} = useServices();
   const {showMenu} = useDialogs();
-  const writeTask = useTask();
+  const {getErrorText} = useErrorHandler();
+  const writeTask = useTask({hasInlineError: true});
   // Separate from `writeTask`, so that the progress dialog closes before the system's sheet opens.
   const systemSheetTask = useTask();
   const [splitReport, setSplitReport] = useState(null);
   const [itemScope] = scopes;
 
-  function writeFiles(format, scope) {
-    return writeTask.run(taskOptions =>
-      dispatch(
-        writeReportFiles({
-          project,
-          scope,
-          format,
-          language: i18n.language,
-          ...taskOptions,
-        }),
-      ),
-    );
+  /** Resolves to the files, or to undefined after a failure or a cancellation. */
+  function writeFiles({format, scope, onRetry}) {
+    return writeTask.run(async taskOptions => {
+      const request = {project, scope, format, language: i18n.language};
+      try {
+        return await dispatch(writeReportFiles({...request, ...taskOptions}));
+      } catch (error) {
+        if (!taskOptions.signal.aborted) {
+          showToast({
+            tone: 'danger',
+            title: t('writeFailed'),
+            message: getErrorText(error),
+            action: {title: t('retry'), onPress: onRetry},
+          });
+        }
+        throw error;
+      }
+    });
+  }
+
+  function describeScope({kind, name, entries}) {
+    const [{workType, item}] = entries;
+    return kind === 'item'
+      ? `${workType.name} · ${item.name}`
+      : `${name} · ${t('itemCount', {count: entries.length})}`;
   }
 
   async function shareScope(format, scope) {
-    const files = await writeFiles(format, scope);
+    const onRetry = () => shareScope(format, scope);
+    const files = await writeFiles({format, scope, onRetry});
     const mimeType = REPORT_MIME_TYPES[format];
     if (files?.length === 1) {
       await systemSheetTask.run(() =>
@@ -64,14 +81,18 @@ export function useReportOutput({project, scopes}) {
       actions: scopes.map(scope => ({
         icon: SCOPE_ICONS[scope.kind],
         title: t(`scopes.${scope.kind}`),
-        subtitle: `${scope.name} · ${t('itemCount', {count: scope.entries.length})}`,
+        subtitle: describeScope(scope),
         onPress: () => shareScope(format, scope),
       })),
     });
   }
 
   async function printItem() {
-    const files = await writeFiles('pdf', itemScope);
+    const files = await writeFiles({
+      format: 'pdf',
+      scope: itemScope,
+      onRetry: printItem,
+    });
     if (files) {
       await systemSheetTask.run(() =>
         printer.openPrintDialog({uri: files[0].uri, orientation: 'landscape'}),

@@ -48,7 +48,7 @@ export default {
   },
   station: {
     subtitle: 'By station',
-    crowded:
+    overflow:
       '{{shownCount}} items share the space of {{rowCount}} rows, so the text is smaller.',
     partial:
       'Showing {{shownCount}} of {{itemCount}} items. A photo counts only for those.',
@@ -146,7 +146,7 @@ export default {
     rowCount: 'Table rows',
     boardSize: {width: 'Board width', height: 'Board height'},
     empty: {
-      title: 'None made yet',
+      title: 'No custom blackboards yet',
       message:
         'Match your client’s blackboard once and use it in every project.',
     },

@@ -67,7 +67,7 @@ export default {
       message: 'Photos are saved without a location.',
     },
     unavailable: {
-      title: 'The phone gives no location',
+      title: 'Location is unavailable',
       message:
         'In the phone’s settings, turn location on and allow it for Sokuten.',
     },
@@ -85,11 +85,13 @@ export default {
     hide: 'Hide',
     show: 'Show',
     values: 'Values',
-    template: 'Layout',
+    template: 'Template',
     loadFailed: 'The blackboard did not load.',
     hidden: 'The blackboard is hidden.',
     unsupportedCharacters:
       'The blackboard cannot show {{characters}}. Change the text first.',
+    unsupportedDiameter:
+      'The blackboard cannot show {{characters}}. Write a diameter with φ.',
     customLocked:
       'Your custom blackboard needs a license. A built-in one is shown.',
   },
@@ -98,7 +100,7 @@ export default {
     text: 'Blackboard text',
     design: 'Design {{value}}',
     nothingToEnter:
-      'This blackboard has nothing to type. Choose a layout with notes to add text.',
+      'This blackboard has nothing to type. Choose a template with notes to add text.',
   },
   review: {
     photo: 'Photo to save',
@@ -110,6 +112,8 @@ export default {
     noFix: 'No location found',
     locationOff: 'Location is off',
     recovered: 'This earlier photo is not saved yet.',
+    pointDeleted:
+      'This photo’s point was deleted. Save keeps it with the item’s overview photos.',
     postpone: 'Keep for later',
     postponed: {
       title: 'The photo is kept, but not saved',
@@ -127,6 +131,9 @@ export default {
     title: 'The photo of {{subject}} is not saved yet',
     message:
       'It is still on this phone. Save it to add it to the photo ledger.',
+    itemDeleted:
+      'Its item is no longer on this phone. Share the photo to keep a copy, or restore a backup to save it.',
+    share: 'Share',
     later: 'Later',
     open: 'Open photo',
   },

@@ -35,8 +35,8 @@ export default {
     retype: 'Type again',
   },
   overwrite: {
-    changed: '{{cell}}: {{previousValue}} → {{value}}',
-    cleared: '{{cell}}: {{previousValue}} cleared',
+    changed: '{{row}} · {{column}}: {{previousValue}} → {{value}}',
+    cleared: '{{row}} · {{column}}: {{previousValue}} cleared',
   },
   sheet: {
     standard: 'Standard',
@@ -66,6 +66,7 @@ export default {
     duplicateLabel: '{{label}} is already on this sheet.',
     rename: 'Rename',
     renameAll: 'Rename in the other items too',
+    renameHint: 'Photos already taken keep the old name.',
     viewPhoto: 'View photo',
     openSheet: 'Open this item’s sheet',
     fillDown: 'Fill design value down',
@@ -104,7 +105,7 @@ export default {
     firstNumber: 'From',
     lastNumber: 'To',
     step: 'Step',
-    offset: 'Plus point (m)',
+    offset: 'Plus distance (m)',
     offsetPlaceholder: 'None',
     items: 'Add to',
     submit_zero: 'Add points',
@@ -127,6 +128,8 @@ export default {
     columns: 'Match columns to items',
     unnamedColumn: 'Column {{number}}',
     skipColumn: 'Do not import',
+    unitConverted:
+      '“{{columnName}}” is converted from {{columnUnit}} to {{itemUnit}}.',
     unitMismatch:
       'The column “{{columnName}}” is in {{columnUnit}}, but “{{itemName}}” is in {{itemUnit}}. Values are not converted.',
     problems_one: '{{count}} problem, left out',
@@ -155,7 +158,6 @@ export default {
     measuredCount: '{{measuredCount}} of {{total}} measured',
     blackboard: 'Blackboard',
     change: 'Change',
-    chooseItems: 'Choose',
     noItemsTitle: 'Add a measurement item first',
     noItemsMessage:
       'Each station then lists its items, such as elevation, thickness and width.',
@@ -163,6 +165,7 @@ export default {
   },
   todo: {
     title: 'Left to do',
+    retake: 'Retake',
     filters: {
       unmeasured: 'Unmeasured',
       unphotographed: 'Not photographed',
@@ -180,7 +183,8 @@ export default {
   errors: {
     decimalEmpty: 'Enter a number.',
     decimalNotANumber: 'This is not a number. Use digits only, without a unit.',
-    decimalComma: 'A comma can only group thousands. Use a point for decimals.',
+    decimalComma:
+      'A comma can only group thousands. Use a full stop for decimals.',
     decimalExponent: 'Write the number in full, without an exponent.',
     decimalTooManyDecimals: 'Use 4 decimals or fewer.',
     decimalTooManyDigits: 'This number has too many digits.',
@@ -194,10 +198,14 @@ export default {
       'This table is too large. Copy only the point names and design values of one work type.',
     tableTransposed:
       'The points run across this table. Transpose it so that each point has its own row.',
+    tableSideBySide:
+      'The points are in several blocks side by side. Copy one block at a time.',
+    tableSplitNumber:
+      'Row {{rowNumber}} seems to have a comma inside a number. Write 7000 instead of 7,000.',
     tableUnbalancedQuote:
       'Row {{rowNumber}} has a quotation mark that is not closed. Remove it and try again.',
     tableAmbiguousNumber:
-      'The point could be a decimal mark or group thousands. Save the table without grouping.',
+      'The full stop could be a decimal mark or group thousands. Save the table without grouping.',
     tableParenthesizedNumber:
       'Brackets could mean a negative. Remove them, or use a minus sign.',
     tableMissingLabel: 'The point name is missing.',

@@ -39,7 +39,8 @@ export default {
   },
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
-  writing: 'Writing the report form',
+  writing: 'Creating the report form…',
+  writeFailed: 'Could not create the report form',
   severalFiles: '{{fileCount}} files are ready',
   severalFilesHint: 'A long report is split. Share each file.',
 };

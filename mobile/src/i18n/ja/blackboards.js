@@ -4,7 +4,7 @@ export default {
   lockedNotice:
     'カスタム黒板は保存されています。ライセンスが有効になるまでは、標準の黒板で撮影します。',
   fontFailedAdvice:
-    '測定値は保存されています。再試行しても直らない場合は、アプリを再起動してください。',
+    '実測値は保存されています。再試行しても直らない場合は、アプリを再起動してください。',
   errors: {blackboardFontFailed: '黒板を表示できません'},
   noItems: {
     title: '測定項目がありません',
@@ -48,7 +48,7 @@ export default {
   },
   station: {
     subtitle: '測点ごと',
-    crowded:
+    overflow:
       '{{rowCount}}行の表に{{shownCount}}項目を表示するため、文字が小さくなります。',
     partial:
       '{{itemCount}}項目中{{shownCount}}項目を表示します。撮影済みになるのは表示した項目だけです。',
@@ -101,8 +101,8 @@ export default {
     width: '幅',
     height: '高さ',
     ruleLength: '長さ',
-    decrease: '{{title}}を減らす',
-    increase: '{{title}}を増やす',
+    decrease: '{{title}}を小さくする',
+    increase: '{{title}}を大きくする',
   },
   custom: {
     title: 'カスタム黒板',
@@ -113,7 +113,7 @@ export default {
     save: '黒板を保存',
     name: '黒板の名前',
     nameHint: 'どの工事でも使えます。',
-    replacementHint: '今の黒板から切り替わります。他の工事でも使えます。',
+    replacementHint: '今の黒板から切り替わります。ほかの工事でも使えます。',
     edit: '欄と罫線を編集',
     rename: '名前を変更',
     duplicate: '複製',
@@ -144,7 +144,7 @@ export default {
     rowCount: '表の行数',
     boardSize: {width: '黒板の幅', height: '黒板の高さ'},
     empty: {
-      title: 'まだありません',
+      title: 'カスタム黒板はまだありません',
       message: '発注者の様式に合わせて作成すると、どの工事でも使えます。',
     },
     remove: '「{{name}}」を削除',

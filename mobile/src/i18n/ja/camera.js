@@ -29,7 +29,7 @@ export default {
   },
   problems: {
     denied: {
-      title: 'カメラを許可してください',
+      title: 'カメラの使用を許可してください',
       message:
         '工事写真の撮影にカメラを使います。端末の設定で許可してから戻ってください。入力した値は保存されています。',
     },
@@ -45,7 +45,7 @@ export default {
     megapixels: '{{nominalMegapixels}}00万',
     names: {
       cals: 'CALS {{nominalMegapixels}}00万',
-      standard: '標準 {{nominalMegapixels}}00万',
+      standard: '高画質 {{nominalMegapixels}}00万',
     },
     uses: {cals: '電子納品用', standard: '社内記録用'},
     unsuitable: '電子納品には適さないサイズです',
@@ -69,7 +69,7 @@ export default {
     },
     unavailable: {
       title: '位置情報を取得できません',
-      message: '端末の設定で位置情報をオンにし、Sokuten に許可してください。',
+      message: '端末の設定で位置情報をオンにし、Sokutenに許可してください。',
     },
   },
   board: {
@@ -85,11 +85,13 @@ export default {
     hide: '非表示',
     show: '表示',
     values: '入力',
-    template: '様式',
+    template: '黒板変更',
     loadFailed: '黒板を読み込めませんでした。',
     hidden: '黒板は非表示です。',
     unsupportedCharacters:
       '「{{characters}}」は黒板に表示できません。撮影前に文字を変えてください。',
+    unsupportedDiameter:
+      '「{{characters}}」は黒板に表示できません。直径には「φ」を使ってください。',
     customLocked:
       'カスタム黒板にはライセンスが必要です。標準の黒板を表示しています。',
   },
@@ -98,7 +100,7 @@ export default {
     text: '黒板の文字',
     design: '設計値 {{value}}',
     nothingToEnter:
-      'この黒板に入力欄はありません。備考のある様式を選ぶと文字を書けます。',
+      'この黒板に入力欄はありません。備考のあるテンプレートを選ぶと文字を書けます。',
   },
   review: {
     photo: '保存する写真',
@@ -106,11 +108,13 @@ export default {
     rotate: '回転',
     saveAndContinue: '保存して続けて撮影',
     saveWithoutLocation: '位置情報なしで保存',
-    locating: '測位しています…',
+    locating: '測位中…',
     noFix: '測位できませんでした',
     locationOff: '位置情報はオフです',
     recovered: '以前に撮影した未保存の写真です。',
-    postpone: 'あとで保存する',
+    pointDeleted:
+      'この写真の測点は削除されています。保存すると測定項目の全景写真に入ります。',
+    postpone: 'あとで保存',
     postponed: {
       title: '写真を未保存のまま残しました',
       message: '次にカメラを開いたときに表示します。',
@@ -126,6 +130,9 @@ export default {
   unsaved: {
     title: '{{subject}} の写真が未保存です',
     message: '写真は端末に残っています。保存すると写真台帳に入ります。',
+    itemDeleted:
+      '測定項目が端末にありません。共有して写真を残すか、バックアップを復元してから保存してください。',
+    share: '共有',
     later: 'あとで',
     open: '写真を開く',
   },

@@ -3,8 +3,8 @@ export default {
     pass: '合格',
     fail: '不合格',
     noActual: '未測定',
-    noDesign: '設計なし',
-    noStandard: '規格なし',
+    noDesign: '設計値なし',
+    noStandard: '規格値なし',
   },
   columns: {
     point: '測点',
@@ -35,8 +35,8 @@ export default {
     retype: '入力し直す',
   },
   overwrite: {
-    changed: '{{cell}}：{{previousValue}} → {{value}}',
-    cleared: '{{cell}}：{{previousValue}} を消去',
+    changed: '{{row}} · {{column}}：{{previousValue}} → {{value}}',
+    cleared: '{{row}} · {{column}}：{{previousValue}} を消去',
   },
   sheet: {
     standard: '規格値',
@@ -44,7 +44,7 @@ export default {
     sketch: '略図を選ぶ',
     board: '黒板',
     points: '測点',
-    emptyTitle: '測点を追加しましょう',
+    emptyTitle: '最初の測点を追加',
     emptyMessage:
       '測点を一括作成するか、表計算ソフトから設計値と一緒に取り込めます。',
     byStation: '測点ごとに測定',
@@ -65,6 +65,7 @@ export default {
     duplicateLabel: '{{label}} はすでにあります。',
     rename: '測点名を変更',
     renameAll: 'ほかの測定項目でも変更する',
+    renameHint: '撮影済みの写真の測点名は変わりません。',
     viewPhoto: '写真を見る',
     openSheet: 'この項目の測定表を開く',
     fillDown: '設計値を下へコピー',
@@ -74,7 +75,7 @@ export default {
     deleteTitle_zero: '{{label}} を削除しますか？',
     deleteTitle: '{{label}} と写真{{count}}枚を削除しますか？',
     deleteMessage:
-      '「{{itemName}}」からこの測点の値がなくなります。元に戻せません。',
+      '「{{itemName}}」からこの測点の値が削除されます。元に戻せません。',
   },
   example: {elevation: '基準高', width: '幅'},
   add: {
@@ -98,10 +99,10 @@ export default {
     prefix: '記号',
     firstNumber: '開始',
     lastNumber: '終了',
-    step: '間隔',
+    step: '増分',
     offset: 'プラス杭 (m)',
     offsetPlaceholder: 'なし',
-    items: '追加する測定項目',
+    items: '追加先の測定項目',
     submit_zero: '測点を追加',
     submit: '{{count}}測点を追加',
     nothingNew: 'これらの測点はすでにあります。',
@@ -121,12 +122,14 @@ export default {
     columns: '列と測定項目の対応',
     unnamedColumn: '列{{number}}',
     skipColumn: '取り込まない',
+    unitConverted:
+      '「{{columnName}}」は {{columnUnit}} から {{itemUnit}} に換算します。',
     unitMismatch:
       '列「{{columnName}}」の単位は {{columnUnit}}、「{{itemName}}」の単位は {{itemUnit}} です。値は換算されません。',
     problems: '取り込めない箇所 {{count}}件',
     rowCount: '{{count}}行',
     row: '{{rowNumber}}行目',
-    badCell: '「{{text}}」{{cause}}',
+    badCell: '「{{text}}」：{{cause}}',
     added: '新しい測点',
     changed: '設計値の変更',
     skipped: 'エラー',
@@ -142,17 +145,17 @@ export default {
     position: '{{number}} / {{total}}',
     previous: '前の測点',
     next: '次の測点',
-    choose: '測点へ移動',
+    choose: '測点を選ぶ',
     measuredCount: '{{measuredCount}} / {{total}} 測定済み',
     blackboard: '黒板',
     change: '変更',
-    chooseItems: '選ぶ',
-    noItemsTitle: '先に測定項目を追加します',
+    noItemsTitle: '最初の測定項目を追加',
     noItemsMessage: '基準高・厚さ・幅などの測定項目が、測点ごとに並びます。',
     addItem: '測定項目を追加',
   },
   todo: {
     title: '残りの作業',
+    retake: '要再撮影',
     filters: {
       unmeasured: '未測定',
       unphotographed: '未撮影',
@@ -186,6 +189,9 @@ export default {
       '表が大きすぎます。1つの工種の測点名と設計値だけをコピーしてください。',
     tableTransposed:
       '測点が横に並んでいます。行と列を入れ替えて、1行に1測点にしてください。',
+    tableSideBySide: '測点の列が複数あります。1組ずつコピーしてください。',
+    tableSplitNumber:
+      '{{rowNumber}}行目の数値にカンマが入っているようです。7,000 は 7000 と書いてください。',
     tableUnbalancedQuote:
       '{{rowNumber}}行目の引用符（"）が閉じていません。削除してやり直してください。',
     tableAmbiguousNumber:

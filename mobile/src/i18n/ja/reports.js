@@ -3,7 +3,7 @@ export default {
   emptyMessage:
     '測定項目と測点を追加してください。入力した値が、グラフと統計値つきの出来形管理図表になります。',
   startMeasuring: '測定を始める',
-  chooseItem: '測定項目を選択',
+  chooseItem: '測定項目を選ぶ',
   statistics: {
     mean: '平均値',
     maximum: '最大値',
@@ -34,7 +34,8 @@ export default {
   share: {pdf: 'PDF出力', excel: 'Excel出力'},
   scopes: {item: 'この測定項目', workType: 'この工種', project: '工事全体'},
   itemCount: '{{count}}項目',
-  writing: '出来形管理図表を作成中',
+  writing: '出来形管理図表を作成中…',
+  writeFailed: '管理図表を作成できませんでした',
   severalFiles: '{{fileCount}}ファイルを作成しました',
   severalFilesHint: 'ページ数が多いため分割しています。',
 };

@@ -1,9 +1,10 @@
-// A draft is a capture that awaits Save, with all that the shutter fixed:
-// `{id, itemId, snapshot, board, resolutionId, orientation, quarterTurns, sourceSize, takenAt, fix}`.
+// A draft is a capture that awaits Save, with the values at the shutter:
+// `{id, workTypeId, itemId, snapshot, board, resolutionId, orientation,
+// quarterTurns, sourceSize, takenAt, fix}`.
 // Each has a directory in the documents directory, so that it outlives the
 // process. No file in it is overwritten, because that would delete it first.
-import {selectItem} from '../projects/projectSelectors.js';
 import {writeFileAtomically} from '../writeFileAtomically.js';
+import {selectIsDraftSaved} from './draftSelectors.js';
 
 const DRAFTS_DIRECTORY = 'photo-drafts';
 
@@ -65,21 +66,23 @@ async function readOptionalJson(fileSystem, uri) {
     : null;
 }
 
-function selectIsDraftSaved(state, draft) {
-  const photos = selectItem(state, draft.itemId)?.photos ?? [];
-  return photos.some(photo => photo.id === draft.id);
-}
-
-function selectHasDraftSubject(state, draft) {
-  const item = selectItem(state, draft.itemId);
-  if (!item) {
-    return false;
+/** The documents directory moves between launches on iOS, so a stored `.../sketches/<file name>` URI is resolved again. */
+function resolveSketchUri(fileSystem, node) {
+  if (node.type !== 'image') {
+    return node;
   }
-  const [{pointId}] = draft.snapshot.rows;
-  return pointId === null || item.points.some(point => point.id === pointId);
+  const path = node.uri.slice(node.uri.lastIndexOf('sketches/'));
+  return {...node, uri: fileSystem.getDocumentUri(path)};
 }
 
-/** Resolves to null for a draft that cannot be offered. An unsaved capture is never deleted: its project may yet be restored. */
+function resolveBoardUris(fileSystem, board) {
+  const nodes = board.displayList.nodes.map(node =>
+    resolveSketchUri(fileSystem, node),
+  );
+  return {...board, displayList: {...board.displayList, nodes}};
+}
+
+/** Resolves to null for a draft that is already saved or is incomplete. An unsaved capture is never deleted. */
 function loadUnsavedDraft(draftId) {
   return async (dispatch, getState, {fileSystem}) => {
     const {captureUri, fieldsUri, fixUri} = getDraftUris(fileSystem, draftId);
@@ -89,11 +92,12 @@ function loadUnsavedDraft(draftId) {
       await dispatch(deleteDraft(draftId));
       return null;
     }
-    if (!draft || !selectHasDraftSubject(getState(), draft)) {
+    if (!draft) {
       return null;
     }
     return {
       ...draft,
+      board: draft.board && resolveBoardUris(fileSystem, draft.board),
       fix: (await readOptionalJson(fileSystem, fixUri)) ?? draft.fix,
     };
   };

@@ -71,14 +71,24 @@ test('stores the fields later when the disk was full at the shutter', async () =
   expect(await listDraftsAfterRestart()).toEqual([draft]);
 });
 
-test('keeps a draft through a launch on which its project is missing', async () => {
+test('lists a draft whose project is missing', async () => {
   const draft = await addDraft(context);
   const {fileSystem} = context.services;
 
   expect(
     await listDraftsAfterRestart(createFakeServices({fileSystem})),
-  ).toEqual([]);
-  expect(await listDraftsAfterRestart()).toEqual([draft]);
+  ).toEqual([draft]);
+});
+
+test("resolves the board's sketch after the documents directory moved", async () => {
+  const nodes = [{type: 'image', uri: 'file:///previous/sketches/trench.jpg'}];
+  await addDraft(context, {board: {displayList: {nodes}}});
+
+  const [{board}] = await listDraftsAfterRestart();
+
+  expect(board.displayList.nodes[0].uri).toBe(
+    context.services.fileSystem.getDocumentUri('sketches/trench.jpg'),
+  );
 });
 
 test('deletes a draft whose photo is already saved', async () => {

@@ -1,12 +1,18 @@
 import {verifyPhotoRecord} from '@sokuten/core';
 
+import {
+  buildPhoto,
+  buildProjectData,
+} from '../../../../test/helpers/builders.js';
 import {computeSha256} from '../../../../test/helpers/buildSavedPhoto.js';
+import {createTestStore} from '../../../../test/helpers/createTestStore.js';
 import {
   addDraft,
   createStoreWithPoint,
   listDraftFiles,
 } from '../../../../test/helpers/photoDrafts.js';
 import {readPhotoFile} from '../../../../test/helpers/photoFiles.js';
+import {deleteItem, deletePoints} from '../projects/deletionThunks.js';
 import {selectItem} from '../projects/projectSelectors.js';
 import {listUnsavedDrafts} from './draftStorage.js';
 import {compositeDraft, saveDraft} from './photoDraftThunks.js';
@@ -38,6 +44,41 @@ test('deletes the draft after saving', async () => {
   await compositeAndSave(await addDraft(context));
 
   expect(listDraftFiles(context.services)).toEqual([]);
+});
+
+test('saves a draft whose point was deleted as an overview', async () => {
+  const {item, store} = context;
+  const draft = await addDraft(context);
+  await store.dispatch(
+    deletePoints({itemId: item.id, pointIds: [item.points[0].id]}),
+  );
+
+  await compositeAndSave(draft);
+
+  expect(getPhotos()).toMatchObject([{pointId: null, pointIds: []}]);
+});
+
+test("saves a station's draft under the points that remain", async () => {
+  const projectData = buildProjectData({
+    items: [{points: [{}]}, {points: [{}]}],
+  });
+  const entries = projectData.items.map(item => ({
+    item,
+    point: item.points[0],
+  }));
+  const [deletedEntry, remainingEntry] = entries;
+  context = {
+    item: deletedEntry.item,
+    ...(await createTestStore({projectData})),
+  };
+  const snapshot = buildPhoto({entries}).blackboardSnapshot;
+  const draft = await addDraft(context, {snapshot});
+  await context.store.dispatch(deleteItem(deletedEntry.item.id));
+
+  expect(await compositeAndSave(draft)).toMatchObject({
+    itemId: remainingEntry.item.id,
+    pointIds: [remainingEntry.point.id],
+  });
 });
 
 describe.each([

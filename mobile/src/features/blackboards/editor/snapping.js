@@ -32,12 +32,12 @@ export function createSnapAxes(element, elements, frame) {
  */
 export function snapToAxis(requestedStart, {min, max, length, edges}) {
   'worklet';
-  const freeStart = Math.max(min, Math.min(max, Math.round(requestedStart)));
-  let result = {start: freeStart, edge: null};
+  const clampedStart = Math.max(min, Math.min(max, Math.round(requestedStart)));
+  let result = {start: clampedStart, edge: null};
   let nearestDistance = SNAP_DISTANCE;
   for (const edge of edges) {
     for (const start of [edge, edge - length]) {
-      const distance = Math.abs(start - freeStart);
+      const distance = Math.abs(start - clampedStart);
       if (distance <= nearestDistance && start >= min && start <= max) {
         nearestDistance = distance;
         result = {start, edge};

@@ -14,6 +14,7 @@ import {NameSheet} from '../../../components/NameSheet.js';
 import {Notice} from '../../../components/Notice.js';
 import {SectionLabel} from '../../../components/SectionLabel.js';
 import {StateView} from '../../../components/StateView.js';
+import {StationItemsNotice} from '../../../components/StationItemsNotice.js';
 import {useTileGrid} from '../../../hooks/useTileGrid.js';
 import {selectCustomBlackboards} from '../../../store/customBlackboards/customBlackboardsSlice.js';
 import {selectIsLicenseActive} from '../../../store/license/licenseSelectors.js';
@@ -26,7 +27,6 @@ import {
   listPickerRows,
   STATION_FILTERS,
 } from './listPickerRows.js';
-import {StationItemsNotice} from './StationItemsNotice.js';
 import {TemplateTile} from './TemplateTile.js';
 
 /** Lists the templates that suit the target of `preview`, each drawn with its values. */
@@ -147,8 +147,10 @@ export function TemplatePicker({preview, choice}) {
             )}
             {preview.isStation && (
               <StationItemsNotice
-                preview={preview}
+                workTypeId={preview.workType.id}
                 template={choice.template}
+                shownCount={preview.stationRowCount}
+                itemCount={preview.items.length}
                 style={styles.row}
               />
             )}

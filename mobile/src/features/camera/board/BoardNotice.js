@@ -21,10 +21,10 @@ function getNotice({blackboard, options}, t) {
   }
   if (blackboard.unsupportedCharacters.length > 0) {
     const characters = blackboard.unsupportedCharacters.join(' ');
-    return {
-      tone: 'warning',
-      message: t('board.unsupportedCharacters', {characters}),
-    };
+    const textKey = characters.includes('⌀')
+      ? 'board.unsupportedDiameter'
+      : 'board.unsupportedCharacters';
+    return {tone: 'warning', message: t(textKey, {characters})};
   }
   if (blackboard.isCustomTemplateLocked) {
     return {icon: 'lock-closed', message: t('board.customLocked')};

@@ -35,7 +35,7 @@ export function BoardOverlay({board, displayList, frame, isLocked, onTap}) {
   const {livePlacement, placement} = board;
 
   // The outer view scales a frame-wide board to the live width. The inner one is
-  // drawn at the resting width, for sharpness, and scaled up to the frame's. So
+  // drawn at the stored width, for sharpness, and scaled up to the frame's. So
   // a gesture changes only a transform, and a commit causes no jump.
   const liveStyle = useAnimatedStyle(() => {
     const {x, y, width} = livePlacement.get() ?? placement;
@@ -51,7 +51,7 @@ export function BoardOverlay({board, displayList, frame, isLocked, onTap}) {
     width: frame.width,
     aspectRatio: displayList.width / displayList.height,
   };
-  const restingStyle = {transform: [{scale: 1 / placement.width}]};
+  const innerStyle = {transform: [{scale: 1 / placement.width}]};
 
   return (
     <GestureDetector
@@ -71,7 +71,7 @@ export function BoardOverlay({board, displayList, frame, isLocked, onTap}) {
           accessibilityActions={[{name: 'activate'}]}
           style={[styles.layer, frameWideSize, liveStyle]}
           onAccessibilityAction={onTap}>
-          <View style={[styles.layer, restingStyle]}>
+          <View style={[styles.layer, innerStyle]}>
             {!isLocked && <View style={styles.outline} />}
             <Blackboard
               displayList={displayList}

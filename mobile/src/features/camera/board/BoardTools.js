@@ -49,37 +49,38 @@ export function BoardTools({camera}) {
   const styles = useStyles();
   const {board, options, orientation} = camera;
   const {isBoardHidden, isBoardLocked} = options;
-  const isFixed = isBoardHidden || isBoardLocked || !board.placement;
+  const isPlacementDisabled =
+    isBoardHidden || isBoardLocked || !board.placement;
   useBackButton(camera.closePanel);
 
   const tools = [
     {
       icon: 'contract',
       title: t('board.smaller'),
-      isDisabled: isFixed,
+      isDisabled: isPlacementDisabled,
       onPress: board.shrinkBoard,
     },
     {
       icon: 'expand',
       title: t('board.larger'),
-      isDisabled: isFixed,
+      isDisabled: isPlacementDisabled,
       onPress: board.enlargeBoard,
     },
     {
       icon: 'move',
       title: t('board.corner'),
       label: t('board.cornerLabel'),
-      isDisabled: isFixed,
+      isDisabled: isPlacementDisabled,
       onPress: board.moveToNextCorner,
     },
     {
-      icon: isBoardLocked ? 'lock-closed' : 'lock-open-outline',
+      icon: isBoardLocked ? 'lock-open-outline' : 'lock-closed-outline',
       title: t(isBoardLocked ? 'board.unlock' : 'board.lock'),
       isSelected: isBoardLocked,
       onPress: options.toggleBoardLock,
     },
     {
-      icon: isBoardHidden ? 'eye-off' : 'eye-outline',
+      icon: isBoardHidden ? 'eye-outline' : 'eye-off-outline',
       title: t(isBoardHidden ? 'board.show' : 'board.hide'),
       isSelected: isBoardHidden,
       onPress: options.toggleBoardVisibility,

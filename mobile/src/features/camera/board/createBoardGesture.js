@@ -48,11 +48,11 @@ export function createBoardGesture({
   isLocked,
   onTap,
 }) {
-  const {limits, livePlacement, rememberPlacement} = board;
+  const {limits, livePlacement, storePlacement} = board;
 
   function commitPlacement() {
     'worklet';
-    scheduleOnRN(rememberPlacement, livePlacement.get());
+    scheduleOnRN(storePlacement, livePlacement.get());
   }
 
   const pan = Gesture.Pan()

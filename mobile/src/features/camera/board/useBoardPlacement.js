@@ -14,14 +14,14 @@ import {
   selectSettings,
   settingsChanged,
 } from '../../../store/settings/settingsSlice.js';
-import {getNextValue} from '../useCameraOptions.js';
+import {getNextValue} from '../getNextValue.js';
 
 const SIZE_STEP_FACTOR = 1.15;
 const {bottomLeft, bottomRight, topLeft, topRight} = BOARD_CORNERS;
 const CORNER_CYCLE = [bottomLeft, bottomRight, topRight, topLeft];
 
 /**
- * The board's placement, remembered per orientation. `placement` changes when a
+ * The board's placement, stored per orientation. `placement` changes when a
  * gesture ends, and the shared value `livePlacement` follows the fingers. Both
  * are null until `displayList` is loaded.
  */
@@ -30,7 +30,7 @@ export function useBoardPlacement({displayList, minimumWidthPx}, orientation) {
   const placements = useSelector(
     state => selectSettings(state).blackboardPlacements,
   );
-  const rememberedPlacement = placements[orientation];
+  const storedPlacement = placements[orientation];
 
   const limits = useMemo(
     () =>
@@ -42,10 +42,10 @@ export function useBoardPlacement({displayList, minimumWidthPx}, orientation) {
     if (!limits) {
       return null;
     }
-    return rememberedPlacement
-      ? resizePlacement(rememberedPlacement, 1, limits)
+    return storedPlacement
+      ? resizePlacement(storedPlacement, 1, limits)
       : getDefaultPlacement(orientation, limits);
-  }, [limits, orientation, rememberedPlacement]);
+  }, [limits, orientation, storedPlacement]);
 
   const livePlacement = useSharedValue(placement);
   useLayoutEffect(
@@ -53,7 +53,7 @@ export function useBoardPlacement({displayList, minimumWidthPx}, orientation) {
     [livePlacement, placement],
   );
 
-  function rememberPlacement(nextPlacement) {
+  function storePlacement(nextPlacement) {
     dispatch(
       settingsChanged({
         blackboardPlacements: {...placements, [orientation]: nextPlacement},
@@ -63,20 +63,18 @@ export function useBoardPlacement({displayList, minimumWidthPx}, orientation) {
 
   function moveToNextCorner() {
     const corner = getNextValue(CORNER_CYCLE, findNearestCorner(placement));
-    rememberPlacement(alignPlacement(placement, corner));
+    storePlacement(alignPlacement(placement, corner));
   }
 
   return {
     limits,
     placement,
     livePlacement,
-    rememberPlacement,
+    storePlacement,
     moveToNextCorner,
     enlargeBoard: () =>
-      rememberPlacement(resizePlacement(placement, SIZE_STEP_FACTOR, limits)),
+      storePlacement(resizePlacement(placement, SIZE_STEP_FACTOR, limits)),
     shrinkBoard: () =>
-      rememberPlacement(
-        resizePlacement(placement, 1 / SIZE_STEP_FACTOR, limits),
-      ),
+      storePlacement(resizePlacement(placement, 1 / SIZE_STEP_FACTOR, limits)),
   };
 }

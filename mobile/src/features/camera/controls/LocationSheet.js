@@ -10,7 +10,7 @@ import {useServices} from '../../../hooks/useServices.js';
 export function LocationSheet({status, onClose}) {
   const {t} = useTranslation('camera');
   const {device} = useServices();
-  const locationSwitch = useLocationSwitch();
+  const locationSwitch = useLocationSwitch({hasUnavailableNotice: true});
   return (
     <Sheet title={t('location.title')} onClose={onClose}>
       <SwitchRow

@@ -1,10 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {fitTextSize} from '../../../components/fitTextSize.js';
 import {IconButton} from '../../../components/IconButton.js';
 import {Text} from '../../../components/Text.js';
-import {SPACING} from '../../../theme/index.js';
+import {scaleSize, SPACING} from '../../../theme/index.js';
 import {ResultBadge} from '../ResultBadge.js';
+
+// The side panel's content width, and about the width beside the badge in portrait.
+const HEADING_WIDTH = scaleSize(120);
+const HEADING_SIZES = ['large', 'body', 'small', 'caption'];
 
 function StepButton({subject, offset, ...buttonProps}) {
   return (
@@ -58,15 +63,15 @@ export function SubjectStepper({camera: {blackboard, orientation, subject}}) {
     />
   );
   const badge = <ResultBadge hasDifference rows={blackboard.snapshot.rows} />;
+  const title = subject.label ?? t('subject.overview');
   const heading = (
     <Text
       role="heading"
       isBold
-      size="large"
-      numberOfLines={1}
-      adjustsFontSizeToFit
+      size={fitTextSize(title, HEADING_WIDTH, HEADING_SIZES)}
+      numberOfLines={2}
       style={styles.shrinkable}>
-      {subject.label ?? t('subject.overview')}
+      {title}
     </Text>
   );
 

@@ -1,25 +1,13 @@
-import {
-  appendUnit,
-  applyKey,
-  createDraft,
-  formatStandard,
-  formatValue,
-  getDraftValue,
-  isOutlier,
-} from '@sokuten/core';
-import {useReducer} from 'react';
+import {appendUnit, formatStandard, formatValue} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
 
 import {DraftError} from '../../../components/DraftError.js';
 import {Keypad} from '../../../components/Keypad.js';
 import {KeypadReadout} from '../../../components/KeypadReadout.js';
 import {Sheet} from '../../../components/Sheet.js';
-import {useAppStateChange} from '../../../hooks/useAppStateChange.js';
-import {useOutlierConfirmation} from '../../../hooks/useOutlierConfirmation.js';
-import {useTask} from '../../../hooks/useTask.js';
-import {pointValueEntered} from '../../../store/projects/itemsSlice.js';
+import {useValueDraft} from '../../../hooks/useValueDraft.js';
+import {useValueUndo} from '../../../hooks/useValueUndo.js';
 import {SPACING} from '../../../theme/index.js';
 import {NarrowReadout} from './NarrowReadout.js';
 
@@ -28,50 +16,15 @@ const FIELD = 'actualValue';
 /** Closing the sheet in any way commits the typed value. In landscape the readout is beside the keypad, so that all keys fit. */
 export function ActualValueSheet({item, point, mode, isLandscape, onClose}) {
   const {t, i18n} = useTranslation('camera');
-  const dispatch = useDispatch();
-  const confirmOutlier = useOutlierConfirmation();
-  const commitTask = useTask();
-  const [draft, pressKey] = useReducer(
-    applyKey,
-    point.actualValue,
-    createDraft,
-  );
-  const value = getDraftValue(draft);
-  const editedPoint = {...point, actualValue: value};
-  const hasChanged = value !== point.actualValue;
-
-  function commitValue() {
-    if (hasChanged) {
-      dispatch(
-        pointValueEntered({
-          itemId: item.id,
-          pointId: point.id,
-          field: FIELD,
-          value,
-          mode,
-        }),
-      );
-    }
-  }
-
-  function finishEditing() {
-    commitTask.run(async () => {
-      const needsConfirmation = hasChanged && isOutlier(item, editedPoint);
-      if (
-        !needsConfirmation ||
-        (await confirmOutlier(item, editedPoint, FIELD))
-      ) {
-        commitValue();
-        onClose();
-      }
-    });
-  }
-
-  useAppStateChange(appState => {
-    if (appState !== 'active') {
-      commitTask.run(commitValue);
-    }
+  const {offerUndo} = useValueUndo();
+  const {draft, draftPoint, pressKey, commitAndRun} = useValueDraft({
+    item,
+    point,
+    field: FIELD,
+    mode,
+    offerUndo,
   });
+  const finishEditing = () => commitAndRun(onClose);
 
   const designText =
     point.designValue &&
@@ -89,7 +42,7 @@ export function ActualValueSheet({item, point, mode, isLandscape, onClose}) {
         <View style={[styles.stack, isLandscape && styles.readoutColumn]}>
           <DraftError draft={draft} />
           {isLandscape ? (
-            <NarrowReadout item={item} point={editedPoint} draft={draft} />
+            <NarrowReadout item={item} point={draftPoint} draft={draft} />
           ) : (
             <KeypadReadout
               caption={t('entry.actualValue')}

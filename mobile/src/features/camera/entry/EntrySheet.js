@@ -17,8 +17,9 @@ export function EntrySheet({camera}) {
   const {t} = useTranslation('camera');
   const {blackboard, closePanel, subject} = camera;
   const {manualFields, snapshot} = blackboard;
-  const entries = subject.entries.filter(({point}) =>
-    snapshot.rows.some(row => row.pointId === point?.id),
+  const entries = subject.entries.filter(
+    ({point}) =>
+      point !== null && snapshot.rows.some(row => row.pointId === point.id),
   );
   const hasManualFields = manualFields.length > 0;
   const keys = [

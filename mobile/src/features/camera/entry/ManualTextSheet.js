@@ -14,7 +14,7 @@ import {useTask} from '../../../hooks/useTask.js';
 export function ManualTextSheet({fields, onChange, onClose}) {
   const {t} = useTranslation('camera');
   const saveTask = useTask();
-  const {control, handleSubmit} = useForm({
+  const {control, handleSubmit, setFocus} = useForm({
     defaultValues: {texts: fields.map(field => field.text)},
     resolver: zodResolver(
       z.object({
@@ -36,6 +36,17 @@ export function ManualTextSheet({fields, onChange, onClose}) {
     saveTask.run(() => saveTexts(values)),
   );
 
+  function getReturnKeyProps(index) {
+    if (index === fields.length - 1) {
+      return {returnKeyType: 'done', onSubmitEditing: () => finishEditing()};
+    }
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(`texts.${index + 1}`),
+    };
+  }
+
   return (
     <Sheet title={t('entry.text')} onClose={finishEditing}>
       {fields.map(({key, label}, index) => (
@@ -45,7 +56,7 @@ export function ManualTextSheet({fields, onChange, onClose}) {
           name={`texts.${index}`}
           label={label}
           autoFocus={index === 0}
-          returnKeyType="done"
+          {...getReturnKeyProps(index)}
         />
       ))}
       <Button title={t('done')} onPress={() => finishEditing()} />

@@ -3,9 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../components/Button.js';
 import {useBackButton} from '../../../hooks/useBackButton.js';
-import {useDialogs} from '../../../hooks/useDialogs.js';
 import {SPACING} from '../../../theme/index.js';
-import {getSubjectName} from './getSubjectName.js';
+import {useDiscardConfirmation} from './useDiscardConfirmation.js';
 
 function getLinkButton({fixes, review}, t) {
   const {errorText, isLocating, isRecovered, isSaving} = review;
@@ -31,24 +30,9 @@ function getLinkButton({fixes, review}, t) {
 
 export function ReviewActions({camera: {fixes, orientation, review}}) {
   const {t} = useTranslation('camera');
-  const {confirm} = useDialogs();
   const {draft, errorText, isRecovered, isSaving} = review;
   const isPortrait = orientation === 'portrait';
-
-  async function confirmDiscard() {
-    const isConfirmed = await confirm({
-      title: t('review.discardTitle', {
-        subject: getSubjectName(draft.snapshot),
-      }),
-      message: t('review.discardMessage'),
-      confirmTitle: t('review.discard'),
-      cancelTitle: t('review.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      review.discardPhoto();
-    }
-  }
+  const confirmDiscard = useDiscardConfirmation(draft, review.discardPhoto);
 
   useBackButton(() => !isSaving && confirmDiscard());
 
@@ -56,11 +40,13 @@ export function ReviewActions({camera: {fixes, orientation, review}}) {
   const savePhoto = isRecovered ? review.saveAndContinue : review.saveAndFinish;
   const discardButton = isRecovered
     ? {
+        variant: 'danger',
         icon: 'trash-outline',
         title: t('review.discard'),
         onPress: confirmDiscard,
       }
     : {
+        variant: 'secondary',
         icon: 'camera-outline',
         title: t('review.retake'),
         onPress: review.discardPhoto,
@@ -70,7 +56,6 @@ export function ReviewActions({camera: {fixes, orientation, review}}) {
     <View>
       <View style={[styles.buttons, isPortrait && styles.row]}>
         <Button
-          variant="secondary"
           isDisabled={isSaving}
           style={isPortrait && styles.cell}
           {...discardButton}

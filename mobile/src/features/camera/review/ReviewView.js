@@ -1,10 +1,12 @@
 import {BOARD_CORNERS, findNearestCorner} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {Chip} from '../../../components/Chip.js';
 import {Notice} from '../../../components/Notice.js';
 import {PhotoFrame} from '../../../components/PhotoFrame.js';
+import {selectDraftTarget} from '../../../store/photoDrafts/draftSelectors.js';
 import {SIZES, SPACING} from '../../../theme/index.js';
 import {DraftDetails} from './DraftDetails.js';
 import {DraftImage} from './DraftImage.js';
@@ -17,6 +19,18 @@ function isBoardAtTopRight({board}) {
   return (
     board !== null &&
     findNearestCorner(board.placement) === BOARD_CORNERS.topRight
+  );
+}
+
+function RecoveredNotice({draft}) {
+  const {t} = useTranslation('camera');
+  const pointId = useSelector(state => selectDraftTarget(state, draft).pointId);
+  const isPointDeleted = pointId === null && draft.snapshot.pointLabel !== null;
+  return (
+    <Notice
+      tone="warning"
+      message={t(isPointDeleted ? 'review.pointDeleted' : 'review.recovered')}
+    />
   );
 }
 
@@ -58,9 +72,7 @@ export function ReviewView({camera}) {
               message={errorText}
             />
           )}
-          {isRecovered && !errorText && (
-            <Notice tone="warning" message={t('review.recovered')} />
-          )}
+          {isRecovered && !errorText && <RecoveredNotice draft={draft} />}
           <DraftDetails camera={camera} />
         </ScrollView>
         <ReviewActions camera={camera} />

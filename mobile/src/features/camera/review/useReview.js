@@ -32,7 +32,7 @@ export function useReview({fixes, onFinish}) {
     saveTask.clearError();
   }
 
-  function announceSaved(photo) {
+  function showSavedToast(photo) {
     const isLocationMissing =
       fixes.status !== 'off' && photo.locationSource === 'none';
     haptics.playSuccess();
@@ -49,7 +49,7 @@ export function useReview({fixes, onFinish}) {
       (await imagePromise) ?? (await dispatch(compositeDraft(draft)));
     const fix = await fixPromise;
     const photo = await dispatch(saveDraft({...draft, fix}, image));
-    announceSaved(photo);
+    showSavedToast(photo);
     return photo;
   }
 

@@ -1,7 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useStore} from 'react-redux';
 
 import {useServices} from '../../../hooks/useServices.js';
+import {selectDraftTarget} from '../../../store/photoDrafts/draftSelectors.js';
 import {
   listUnsavedDrafts,
   storeDraftFix,
@@ -27,16 +28,21 @@ function createRecoveredEntry(draft) {
  */
 export function useReviewQueue() {
   const dispatch = useDispatch();
+  const store = useStore();
   const {crashReporter} = useServices();
   const [entries, setEntries] = useState([]);
   const [isLoading, setIsLoading] = useState(true);
 
   useEffect(() => {
+    const canSave = draft =>
+      selectDraftTarget(store.getState(), draft) !== null;
     dispatch(listUnsavedDrafts())
-      .then(drafts => setEntries(drafts.map(createRecoveredEntry)))
+      .then(drafts =>
+        setEntries(drafts.filter(canSave).map(createRecoveredEntry)),
+      )
       .catch(error => crashReporter.recordError(error))
       .finally(() => setIsLoading(false));
-  }, [crashReporter, dispatch]);
+  }, [crashReporter, dispatch, store]);
 
   function updateEntry(draftId, getChanges) {
     setEntries(currentEntries =>

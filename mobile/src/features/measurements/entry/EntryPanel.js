@@ -1,4 +1,4 @@
-import {getDraftValue, isPassedByRounding} from '@sokuten/core';
+import {isPassedByRounding} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -17,7 +17,6 @@ import {formatCellName, getRowTitle} from './cells.js';
  */
 export function EntryPanel({
   valueEntry,
-  offerUndo,
   onNext,
   onPhotograph,
   getCellAfterFillDown,
@@ -26,9 +25,8 @@ export function EntryPanel({
   const styles = useStyles();
   const {bottom: bottomInset} = useSafeAreaInsets();
   const {activeCell, mode, commitAndRun, pressKey, selectCell} = valueEntry;
-  const {item, point, field, draft} = activeCell;
-  const draftPoint = {...point, [field]: getDraftValue(draft)};
-  const fillDown = useFillDown(offerUndo);
+  const {item, point, field, draft, draftPoint} = activeCell;
+  const fillDown = useFillDown(valueEntry.offerUndo);
 
   function getPrimaryAction() {
     const pointsBelow =

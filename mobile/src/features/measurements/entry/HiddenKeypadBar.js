@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button.js';
 import {SPACING} from '../../../theme/index.js';
 
-/** Takes the keypad's place while it is hidden, as after the last point. */
-export function HiddenKeypadBar({projectId, onShowKeypad}) {
+/** Replaces the hidden keypad, as after the last point. Report opens the form of `itemId`. */
+export function HiddenKeypadBar({projectId, itemId, onShowKeypad}) {
   const {t} = useTranslation('measurements');
   const navigation = useNavigation();
   return (
@@ -15,7 +15,11 @@ export function HiddenKeypadBar({projectId, onShowKeypad}) {
         variant="secondary"
         title={t('projectTabs.Report')}
         onPress={() =>
-          navigation.popTo('Project', {projectId, screen: 'Report'})
+          navigation.popTo('Project', {
+            projectId,
+            screen: 'Report',
+            params: {itemId},
+          })
         }
       />
       <Button

@@ -8,9 +8,13 @@ function isUnmeasured(point) {
   return point.actualValue === null;
 }
 
+function lacksDesignValue(point) {
+  return point.designValue === null;
+}
+
 /** The cell that a point needs next: its design value, and then its actual value. */
 export function getDefaultCell(point) {
-  const field = point.designValue === null ? 'designValue' : 'actualValue';
+  const field = lacksDesignValue(point) ? 'designValue' : 'actualValue';
   return createCell(point, field);
 }
 
@@ -26,11 +30,18 @@ export function getFirstCell(points) {
 }
 
 /**
- * The same field of the point after `pointId`. The last design value leads to
- * the first missing actual value, and the last actual value to null.
+ * The cell after `{pointId, field}`: the same field further down, or null after the
+ * last actual value. The last design value leads to the first missing actual value.
  */
 export function findNextCell(points, {pointId, field}) {
-  const nextPoint = points[points.findIndex(({id}) => id === pointId) + 1];
+  const index = points.findIndex(({id}) => id === pointId);
+  const laterPoints = points.slice(index + 1);
+  // While missing design values are filled in, existing ones are skipped, so that none is typed over.
+  const skipsExistingValues =
+    field === 'designValue' && lacksDesignValue(points[index]);
+  const nextPoint = skipsExistingValues
+    ? laterPoints.find(lacksDesignValue)
+    : laterPoints[0];
   if (nextPoint) {
     return createCell(nextPoint, field);
   }

@@ -33,12 +33,8 @@ function AddPointForm({item, onAdded}) {
   const addPoint = handleSubmit(row => {
     try {
       store.dispatch(mergePointRows([{item, rows: [row]}]));
-      onAdded(
-        findPointByLabel(
-          selectItem(store.getState(), item.id).points,
-          row.label,
-        ),
-      );
+      const {points} = selectItem(store.getState(), item.id);
+      onAdded(findPointByLabel(points, row.label));
     } catch (error) {
       showError(error);
     }

@@ -46,7 +46,7 @@ export function GeneratePointsScreen({route}) {
   const {t} = useTranslation('measurements');
   const workType = useSelector(state => selectWorkType(state, workTypeId));
   const items = useSelector(state => selectItems(state, workTypeId));
-  const [chosenIds, setChosenIds] = useState(
+  const [selectedIds, setSelectedIds] = useState(
     itemId ? [itemId] : items.map(item => item.id),
   );
   const schema = createSeriesSchema(t);
@@ -61,16 +61,16 @@ export function GeneratePointsScreen({route}) {
   const rows = labels.map(label => ({label, designValue: null}));
   const {addedCount, limitError, applyMerges} = usePointMerge(
     items
-      .filter(item => chosenIds.includes(item.id))
+      .filter(item => selectedIds.includes(item.id))
       .map(item => ({item, rows})),
   );
   const hasNothingToAdd = labels.length > 0 && addedCount === 0;
 
   function toggleItem({id}) {
-    setChosenIds(
-      chosenIds.includes(id)
-        ? chosenIds.filter(chosenId => chosenId !== id)
-        : [...chosenIds, id],
+    setSelectedIds(
+      selectedIds.includes(id)
+        ? selectedIds.filter(selectedId => selectedId !== id)
+        : [...selectedIds, id],
     );
   }
 
@@ -109,26 +109,28 @@ export function GeneratePointsScreen({route}) {
           {...getFieldProps('offset')}
         />
       </View>
-      <Card isSelected>
-        <Text isBold size="caption" color="textMuted">
-          {t('pointCount', {count: labels.length})}
-        </Text>
-        <Text isBold>{abbreviateLabels(labels) || '–'}</Text>
-      </Card>
+      {labels.length > 0 && (
+        <Card isSelected>
+          <Text isBold size="caption" color="textMuted">
+            {t('pointCount', {count: labels.length})}
+          </Text>
+          <Text isBold>{abbreviateLabels(labels)}</Text>
+        </Card>
+      )}
       {limitError !== null && <Notice tone="danger" message={limitError} />}
-      {hasNothingToAdd && chosenIds.length > 0 && (
+      {hasNothingToAdd && selectedIds.length > 0 && (
         <Notice message={t('generate.nothingNew')} />
       )}
       <Field
         label={t('generate.items')}
-        error={chosenIds.length === 0 && t('generate.noItems')}>
+        error={selectedIds.length === 0 && t('generate.noItems')}>
         <ListCard>
           {items.map(item => (
             <ChoiceRow
               key={item.id}
               title={item.name}
               value={t('pointCount', {count: item.points.length})}
-              isChecked={chosenIds.includes(item.id)}
+              isChecked={selectedIds.includes(item.id)}
               onPress={() => toggleItem(item)}
             />
           ))}

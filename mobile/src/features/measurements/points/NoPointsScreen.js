@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/Button.js';
@@ -6,11 +5,15 @@ import {Screen} from '../../../components/Screen.js';
 import {StateView} from '../../../components/StateView.js';
 import {useIsShortScreen} from '../../../hooks/useIsShortScreen.js';
 import {ExampleTable} from './ExampleTable.js';
+import {useBulkAddActions} from './useBulkAddActions.js';
 
 /** The empty state of a sheet, or without `itemId` and `onAddPoint` of a work type's stations. */
 export function NoPointsScreen({header, workTypeId, itemId, onAddPoint}) {
   const {t} = useTranslation('measurements');
-  const navigation = useNavigation();
+  const {generateAction, importAction} = useBulkAddActions({
+    workTypeId,
+    itemId,
+  });
   const isShortScreen = useIsShortScreen();
   const footer = (
     <>
@@ -22,21 +25,8 @@ export function NoPointsScreen({header, workTypeId, itemId, onAddPoint}) {
           onPress={onAddPoint}
         />
       )}
-      <Button
-        variant="secondary"
-        icon="clipboard-outline"
-        title={t('add.import')}
-        onPress={() =>
-          navigation.navigate('ImportPoints', {workTypeId, itemId})
-        }
-      />
-      <Button
-        icon="list"
-        title={t('add.generate')}
-        onPress={() =>
-          navigation.navigate('GeneratePoints', {workTypeId, itemId})
-        }
-      />
+      <Button variant="secondary" {...importAction} />
+      <Button {...generateAction} />
     </>
   );
   return (

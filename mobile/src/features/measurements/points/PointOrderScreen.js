@@ -7,10 +7,10 @@ import {Header} from '../../../components/Header.js';
 import {ReorderList} from '../../../components/ReorderList.js';
 import {Screen} from '../../../components/Screen.js';
 import {Text} from '../../../components/Text.js';
+import {showToast} from '../../../components/ToastHost.js';
 import {pointsReordered} from '../../../store/projects/itemsSlice.js';
 import {selectItem} from '../../../store/projects/projectSelectors.js';
 import {createStyles, SIZES, SPACING} from '../../../theme/index.js';
-import {useUndo} from '../entry/useUndo.js';
 import {describePoint} from './describePoint.js';
 
 const listIds = points => points.map(point => point.id);
@@ -20,18 +20,18 @@ export function PointOrderScreen({route}) {
   const {t} = useTranslation('measurements');
   const styles = useStyles();
   const dispatch = useDispatch();
-  const {offerUndo} = useUndo();
   const item = useSelector(state => selectItem(state, itemId));
 
   const reorderPoints = pointIds =>
     dispatch(pointsReordered({itemId, pointIds}));
 
   function sortPoints() {
+    const previousIds = listIds(item.points);
     reorderPoints(listIds(sortByStation(item.points)));
-    offerUndo(
-      t('order.sorted'),
-      pointsReordered({itemId, pointIds: listIds(item.points)}),
-    );
+    showToast({
+      title: t('order.sorted'),
+      action: {title: t('undo'), onPress: () => reorderPoints(previousIds)},
+    });
   }
 
   return (

@@ -12,6 +12,7 @@ import {SwitchRow} from '../../../components/SwitchRow.js';
 import {useErrorHandler} from '../../../hooks/useErrorHandler.js';
 import {selectStations} from '../../../store/points/pointSelectors.js';
 import {pointsUpserted} from '../../../store/projects/itemsSlice.js';
+import {selectPhotosByPointId} from '../../../store/projects/projectSelectors.js';
 import {createLabelSchema} from './labelSchema.js';
 
 function RenamePointForm({item, point, onClose}) {
@@ -21,6 +22,9 @@ function RenamePointForm({item, point, onClose}) {
   const stations = useSelector(state => selectStations(state, item.workTypeId));
   const station = stations.find(({entries}) =>
     entries.some(entry => entry.point.id === point.id),
+  );
+  const hasPhotos = useSelector(state =>
+    selectPhotosByPointId(state, item.workTypeId).has(point.id),
   );
   // Points are joined into a station by their label, so renaming only one splits it.
   const [isWholeStation, setIsWholeStation] = useState(true);
@@ -57,6 +61,7 @@ function RenamePointForm({item, point, onClose}) {
         control={control}
         name="label"
         label={t('point.label')}
+        hint={hasPhotos && t('point.renameHint')}
         autoCorrect={false}
         onSubmitEditing={saveLabel}
       />

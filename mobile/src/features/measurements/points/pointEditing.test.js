@@ -119,24 +119,24 @@ describe('filling a design value down', () => {
 });
 
 describe('renaming', () => {
-  async function renameLastPoint(user, label) {
+  async function renameLastPoint(label) {
     await pressButtons('Actions for No.1', 'Rename');
     await replaceText('Point name', label);
     await pressButtons('Save');
   }
 
   test('renames the station in the other items too', async () => {
-    const {user, store} = await renderPoints();
+    const {store} = await renderPoints();
 
-    await renameLastPoint(user, 'EP');
+    await renameLastPoint('EP');
 
     expect(listLabels(store, 'thickness')).toEqual(['No.0', 'EP']);
   });
 
   test('refuses the full-width spelling of another label', async () => {
-    const {user} = await renderPoints();
+    await renderPoints();
 
-    await renameLastPoint(user, 'Ｎｏ．０');
+    await renameLastPoint('Ｎｏ．０');
 
     expect(
       screen.getByText('Ｎｏ．０ is already on this sheet.'),

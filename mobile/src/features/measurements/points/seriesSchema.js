@@ -8,7 +8,7 @@ const MAX_PREFIX_LENGTH = 20;
 
 /** Parses the form's texts into the argument of `generateLabels`. */
 export function createSeriesSchema(t) {
-  const stationNumber = z
+  const stationNumberSchema = z
     .string()
     .transform(text => Number(parseDecimal(text).value))
     .refine(
@@ -19,7 +19,7 @@ export function createSeriesSchema(t) {
         abort: true,
       },
     );
-  const offset = z
+  const offsetSchema = z
     .string()
     .trim()
     .transform(text => text && parseDecimal(text).value)
@@ -39,10 +39,13 @@ export function createSeriesSchema(t) {
           MAX_PREFIX_LENGTH,
           t('validation.tooLong', {limit: MAX_PREFIX_LENGTH}),
         ),
-      firstNumber: stationNumber,
-      lastNumber: stationNumber,
-      step: stationNumber.refine(step => step > 0, t('generate.stepTooSmall')),
-      offset,
+      firstNumber: stationNumberSchema,
+      lastNumber: stationNumberSchema,
+      step: stationNumberSchema.refine(
+        step => step > 0,
+        t('generate.stepTooSmall'),
+      ),
+      offset: offsetSchema,
     })
     .refine(series => series.lastNumber >= series.firstNumber, {
       path: ['lastNumber'],

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
 import {useErrorHandler} from '../../../hooks/useErrorHandler.js';
-import {restorePointValues} from '../../../store/points/pointThunks.js';
 import {pointsUpserted} from '../../../store/projects/itemsSlice.js';
 
 export function listPointsBelow(item, point) {
@@ -35,14 +34,13 @@ export function useFillDown(offerUndo) {
           previousPoints.map(({id, itemId}) => ({id, itemId, designValue})),
         ),
       );
-      offerUndo(
-        t('point.filledDown', describeFillDown(item, point)),
-        restorePointValues({
-          itemId: item.id,
-          field: 'designValue',
-          previousPoints,
-        }),
-      );
+      offerUndo({
+        description: t('point.filledDown', describeFillDown(item, point)),
+        itemId: item.id,
+        field: 'designValue',
+        value: designValue,
+        previousPoints,
+      });
     } catch (error) {
       showError(error);
     }

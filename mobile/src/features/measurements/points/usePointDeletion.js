@@ -1,5 +1,5 @@
-import {useDispatch} from 'react-redux';
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
 
 import {useDialogs} from '../../../hooks/useDialogs.js';
 import {useErrorHandler} from '../../../hooks/useErrorHandler.js';
@@ -13,14 +13,13 @@ export function usePointDeletion() {
   const {showError} = useErrorHandler();
 
   return async function confirmDeletion({title, message, itemId, pointIds}) {
-    if (
-      await confirm({
-        title,
-        message,
-        confirmTitle: t('delete'),
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await confirm({
+      title,
+      message,
+      confirmTitle: t('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await dispatch(deletePoints({itemId, pointIds})).catch(showError);
     }
   };

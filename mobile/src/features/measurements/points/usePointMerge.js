@@ -22,7 +22,7 @@ export function usePointMerge(merges) {
   }));
   const sumCounts = key =>
     summaries.reduce((sum, summary) => sum + summary[key], 0);
-  const overfullItem = summaries.find(
+  const itemOverLimit = summaries.find(
     summary => summary.pointCount > LIMITS.pointsPerItem,
   );
 
@@ -41,9 +41,9 @@ export function usePointMerge(merges) {
     changedCount: sumCounts('changedCount'),
     /** The `previousValues` of each of `merges`. */
     previousValueMaps: summaries.map(summary => summary.previousValues),
-    limitError: overfullItem
+    limitError: itemOverLimit
       ? t('errors.pointLimitExceeded', {
-          name: overfullItem.name,
+          name: itemOverLimit.name,
           limit: LIMITS.pointsPerItem,
         })
       : null,

@@ -19,7 +19,6 @@ import {
 import {EntryPanel} from '../entry/EntryPanel.js';
 import {HiddenKeypadBar} from '../entry/HiddenKeypadBar.js';
 import {usePointCamera} from '../entry/usePointCamera.js';
-import {useUndo} from '../entry/useUndo.js';
 import {useValueEntry} from '../entry/useValueEntry.js';
 import {AddPointSheet} from '../points/AddPointSheet.js';
 import {NoPointsScreen} from '../points/NoPointsScreen.js';
@@ -40,15 +39,14 @@ function MeasurementSheet({item, initialPointId}) {
   );
   const [isAddingPoint, setIsAddingPoint] = useState(false);
   const [renamedPoint, setRenamedPoint] = useState(null);
-  const {offerUndo, undoMenuAction} = useUndo();
 
   function getInitialCell() {
     const point = points.find(({id}) => id === initialPointId);
     return point ? getDefaultCell(point) : findUnmeasuredCell(points);
   }
 
-  const valueEntry = useValueEntry({mode: 'sheet', getInitialCell, offerUndo});
-  const {activeCell, commitAndRun, selectCell} = valueEntry;
+  const valueEntry = useValueEntry({mode: 'sheet', getInitialCell});
+  const {activeCell, commitAndRun, offerUndo, selectCell} = valueEntry;
 
   const openCamera = usePointCamera(({savedPointId}) => {
     const point = points.find(({id}) => id === savedPointId);
@@ -74,9 +72,8 @@ function MeasurementSheet({item, initialPointId}) {
   const startAddingPoint = () => setIsAddingPoint(true);
   const {showPointsMenu, showSheetMenu} = useSheetMenus({
     item,
-    activeCell,
+    valueEntry,
     showPointMenu,
-    undoMenuAction,
     openCamera,
     onAddPoint: startAddingPoint,
   });
@@ -126,7 +123,6 @@ function MeasurementSheet({item, initialPointId}) {
           {activeCell ? (
             <EntryPanel
               valueEntry={valueEntry}
-              offerUndo={offerUndo}
               getCellAfterFillDown={() =>
                 createCell(activeCell.point, 'actualValue')
               }
@@ -138,6 +134,7 @@ function MeasurementSheet({item, initialPointId}) {
           ) : (
             <HiddenKeypadBar
               projectId={workType.projectId}
+              itemId={itemId}
               onShowKeypad={() => selectCell(getFirstCell(points))}
             />
           )}

@@ -7,14 +7,14 @@ import {
   selectItem,
   selectPhotosByPointId,
 } from '../../../store/projects/projectSelectors.js';
+import {useBulkAddActions} from '../points/useBulkAddActions.js';
 import {usePointDeletion} from '../points/usePointDeletion.js';
 
 /** The menus behind the sheet's "Points" chip and its header button. */
 export function useSheetMenus({
   item,
-  activeCell,
+  valueEntry: {activeCell, createUndoMenuAction},
   showPointMenu,
-  undoMenuAction,
   openCamera,
   onAddPoint,
 }) {
@@ -24,6 +24,10 @@ export function useSheetMenus({
   const store = useStore();
   const {showMenu} = useDialogs();
   const confirmDeletion = usePointDeletion();
+  const {generateAction, importAction} = useBulkAddActions({
+    workTypeId,
+    itemId,
+  });
 
   function createDeleteUnusedAction() {
     const photosByPointId = selectPhotosByPointId(store.getState(), workTypeId);
@@ -60,20 +64,8 @@ export function useSheetMenus({
           subtitle: t('add.oneHint'),
           onPress: onAddPoint,
         },
-        {
-          icon: 'list',
-          title: t('add.generate'),
-          subtitle: t('add.generateHint'),
-          onPress: () =>
-            navigation.navigate('GeneratePoints', {workTypeId, itemId}),
-        },
-        {
-          icon: 'clipboard-outline',
-          title: t('add.import'),
-          subtitle: t('add.importHint'),
-          onPress: () =>
-            navigation.navigate('ImportPoints', {workTypeId, itemId}),
-        },
+        generateAction,
+        importAction,
         item.points.length > 1 && {
           icon: 'swap-vertical',
           title: t('order.title'),
@@ -89,7 +81,7 @@ export function useSheetMenus({
     showMenu({
       title: item.name,
       actions: [
-        undoMenuAction,
+        createUndoMenuAction(),
         activeCell && {
           icon: 'ellipsis-horizontal-circle-outline',
           title: t('point.actions', {name: stationLabel}),

@@ -5,11 +5,12 @@ import {useWindowDimensions, View} from 'react-native';
 
 import {Blackboard} from '../../../components/Blackboard.js';
 import {Notice} from '../../../components/Notice.js';
+import {StationItemsNotice} from '../../../components/StationItemsNotice.js';
 import {Text} from '../../../components/Text.js';
 import {Touchable} from '../../../components/Touchable.js';
 import {useBlackboard} from '../../../hooks/useBlackboard.js';
 import {createStyles, SIZES, SPACING} from '../../../theme/index.js';
-import {DraftPointContext} from '../table/MeasurementTable.js';
+import {DraftPointContext} from '../table/DraftPointContext.js';
 
 const BOARD_WIDTH_FRACTION = 0.42;
 
@@ -30,27 +31,15 @@ export function StationBoard({workTypeId, station, onOpenEditor}) {
     isCustomTemplateLocked,
     reloadFont,
   } = useBlackboard({workTypeId, stationLabel: station.label, draftPoint});
-  const counts = {
-    shownCount: snapshot.rows.length,
-    itemCount: station.entries.length,
-    rowCount: getTableRowCount(template),
-  };
-  const isCrowded = counts.shownCount > counts.rowCount;
 
   return (
     <View style={styles.container}>
-      {(isCrowded || counts.shownCount < counts.itemCount) && (
-        <Notice
-          tone={isCrowded ? 'warning' : 'info'}
-          message={t(
-            isCrowded
-              ? 'blackboards:station.crowded'
-              : 'blackboards:station.partial',
-            counts,
-          )}
-          action={{title: t('station.chooseItems'), onPress: onOpenEditor}}
-        />
-      )}
+      <StationItemsNotice
+        workTypeId={workTypeId}
+        template={template}
+        shownCount={snapshot.rows.length}
+        itemCount={station.entries.length}
+      />
       <Touchable
         label={t('sheet.blackboard')}
         style={styles.row}

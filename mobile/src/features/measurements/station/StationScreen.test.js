@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
-import {pressButtons} from '../../../../../test/helpers/controls.js';
+import {
+  pressButtons,
+  pressControls,
+} from '../../../../../test/helpers/controls.js';
 import {
   getActiveCell,
   getRow,
@@ -71,10 +74,10 @@ test('stepping to another station commits the draft to the one left', async () =
 });
 
 test('the list of stations jumps to one', async () => {
-  const {user} = await renderStation();
+  await renderStation();
 
   await pressButtons('Go to station');
-  await user.press(screen.getByRole('radio', {name: 'No.0'}));
+  await pressControls('radio', 'No.0');
 
   expectStation('No.0');
 });

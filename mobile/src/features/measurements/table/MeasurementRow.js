@@ -3,7 +3,6 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {fitTextSize} from '../../../components/fitTextSize.js';
 import {Icon} from '../../../components/Icon.js';
 import {JudgementBadge} from '../../../components/JudgementBadge.js';
 import {Text} from '../../../components/Text.js';
@@ -12,13 +11,12 @@ import {createStyles, SIZES, SPACING} from '../../../theme/index.js';
 import {formatCellName} from '../entry/cells.js';
 import {CELL_PADDINGS} from './columnLayout.js';
 import {NumberCell} from './NumberCell.js';
-import {getExtraLineHeight, getTitleWidth} from './rowLayout.js';
+import {getExtraLineHeight} from './rowLayout.js';
 import {RowTitle} from './RowTitle.js';
 
 const ACTIVE_EDGE_WIDTH = 3;
 // A heading's touch target continues into the empty title column below it.
 const HEADING_HIT_SLOP = {bottom: SIZES.control};
-const TITLE_SIZES = ['body', 'small', 'caption'];
 
 /**
  * One point of one item. `activeField` names the cell that the keypad edits.
@@ -28,6 +26,7 @@ export const MeasurementRow = memo(function MeasurementRow({
   item,
   point,
   title,
+  titleSize,
   subtitle,
   photoStatus,
   layout,
@@ -42,9 +41,6 @@ export const MeasurementRow = memo(function MeasurementRow({
   const {difference, judgement} = evaluatePoint(item, point);
   const ids = {itemId: item.id, pointId: point.id};
   const isPhotographed = photoStatus === 'current';
-  const titleSize = hasHeading
-    ? 'small'
-    : fitTextSize(title, getTitleWidth(layout, photoStatus), TITLE_SIZES);
   const extraLineStyle = {
     height: getExtraLineHeight(),
     paddingHorizontal: layout.gutter,
@@ -61,22 +57,12 @@ export const MeasurementRow = memo(function MeasurementRow({
   });
 
   const titles = (
-    <>
-      <RowTitle
-        title={title}
-        isPhotographed={isPhotographed}
-        size={titleSize}
-      />
-      {subtitle !== '' && (
-        <Text
-          size="caption"
-          color="textMuted"
-          numberOfLines={1}
-          style={styles.subtitle}>
-          {subtitle}
-        </Text>
-      )}
-    </>
+    <RowTitle
+      title={title}
+      subtitle={subtitle}
+      isPhotographed={isPhotographed}
+      size={titleSize}
+    />
   );
   const menuButtonProps = {
     label: t('point.actions', {name: title}),
@@ -126,7 +112,14 @@ export const MeasurementRow = memo(function MeasurementRow({
       {photoStatus === 'outdated' && (
         <View style={[styles.note, extraLineStyle]}>
           <Icon name="warning" size="small" color="warning" />
-          <Text isBold size="caption" color="warning">
+          <Text
+            isBold
+            size="caption"
+            numberOfLines={1}
+            style={styles.noteTitle}>
+            {title}
+          </Text>
+          <Text isBold size="caption" color="warning" style={styles.noteText}>
             {t('photoStatus.outdated')}
           </Text>
         </View>
@@ -158,7 +151,6 @@ const useStyles = createStyles(colors => ({
     pointerEvents: 'box-none',
   },
   title: {flex: 1, justifyContent: 'center'},
-  subtitle: {flexShrink: 0},
   result: {
     alignItems: 'flex-end',
     justifyContent: 'center',
@@ -166,4 +158,6 @@ const useStyles = createStyles(colors => ({
   },
   badge: {maxWidth: '100%'},
   note: {flexDirection: 'row', gap: SPACING.xs},
+  noteTitle: {flexShrink: 1},
+  noteText: {flexShrink: 0},
 }));

@@ -1,7 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {getDraftValue} from '@sokuten/core';
 import {
-  createContext,
   memo,
   use,
   useEffect,
@@ -15,6 +13,7 @@ import {useSelector} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
 import {selectPhotosByPointId} from '../../../store/projects/projectSelectors.js';
+import {DraftPointContext} from './DraftPointContext.js';
 import {MeasurementRow} from './MeasurementRow.js';
 import {layoutRows} from './rowLayout.js';
 import {TableHeader} from './TableHeader.js';
@@ -22,9 +21,6 @@ import {useColumnLayout} from './useColumnLayout.js';
 import {useRowVisibility} from './useRowVisibility.js';
 
 const RENDERED_VIEWPORT_COUNT = 7;
-
-/** The active point with the draft's value. A key press renders this context's consumers, and not the list. */
-export const DraftPointContext = createContext(null);
 
 /** An item changes with each of its points. Rows get only these fields, so that a commit renders no other row. */
 const getItemFields = weakMapMemoize(
@@ -64,10 +60,10 @@ const RowList = memo(function RowList({
     () => layoutRows({entries, photosByPointId, layout, mode, language}),
     [entries, photosByPointId, layout, mode, language],
   );
-  const {listProps, revealRow} = useRowVisibility(
+  const {listProps, scrollToRow} = useRowVisibility(
     rows.find(row => row.point.id === activePointId)?.rowLayout,
   );
-  useImperativeHandle(ref, () => ({revealRow}), [revealRow]);
+  useImperativeHandle(ref, () => ({scrollToRow}), [scrollToRow]);
 
   function renderRow({item: {item, rowLayout, ...rowProps}}) {
     return (
@@ -114,19 +110,15 @@ export function MeasurementTable({entries, valueEntry, footer, onOpenMenu}) {
   const handleOpenMenu = useLatestCallback(ids =>
     commitAndRun(() => onOpenMenu(ids)),
   );
-  const draftPoint = activeCell && {
-    ...activeCell.point,
-    [activeCell.field]: getDraftValue(activeCell.draft),
-  };
 
   // A key brings the active row back after the user has scrolled away from it.
   const draftText = activeCell?.draft.text;
   useEffect(() => {
-    listRef.current.revealRow();
+    listRef.current.scrollToRow();
   }, [draftText]);
 
   return (
-    <DraftPointContext value={draftPoint}>
+    <DraftPointContext value={activeCell?.draftPoint}>
       <RowList
         ref={listRef}
         entries={entries}

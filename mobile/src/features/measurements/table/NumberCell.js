@@ -1,6 +1,9 @@
 import {View} from 'react-native';
 
-import {fitTextSize} from '../../../components/fitTextSize.js';
+import {
+  estimateTextWidth,
+  fitTextSize,
+} from '../../../components/fitTextSize.js';
 import {Text} from '../../../components/Text.js';
 import {Touchable} from '../../../components/Touchable.js';
 import {createStyles, RADII, SIZES} from '../../../theme/index.js';
@@ -8,7 +11,19 @@ import {CELL_INSET, CELL_PADDINGS} from './columnLayout.js';
 
 const OUTLINE_HEIGHT = 40;
 
-/** A right-aligned number that shrinks, and at last wraps, to fit `column`. With `onPress` it is a button. */
+/** The text shrinks to fit `column`. At the smallest size, a longer value wraps and a longer difference widens its cell. */
+function layoutCell({widths, numberSizes}, column, text) {
+  const width = widths[column];
+  if (column !== 'difference') {
+    return {size: fitTextSize(text, width - CELL_INSET, numberSizes), width};
+  }
+  const padding = CELL_PADDINGS.difference;
+  const size = fitTextSize(text, width - padding, numberSizes);
+  const contentWidth = Math.ceil(estimateTextWidth(text, size)) + padding;
+  return {size, width: Math.max(width, contentWidth)};
+}
+
+/** A right-aligned number. With `onPress` it is a button. */
 export function NumberCell({
   layout,
   column,
@@ -19,13 +34,8 @@ export function NumberCell({
   ...touchableProps
 }) {
   const styles = useStyles();
-  const width = layout.widths[column];
   const paddingRight = CELL_PADDINGS[column];
-  const size = fitTextSize(
-    text,
-    width - (column === 'difference' ? paddingRight : CELL_INSET),
-    layout.numberSizes,
-  );
+  const {size, width} = layoutCell(layout, column, text);
   const placeholder = isActive ? '' : '–';
   const Container = touchableProps.onPress ? Touchable : View;
 

@@ -4,24 +4,30 @@ import {Text} from '../../../components/Text.js';
 import {SPACING} from '../../../theme/index.js';
 import {PhotoMark} from './PhotoMark.js';
 
-/** A point's or an item's name, with a camera once it is photographed. */
-export function RowTitle({title, isPhotographed, size}) {
+/** A point's or an item's name. The photo mark precedes `subtitle`, or follows `title` when there is none. */
+export function RowTitle({title, subtitle, isPhotographed, size}) {
+  const photoMark = isPhotographed && <PhotoMark />;
   return (
-    <View style={styles.row}>
-      <Text isBold size={size} numberOfLines={1} style={styles.text}>
-        {title}
-      </Text>
-      {isPhotographed && <PhotoMark />}
-    </View>
+    <>
+      <View style={[styles.line, styles.shrinkable]}>
+        <Text isBold size={size} numberOfLines={1} style={styles.shrinkable}>
+          {title}
+        </Text>
+        {subtitle === null && photoMark}
+      </View>
+      {subtitle !== null && (
+        <View style={styles.line}>
+          {photoMark}
+          <Text size="caption" color="textMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
-  text: {flexShrink: 1},
+  line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  shrinkable: {flexShrink: 1},
 });

@@ -7,22 +7,18 @@ import {
 
 import {
   estimateTextWidth,
+  fitTextSize,
   getFontScale,
 } from '../../../components/fitTextSize.js';
 import {ICON_SIZES, SIZES, SPACING, TEXT_SIZES} from '../../../theme/index.js';
 import {getRowTitle} from '../entry/cells.js';
 
 const PHOTO_MARK_WIDTH = ICON_SIZES.small + SPACING.xs;
+const TITLE_SIZES = ['body', 'small', 'caption'];
 
 /** The height of a row's heading or note, each one line across the row. */
 export function getExtraLineHeight() {
   return Math.ceil(TEXT_SIZES.small.lineHeight * getFontScale()) + SPACING.xs;
-}
-
-export function getTitleWidth(layout, photoStatus) {
-  return (
-    layout.widths.title - (photoStatus === 'current' ? PHOTO_MARK_WIDTH : 0)
-  );
 }
 
 /** The item's standard, with the unit of its values where that differs. Without room in `width`, that unit alone. */
@@ -37,11 +33,26 @@ function describeItem(item, language, width) {
   return estimateTextWidth(text, 'caption') <= width ? text : unit;
 }
 
-/**
- * Describes the row of each of `entries`. A title too wide for its column
- * moves to a heading above the values. `rowLayout` lets the list scroll
- * to a row that it has not rendered.
- */
+/** A title too wide for its column moves to a heading above the values. Only a station's rows have a subtitle. */
+function layoutTitle({item, point, photoStatus}, {layout, mode, language}) {
+  const hasSubtitle = mode === 'station';
+  const markWidth = photoStatus === 'current' ? PHOTO_MARK_WIDTH : 0;
+  const widthBesideMark = layout.widths.title - markWidth;
+  const title = getRowTitle(mode, {item, point});
+  const titleWidth = hasSubtitle ? layout.widths.title : widthBesideMark;
+  const hasHeading = estimateTextWidth(title, 'caption') > titleWidth;
+  const subtitleWidth = hasHeading ? Infinity : widthBesideMark;
+  return {
+    title,
+    titleSize: hasHeading
+      ? 'small'
+      : fitTextSize(title, titleWidth, TITLE_SIZES),
+    subtitle: hasSubtitle ? describeItem(item, language, subtitleWidth) : null,
+    hasHeading,
+  };
+}
+
+/** Describes the row of each of `entries`. `rowLayout` lets the list scroll to a row that it has not rendered. */
 export function layoutRows({entries, photosByPointId, layout, mode, language}) {
   const extraLineHeight = getExtraLineHeight();
   let offset = 0;
@@ -50,20 +61,18 @@ export function layoutRows({entries, photosByPointId, layout, mode, language}) {
       point,
       photosByPointId.get(point.id),
     );
-    const title = getRowTitle(mode, {item, point});
-    const hasHeading =
-      estimateTextWidth(title, 'caption') > getTitleWidth(layout, photoStatus);
-    const subtitleWidth = hasHeading ? Infinity : layout.widths.title;
-    const subtitle =
-      mode === 'station' ? describeItem(item, language, subtitleWidth) : '';
+    const titleProps = layoutTitle(
+      {item, point, photoStatus},
+      {layout, mode, language},
+    );
     const extraLineCount =
-      Number(hasHeading) + Number(photoStatus === 'outdated');
+      Number(titleProps.hasHeading) + Number(photoStatus === 'outdated');
     const rowLayout = {
       index,
       offset,
       length: SIZES.control + extraLineCount * extraLineHeight,
     };
     offset += rowLayout.length;
-    return {item, point, title, subtitle, photoStatus, hasHeading, rowLayout};
+    return {item, point, photoStatus, rowLayout, ...titleProps};
   });
 }

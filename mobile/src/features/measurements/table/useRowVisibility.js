@@ -6,7 +6,7 @@ import {SIZES} from '../../../theme/index.js';
 /**
  * Returns `listProps` that keep a row in view, together with its neighbours
  * when they fit. `rowLayout` is the row's `{offset, length}`, or undefined.
- * `revealRow()` scrolls back to it.
+ * `scrollToRow()` scrolls back to it.
  */
 export function useRowVisibility({offset, length} = {}) {
   const listRef = useRef(null);
@@ -14,7 +14,7 @@ export function useRowVisibility({offset, length} = {}) {
   const [viewportHeight, setViewportHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
 
-  const revealRow = useCallback(() => {
+  const scrollToRow = useCallback(() => {
     if (offset === undefined || viewportHeight === 0) {
       return;
     }
@@ -34,7 +34,7 @@ export function useRowVisibility({offset, length} = {}) {
     }
   }, [offset, length, viewportHeight, isMotionReduced]);
 
-  useEffect(revealRow, [revealRow]);
+  useEffect(scrollToRow, [scrollToRow]);
 
   const listProps = {
     ref: listRef,
@@ -43,5 +43,5 @@ export function useRowVisibility({offset, length} = {}) {
       scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
     },
   };
-  return {listProps, revealRow};
+  return {listProps, scrollToRow};
 }

@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {Badge} from '../../../components/Badge.js';
 import {CardSegment} from '../../../components/CardSegment.js';
+import {ChipGroup} from '../../../components/ChipGroup.js';
 import {Header} from '../../../components/Header.js';
 import {JudgementBadge} from '../../../components/JudgementBadge.js';
 import {ListRow} from '../../../components/ListRow.js';
 import {Screen} from '../../../components/Screen.js';
-import {ChipGroup} from '../../../components/ChipGroup.js';
 import {StateView} from '../../../components/StateView.js';
 import {Text} from '../../../components/Text.js';
 import {selectTodoGroups} from '../../../store/points/pointSelectors.js';
@@ -58,7 +59,13 @@ export function TodoScreen({navigation, route}) {
           title={point.label}
           subtitle={describePoint(t, item, point)}
           label={`${item.name} · ${point.label}`}
-          trailing={<JudgementBadge item={item} point={point} />}
+          trailing={
+            filter === 'outdated' ? (
+              <Badge tone="warning" title={t('todo.retake')} />
+            ) : (
+              <JudgementBadge item={item} point={point} />
+            )
+          }
           onPress={() =>
             navigation.navigate('Sheet', {itemId: item.id, pointId: point.id})
           }

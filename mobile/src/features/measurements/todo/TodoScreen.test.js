@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildProjectData} from '../../../../../test/helpers/builders.js';
-import {pressButtons} from '../../../../../test/helpers/controls.js';
+import {
+  pressButtons,
+  pressControls,
+} from '../../../../../test/helpers/controls.js';
 import {
   getActiveCell,
   typeValue,
@@ -41,9 +44,9 @@ test('a corrected point has left the list on return', async () => {
 });
 
 test('a filter switches the list', async () => {
-  const {user} = await renderTodo('unmeasured');
+  await renderTodo('unmeasured');
 
-  await user.press(screen.getByRole('radio', {name: 'Failed 1'}));
+  await pressControls('radio', 'Failed 1');
 
   expect(screen.getByRole('button', {name: FAILED_ROW_NAME})).toBeVisible();
 });

@@ -3,7 +3,8 @@ import {PixelRatio} from 'react-native';
 import {buildReport} from '../../../../test/helpers/buildReport.js';
 import {createI18n} from '../../i18n/createI18n.js';
 import {SIZES} from '../../theme/index.js';
-import {buildTableRows, layoutTable} from './tableRows.js';
+import {layoutTable} from './tableLayout.js';
+import {buildTableRows} from './tableRows.js';
 
 const NARROW_WINDOW_WIDTH = 320;
 const t = createI18n('en').getFixedT(null, 'reports');

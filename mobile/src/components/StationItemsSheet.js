@@ -2,19 +2,26 @@ import {BLACKBOARD_LIMITS, listBoardItems} from '@sokuten/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
 
-import {Button} from '../../../components/Button.js';
-import {ButtonRow} from '../../../components/ButtonRow.js';
-import {ChoiceRow} from '../../../components/ChoiceRow.js';
-import {Sheet} from '../../../components/Sheet.js';
+import {
+  selectItems,
+  selectWorkType,
+} from '../store/projects/projectSelectors.js';
+import {workTypeUpdated} from '../store/projects/workTypesSlice.js';
+import {Button} from './Button.js';
+import {ButtonRow} from './ButtonRow.js';
+import {ChoiceRow} from './ChoiceRow.js';
+import {Sheet} from './Sheet.js';
 
 const {maxRowCount} = BLACKBOARD_LIMITS;
 
-export function StationItemsSheet({
-  preview: {workType, items, updateOwner},
-  onClose,
-}) {
+/** Chooses the items that the work type's station board shows. */
+export function StationItemsSheet({workTypeId, onClose}) {
   const {t} = useTranslation('blackboards');
+  const dispatch = useDispatch();
+  const workType = useSelector(state => selectWorkType(state, workTypeId));
+  const items = useSelector(state => selectItems(state, workTypeId));
   const [checkedIds, setCheckedIds] = useState(() =>
     listBoardItems(workType, items)
       .slice(0, maxRowCount)
@@ -30,7 +37,7 @@ export function StationItemsSheet({
   /** Null shows every item, including those added later. */
   function saveItemIds(stationItemIds) {
     onClose();
-    updateOwner({stationItemIds});
+    dispatch(workTypeUpdated({id: workTypeId, changes: {stationItemIds}}));
   }
 
   return (
