@@ -22,11 +22,9 @@ const PLUGINS = [
     {
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
-      motionUsagePermission: false,
     },
   ],
   ['expo-secure-store', {faceIDPermission: false}],
-  ['expo-sensors', {motionPermission: false}],
   [
     'expo-splash-screen',
     {
@@ -52,7 +50,6 @@ export default function createAppConfig() {
   return {
     name: 'Sokuten',
     slug: 'sokuten',
-    scheme: 'sokuten',
     version: '1.0.0',
     platforms: ['ios', 'android'],
     // Each screen sets its own orientation. Only the camera rotates.

@@ -24,6 +24,30 @@ function loadAutolinkingConfig(environment) {
 
 afterEach(() => jest.restoreAllMocks());
 
+describe('the motion text that App Store Connect requires', () => {
+  test('is in Info.plist', () => {
+    expect(loadAppConfig({}).ios.infoPlist).toHaveProperty(
+      'NSMotionUsageDescription',
+    );
+  });
+
+  test.each([
+    ['expo-location', {motionUsagePermission: false}],
+    ['expo-sensors', {motionPermission: false}],
+  ])('is not deleted by the plugin %s', (pluginName, deletingOptions) => {
+    expect(loadAppConfig({}).plugins).not.toContainEqual([
+      pluginName,
+      expect.objectContaining(deletingOptions),
+    ]);
+  });
+});
+
+test('has each permission text in both languages', () => {
+  const {en, ja} = loadAppConfig({}).locales;
+
+  expect(Object.keys(ja.ios)).toEqual(Object.keys(en.ios));
+});
+
 describe('without a Firebase project', () => {
   test('omits the Crashlytics plugin', () => {
     expect(loadAppConfig({}).plugins).not.toContain(CRASHLYTICS_PACKAGE);
