@@ -1,7 +1,7 @@
 import {Camera, CameraView} from 'expo-camera';
 import Constants from 'expo-constants';
 import {manufacturer, modelName} from 'expo-device';
-import {useEffect, useImperativeHandle, useRef} from 'react';
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 
 import {watchDeviceRotation} from './deviceRotation.js';
@@ -37,6 +37,7 @@ const DEVICE_QUARTER_TURNS_BY_EXIF_ORIENTATION = {6: 0, 1: 1, 8: 2, 3: 3};
 function Viewfinder({ref, flashMode, zoomLevel, onReady, onError}) {
   const cameraViewRef = useRef(null);
   const sensedQuarterTurnsRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     if (Platform.OS === 'android') {
@@ -67,21 +68,41 @@ function Viewfinder({ref, flashMode, zoomLevel, onReady, onError}) {
     },
   }));
 
-  const isTorchOn = flashMode === 'torch';
+  function handleCameraReady() {
+    setIsReady(true);
+    onReady();
+  }
+
+  const isTorchMode = flashMode === 'torch';
   return (
     <CameraView
       ref={cameraViewRef}
       facing="back"
-      flash={isTorchOn ? 'off' : flashMode}
-      enableTorch={isTorchOn}
+      flash={isTorchMode ? 'off' : flashMode}
+      // iOS turns the torch off when the capture session starts.
+      enableTorch={isTorchMode && isReady}
       zoom={zoomValues[zoomLevel]}
       animateShutter={false}
       style={StyleSheet.absoluteFill}
-      onCameraReady={onReady}
+      onCameraReady={handleCameraReady}
       onMountError={({message}) => onError(new Error(message))}
       {...viewProps}
     />
   );
+}
+
+async function hasPermission() {
+  const {granted} = await Camera.getCameraPermissionsAsync();
+  return granted;
+}
+
+/** On Android even a request for a granted permission pauses the activity, which the app sees as going to the background. */
+async function requestPermission() {
+  if (await hasPermission()) {
+    return true;
+  }
+  const {granted} = await Camera.requestCameraPermissionsAsync();
+  return granted;
 }
 
 export function createCamera() {
@@ -92,9 +113,7 @@ export function createCamera() {
       model: modelName ?? 'Unknown',
       software: `Sokuten ${Constants.expoConfig?.version}`,
     },
-    hasPermission: async () =>
-      (await Camera.getCameraPermissionsAsync()).granted,
-    requestPermission: async () =>
-      (await Camera.requestCameraPermissionsAsync()).granted,
+    hasPermission,
+    requestPermission,
   };
 }

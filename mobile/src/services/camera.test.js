@@ -1,4 +1,4 @@
-import {render} from '@testing-library/react-native';
+import {act, render} from '@testing-library/react-native';
 import {Camera} from 'expo-camera';
 import {Accelerometer} from 'expo-sensors';
 import {createRef} from 'react';
@@ -50,7 +50,15 @@ test('names the device and the app version for Exif', () => {
   });
 });
 
+test('does not request a permission that is already granted', async () => {
+  Camera.getCameraPermissionsAsync.mockResolvedValue({granted: true});
+
+  expect(await createCamera().requestPermission()).toBe(true);
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
 test('reports a refused permission', async () => {
+  Camera.getCameraPermissionsAsync.mockResolvedValue({granted: false});
   Camera.requestCameraPermissionsAsync.mockResolvedValue({granted: false});
 
   expect(await createCamera().requestPermission()).toBe(false);
@@ -79,9 +87,26 @@ test.each([
   ['auto', {flash: 'auto', enableTorch: false}],
   ['torch', {flash: 'off', enableTorch: true}],
 ])('maps the flash mode %s', (flashMode, expected) => {
-  renderViewfinder({flashMode});
+  renderViewfinder({flashMode, onReady: jest.fn()});
+
+  act(() => mockView.props.onCameraReady());
 
   expect(mockView.props).toMatchObject(expected);
+});
+
+test('keeps the torch off until the camera is ready', () => {
+  renderViewfinder({flashMode: 'torch'});
+
+  expect(mockView.props.enableTorch).toBe(false);
+});
+
+test('reports that the camera is ready', () => {
+  const onReady = jest.fn();
+  renderViewfinder({onReady});
+
+  act(() => mockView.props.onCameraReady());
+
+  expect(onReady).toHaveBeenCalledTimes(1);
 });
 
 test('passes a mount error on as an Error', () => {
