@@ -39,6 +39,39 @@ test('resolves to the URI of the PDF', async () => {
   });
 });
 
+describe('when the web view is destroyed', () => {
+  const neverSettle = () => new Promise(() => {});
+
+  beforeEach(() => jest.useFakeTimers({doNotFake: ['queueMicrotask']}));
+  afterEach(() => jest.useRealTimers());
+
+  test('retries a job that fails', async () => {
+    printToFileAsync.mockRejectedValueOnce(new Error('ERR_PDF_WRITE'));
+
+    expect(await printPage('portrait')).toHaveProperty('uri');
+  });
+
+  test('retries a job that never settles', async () => {
+    printToFileAsync.mockImplementationOnce(neverSettle);
+
+    const pdfPromise = printPage('portrait');
+    await jest.runAllTimersAsync();
+
+    expect(await pdfPromise).toHaveProperty('uri');
+  });
+
+  test('rejects when the retry also times out', async () => {
+    printToFileAsync
+      .mockImplementationOnce(neverSettle)
+      .mockImplementationOnce(neverSettle);
+
+    const errorPromise = printPage('portrait').catch(error => error);
+    await jest.runAllTimersAsync();
+
+    expect((await errorPromise).message).toMatch('timed out');
+  });
+});
+
 describe('the print dialog', () => {
   function openDialogFailingWith(code) {
     printAsync.mockRejectedValueOnce(Object.assign(new Error(code), {code}));
