@@ -6,7 +6,7 @@ export function createFakeDocumentPicker({fileSystem}) {
     fileCount += 1;
     const uri = fileSystem.getTemporaryUri(`picked/${fileCount}/${name}`);
     await fileSystem.writeFile(uri, content);
-    return {uri, name, size: await fileSystem.getSize(uri)};
+    return {uri, name};
   }
 
   const documentPicker = {

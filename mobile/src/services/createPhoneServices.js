@@ -20,6 +20,7 @@ import {createSharing} from './sharing.js';
 import {createTokenStore} from './tokenStore.js';
 
 export function createPhoneServices() {
+  const fileSystem = createFileSystem();
   return {
     api: createPhoneApi(),
     blackboardFont: createBlackboardFont(),
@@ -28,8 +29,8 @@ export function createPhoneServices() {
     crashReporter: createCrashReporter(),
     crypto: createCrypto(),
     device: createDevice(),
-    documentPicker: createDocumentPicker(),
-    fileSystem: createFileSystem(),
+    documentPicker: createDocumentPicker({fileSystem}),
+    fileSystem,
     haptics: createHaptics(),
     imagePicker: createImagePicker(),
     imageProcessor: createImageProcessor(),
