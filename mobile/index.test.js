@@ -10,6 +10,8 @@ jest.mock('expo', () => ({
 jest.mock('expo-constants', () => ({
   expoConfig: {extra: {hasFirebase: false, developmentApiPort: 3000}},
 }));
+// jest-expo has no mock of Android's light sensor, which this package loads.
+jest.mock('expo-sensors', () => ({Accelerometer: {}}));
 jest.mock('@shopify/react-native-skia', () => ({Skia: {}}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(

@@ -28,10 +28,10 @@ export function createFakeServices({
 } = {}) {
   return {
     api: createFakeApi({fileSystem}),
-    blackboardFont: createFakeBlackboardFont({fileSystem}),
+    blackboardFont: createFakeBlackboardFont(),
     camera: createFakeCamera({fileSystem}),
     clipboard: createFakeClipboard(),
-    crashReporter: createFakeCrashReporter({fileSystem}),
+    crashReporter: createFakeCrashReporter(),
     crypto: {createUuid: randomUUID, computeSha256},
     device: createFakeDevice(),
     documentPicker: createFakeDocumentPicker({fileSystem}),
@@ -39,14 +39,14 @@ export function createFakeServices({
     haptics: createFakeHaptics(),
     imagePicker: createFakeImagePicker({fileSystem}),
     imageProcessor: createFakeImageProcessor({fileSystem}),
-    keepAwake: createFakeKeepAwake({fileSystem}),
+    keepAwake: createFakeKeepAwake(),
     keyValueStorage: createMemoryStorage(),
-    location: createFakeLocation({fileSystem}),
-    orientation: createFakeOrientation({fileSystem}),
-    photoCompositor: createFakePhotoCompositor({fileSystem}),
+    location: createFakeLocation(),
+    orientation: createFakeOrientation(),
+    photoCompositor: createFakePhotoCompositor(),
     printer: createFakePrinter({fileSystem}),
     sharing: createFakeSharing({fileSystem}),
-    tokenStore: createFakeTokenStore({fileSystem}),
+    tokenStore: createFakeTokenStore(),
     ...overrides,
   };
 }

@@ -97,8 +97,8 @@ export function resizePlacement(placement, factor, limits) {
 }
 
 export function alignPlacement({width, height}, corner) {
-  const margin = {x: EDGE_MARGIN, y: EDGE_MARGIN, width, height};
-  return movePlacement(margin, {
+  const topLeftPlacement = {x: EDGE_MARGIN, y: EDGE_MARGIN, width, height};
+  return movePlacement(topLeftPlacement, {
     x: corner.x * (1 - width - 2 * EDGE_MARGIN),
     y: corner.y * (1 - height - 2 * EDGE_MARGIN),
   });
