@@ -4,7 +4,7 @@ import {PERMISSION_TEXTS} from './config/permissionTexts.js';
 const BACKGROUND_COLOR = '#010914';
 const APPLICATION_ID = 'jp.sokuten.app';
 
-// Each `false` removes a permission that the plugin would add and the app does not use.
+// A permission set to `false` is one that the plugin would add and the app does not use.
 const PLUGINS = [
   './plugins/withStorageCapacity.cjs',
   [
@@ -24,6 +24,8 @@ const PLUGINS = [
       locationAlwaysAndWhenInUsePermission: false,
     },
   ],
+  // Transparent, so that the theme's background shows behind Android's buttons.
+  ['expo-navigation-bar', {enforceContrast: false, style: 'light'}],
   ['expo-secure-store', {faceIDPermission: false}],
   [
     'expo-splash-screen',
