@@ -1,25 +1,24 @@
 import {LICENSES, LOGINS} from '../../dev/logins.js';
 import {dispatchAction, navigateTo, tapButton} from '../helpers/preview.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
-
-const getField = (page, name) => page.getByRole('textbox', {name, exact: true});
+import {fillField, tapTab, waitForText} from './screenActions.js';
 
 defineScreenshots('welcome', async ({page, t, openApp, saveScreenshot}) => {
   await openApp({license: 'active'});
   await saveScreenshot('welcome');
 
-  await getField(page, t('account:email')).fill('sato@');
+  await fillField(page, t('account:email'), 'sato@');
   await tapButton(page, t('account:welcome.submit.register'));
   await saveScreenshot('welcome-inline-errors');
 
-  await page.getByRole('tab', {name: t('account:welcome.tabs.signIn')}).tap();
-  await getField(page, t('account:email')).fill(LOGINS.unlicensed.email);
-  await getField(page, t('account:password')).fill('wrong password');
+  await tapTab(page, t('account:welcome.tabs.signIn'));
+  await fillField(page, t('account:email'), LOGINS.unlicensed.email);
+  await fillField(page, t('account:password'), 'wrong password');
   await tapButton(page, t('account:welcome.submit.signIn'));
-  await page.getByText(t('account:errors.credentialsInvalid')).waitFor();
+  await waitForText(page, t('account:errors.credentialsInvalid'));
   await saveScreenshot('welcome-refused');
 
-  await getField(page, t('account:password')).fill(LOGINS.unlicensed.password);
+  await fillField(page, t('account:password'), LOGINS.unlicensed.password);
   await tapButton(page, t('account:welcome.submit.signIn'));
   await page.getByRole('alertdialog').waitFor();
   await saveScreenshot('welcome-link-key');
@@ -29,15 +28,28 @@ defineScreenshots('welcome', async ({page, t, openApp, saveScreenshot}) => {
   await saveScreenshot('license-unlinked');
 });
 
+defineScreenshots(
+  'welcome offline',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({offline: ''});
+    await fillField(page, t('account:email'), LOGINS.unlicensed.email);
+    await fillField(page, t('account:password'), LOGINS.unlicensed.password);
+    await tapButton(page, t('account:welcome.submit.register'));
+    await waitForText(page, t('account:errors.offline'));
+    await saveScreenshot('welcome-offline');
+  },
+);
+
 defineScreenshots('settings', async ({page, t, openApp, saveScreenshot}) => {
   await openApp({
     sample: '',
     account: 'engineer',
     route: ['Project', {projectId: 'road', screen: 'ProjectSettings'}],
   });
-  await page
-    .getByText(t('settings:account.sketchCount', {sketchCount: 436}))
-    .waitFor();
+  await waitForText(
+    page,
+    t('settings:account.sketchCount', {sketchCount: 436}),
+  );
   await saveScreenshot('settings');
 
   await tapButton(page, t('settings:language'));
@@ -50,6 +62,14 @@ defineScreenshots('settings', async ({page, t, openApp, saveScreenshot}) => {
 
   await tapButton(page, t('settings:deleteAccount.title'));
   await saveScreenshot('settings-delete-account');
+  await fillField(page, t('account:password'), 'wrong password');
+  await tapButton(page, t('settings:deleteAccount.confirm'));
+  await waitForText(page, t('account:errors.passwordIncorrect'));
+  await saveScreenshot('settings-delete-account-error');
+  await tapButton(page, t('back'));
+
+  await navigateTo(page, 'License');
+  await saveScreenshot('license-active');
   await tapButton(page, t('back'));
 
   await tapButton(page, t('settings:signOut.action'));
@@ -59,9 +79,9 @@ defineScreenshots('settings', async ({page, t, openApp, saveScreenshot}) => {
 
   await navigateTo(page, 'License');
   await saveScreenshot('license-none');
-  await getField(page, t('account:license.key')).fill(LICENSES.expired.key);
+  await fillField(page, t('account:license.key'), LICENSES.expired.key);
   await tapButton(page, t('account:license.activate'));
-  await page.getByText(t('account:errors.licenseKeyExpired')).waitFor();
+  await waitForText(page, t('account:errors.licenseKeyExpired'));
   await saveScreenshot('license-expired');
 });
 
@@ -79,7 +99,7 @@ defineScreenshots(
     await navigateTo(page, 'License');
     await saveScreenshot('license-overdue');
     await tapButton(page, t('account:license.replaceKey'));
-    await getField(page, t('account:license.newKey')).fill(LICENSES.active.key);
+    await fillField(page, t('account:license.newKey'), LICENSES.active.key);
     await tapButton(page, t('account:license.activate'));
     await saveScreenshot('license-offline');
 

@@ -2,11 +2,16 @@ import {getBlackboardTerm} from '@sokuten/core';
 
 import {customBlackboardStored} from '../../mobile/src/store/customBlackboards/customBlackboardsSlice.js';
 import {itemUpdated} from '../../mobile/src/store/projects/itemsSlice.js';
-import {projectDataStored} from '../../mobile/src/store/projects/projectActions.js';
 import {buildCustomTemplate} from '../helpers/blackboards.js';
-import {buildProjectData} from '../helpers/builders.js';
 import {dispatchAction, navigateTo, tapButton} from '../helpers/preview.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
+import {
+  scrollToText,
+  storeProject,
+  suspendNextCall,
+  tapRadio,
+  tapTab,
+} from './screenActions.js';
 
 const ITEM_ROUTE = ['Blackboard', {itemId: 'width'}];
 const CULVERT_ITEM_NAMES = [
@@ -23,20 +28,16 @@ const CULVERT_ITEM_NAMES = [
   'L2',
 ];
 
-function tapRole(page, role, name) {
-  return page.getByRole(role, {name, exact: true}).tap();
-}
-
 defineScreenshots(
   'blackboard editor',
   async ({page, t, language, openApp, saveScreenshot}) => {
     await openApp({sample: '', route: ITEM_ROUTE});
     await page.getByRole('tablist').waitFor();
     await saveScreenshot('blackboard-templates');
-    await tapRole(page, 'radio', t('blackboards:picker.filters.table'));
+    await tapRadio(page, t('blackboards:picker.filters.table'));
     await saveScreenshot('blackboard-templates-filtered');
 
-    await tapRole(page, 'tab', t('blackboards:tabs.editor'));
+    await tapTab(page, t('blackboards:tabs.editor'));
     await saveScreenshot('blackboard-editor');
 
     const field = page.getByRole('button', {
@@ -49,7 +50,7 @@ defineScreenshots(
     await page.mouse.move(x + width / 2, y - height / 2, {steps: 8});
     await saveScreenshot('blackboard-editor-dragging');
     await page.mouse.up();
-    await tapRole(page, 'radio', t('blackboards:editor.colors.white'));
+    await tapRadio(page, t('blackboards:editor.colors.white'));
     await saveScreenshot('blackboard-editor-overlap');
 
     await tapButton(page, t('blackboards:editor.reset'));
@@ -60,7 +61,7 @@ defineScreenshots(
       }),
     );
     await saveScreenshot('blackboard-editor-fields');
-    await tapRole(page, 'radio', t('blackboards:editor.sketch'));
+    await tapRadio(page, t('blackboards:editor.sketch'));
     await saveScreenshot('blackboard-editor-sketch');
   },
 );
@@ -68,35 +69,32 @@ defineScreenshots(
 defineScreenshots(
   'custom blackboard',
   async ({page, t, language, openApp, saveScreenshot}) => {
-    const tapAction = key => tapButton(page, t(`blackboards:custom.${key}`));
     const name = language === 'ja' ? '第二工区' : 'Section 2';
     await openApp({
       sample: '',
       license: 'active',
       route: ['Blackboard', {itemId: 'revetment-item'}],
     });
-    await tapAction('title');
+    await tapButton(page, t('blackboards:custom.title'));
     await saveScreenshot('blackboard-custom-start');
-    await tapAction('startBlank');
+    await tapButton(page, t('blackboards:custom.startBlank'));
     await saveScreenshot('blackboard-custom-blank');
 
-    await tapAction('add');
+    await tapButton(page, t('blackboards:custom.add'));
     await saveScreenshot('blackboard-custom-add');
     for (const key of ['projectName', 'pointLabel', 'actualValue']) {
       await tapButton(page, getBlackboardTerm(key, language));
-      await tapAction('add');
+      await tapButton(page, t('blackboards:custom.add'));
     }
-    for (const key of ['sketchBox', 'add', 'horizontalRule']) {
-      await tapAction(key);
-    }
+    await tapButton(page, t('blackboards:custom.sketchBox'));
+    await tapButton(page, t('blackboards:custom.add'));
+    await tapButton(page, t('blackboards:custom.horizontalRule'));
     await saveScreenshot('blackboard-custom-rule');
     await tapButton(page, getBlackboardTerm('actualValue', language));
-    await page
-      .getByText(t('blackboards:custom.boardSize.width'))
-      .scrollIntoViewIfNeeded();
+    await scrollToText(page, t('blackboards:custom.boardSize.width'));
     await saveScreenshot('blackboard-custom-field');
 
-    await tapAction('save');
+    await tapButton(page, t('blackboards:custom.save'));
     await tapButton(page, t('save'));
     await saveScreenshot('blackboard-custom-name-error');
     await page.getByRole('textbox').fill(name);
@@ -125,7 +123,7 @@ defineScreenshots(
     await navigateTo(page, ...ITEM_ROUTE);
     await page.getByRole('tablist').waitFor();
     await saveScreenshot('blackboard-license-expired');
-    await tapRole(page, 'tab', t('blackboards:tabs.editor'));
+    await tapTab(page, t('blackboards:tabs.editor'));
     await saveScreenshot('blackboard-long-names');
     await tapButton(page, t('back'));
 
@@ -134,10 +132,7 @@ defineScreenshots(
       points: [{designValue: '400', actualValue: '406'}],
     }));
     const workTypes = [{id: 'culvert', name: '函渠工', items}, {id: 'empty'}];
-    await dispatchAction(
-      page,
-      projectDataStored(buildProjectData({workTypes})),
-    );
+    await storeProject(page, {workTypes});
     await navigateTo(page, 'Blackboard', {workTypeId: 'culvert'});
     await saveScreenshot('blackboard-station-crowded');
     await tapButton(page, t('blackboards:station.chooseItems'));
@@ -150,16 +145,15 @@ defineScreenshots(
     await saveScreenshot('blackboard-station-empty');
     await tapButton(page, t('back'));
 
-    await page.evaluate(() => {
-      window.preview.services.blackboardFont.loadFont = () =>
-        new Promise((resolve, reject) => {
-          window.rejectFont = reject;
-        });
-    });
+    const pendingLoad = await suspendNextCall(
+      page,
+      'blackboardFont',
+      'loadFont',
+    );
     await navigateTo(page, ...ITEM_ROUTE);
     await saveScreenshot('blackboard-loading');
-    await page.evaluate(() =>
-      window.rejectFont(new Error('Font file is unreadable')),
+    await pendingLoad.evaluate(({reject}) =>
+      reject(new Error('Font file is unreadable')),
     );
     await saveScreenshot('blackboard-load-failed');
   },
@@ -173,11 +167,11 @@ defineScreenshots(
       license: 'active',
       route: ['Blackboard', {workTypeId: 'subbase'}],
     });
-    await tapRole(page, 'tab', t('blackboards:tabs.editor'));
+    await tapTab(page, t('blackboards:tabs.editor'));
     await saveScreenshot('blackboard-table-editor');
 
-    await tapRole(page, 'tab', t('blackboards:tabs.templates'));
-    await tapRole(page, 'radio', t('blackboards:picker.filters.custom'));
+    await tapTab(page, t('blackboards:tabs.templates'));
+    await tapRadio(page, t('blackboards:picker.filters.custom'));
     await saveScreenshot('blackboard-table-no-custom');
     await tapButton(page, t('blackboards:custom.title'));
     await tapButton(page, t('blackboards:custom.startBlank'));
@@ -194,9 +188,7 @@ defineScreenshots(
       await tapButton(page, t('blackboards:custom.add'));
       await tapButton(page, getBlackboardTerm(key, language));
     }
-    await page
-      .getByText(t('blackboards:custom.rowCount'))
-      .scrollIntoViewIfNeeded();
+    await scrollToText(page, t('blackboards:custom.rowCount'));
     await saveScreenshot('blackboard-table-custom');
   },
 );

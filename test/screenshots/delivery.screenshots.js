@@ -1,24 +1,17 @@
 import {photosDeleted} from '../../mobile/src/store/projects/itemsSlice.js';
+import {workTypeUpdated} from '../../mobile/src/store/projects/workTypesSlice.js';
 import {dispatchAction, navigateTo, tapButton} from '../helpers/preview.js';
 import {editSamplePhoto, replaceSamplePhoto} from '../helpers/previewPhotos.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
 import {setFreeByteCount} from '../helpers/setFreeByteCount.js';
+import {
+  fillField,
+  scrollToText,
+  suspendNextCall,
+  waitForText,
+} from './screenActions.js';
 
 const DELIVERY_ROUTE = ['Delivery', {projectId: 'road'}];
-
-/** Makes the next `readBytes` call wait. Resolves to a handle of its `{resolve, reject}`. */
-function suspendNextRead(page) {
-  return page.evaluateHandle(() => {
-    const {fileSystem} = window.preview.services;
-    const {readBytes} = fileSystem;
-    const pendingRead = Promise.withResolvers();
-    fileSystem.readBytes = () => {
-      fileSystem.readBytes = readBytes;
-      return pendingRead.promise;
-    };
-    return pendingRead;
-  });
-}
 
 defineScreenshots('delivery', async ({page, t, openApp, saveScreenshot}) => {
   await openApp({
@@ -32,33 +25,38 @@ defineScreenshots('delivery', async ({page, t, openApp, saveScreenshot}) => {
 
   const editor = await editSamplePhoto(page, 'width-1');
   await replaceSamplePhoto(page, 'width-1', await editor.toBuffer());
-  await dispatchAction(page, {
-    type: 'workTypes/workTypeUpdated',
-    payload: {id: 'ditch', changes: {smallClassification: '髙台側溝'}},
-  });
+  await dispatchAction(
+    page,
+    workTypeUpdated({id: 'ditch', changes: {smallClassification: '髙台側溝'}}),
+  );
   await navigateTo(page, ...DELIVERY_ROUTE);
   await page.getByText(t('delivery:summary.included'), {exact: true}).waitFor();
   await saveScreenshot('delivery-check');
 
   await tapButton(page, t('delivery:replacement.title', {character: '髙'}));
-  const field = page.getByLabel(t('delivery:replacement.label'));
-  await field.fill('﨑');
+  await fillField(page, t('delivery:replacement.label'), '﨑');
   await tapButton(page, t('save'));
   await saveScreenshot('delivery-replacement');
-  await field.fill('高');
+  await fillField(page, t('delivery:replacement.label'), '高');
   await tapButton(page, t('save'));
   await page.getByRole('switch').tap();
-  await page.getByText(t('delivery:standard.message')).scrollIntoViewIfNeeded();
+  await scrollToText(page, t('delivery:standard.message'));
   await saveScreenshot('delivery-options');
 
-  const exportTitle = t('delivery:export', {count: 13});
   await setFreeByteCount(page, 1e6);
-  await tapButton(page, exportTitle);
+  await tapButton(page, t('delivery:export', {count: 13}));
   await page.getByRole('alert').filter({hasText: 'MB'}).waitFor();
   await saveScreenshot('delivery-failed');
   await setFreeByteCount(page, 1e9);
-  await tapButton(page, exportTitle);
-  await page.getByText(t('delivery:ready.title')).waitFor();
+  const pendingCheck = await suspendNextCall(
+    page,
+    'fileSystem',
+    'getFreeByteCount',
+  );
+  await tapButton(page, t('delivery:export', {count: 13}));
+  await saveScreenshot('delivery-progress');
+  await pendingCheck.evaluate(({resolve}) => resolve(1e9));
+  await waitForText(page, t('delivery:ready.title'));
   await saveScreenshot('delivery-ready');
 });
 
@@ -70,14 +68,14 @@ defineScreenshots(
       page,
       photosDeleted([{itemId: 'elevation', id: 'photo-elevation-5'}]),
     );
-    const pendingRead = await suspendNextRead(page);
+    const pendingRead = await suspendNextCall(page, 'fileSystem', 'readBytes');
 
     await navigateTo(page, ...DELIVERY_ROUTE);
     await saveScreenshot('delivery-verifying');
     await pendingRead.evaluate(({reject}) => reject(new Error('EIO')));
     await saveScreenshot('delivery-verification-failed');
     await tapButton(page, t('retry'));
-    await page.getByText(t('delivery:passed.title')).waitFor();
+    await waitForText(page, t('delivery:passed.title'));
     await saveScreenshot('delivery-passed');
   },
 );

@@ -1,6 +1,4 @@
-import {projectDataStored} from '../../mobile/src/store/projects/projectActions.js';
-import {buildProjectData} from '../helpers/builders.js';
-import {pickFiles} from '../helpers/pickFiles.js';
+import {enterActualValue} from '../helpers/pointActions.js';
 import {
   captureSharedFile,
   dispatchAction,
@@ -15,20 +13,16 @@ import {
   buildTransferParts,
   ONE_PHOTO_PER_PART,
 } from '../helpers/transferPackages.js';
+import {
+  chooseFiles,
+  storeProject,
+  suspendNextCall,
+  tapRadio,
+  tapTab,
+  waitForText,
+} from './screenActions.js';
 
 const EXPORT_ROUTE = ['Project', {projectId: 'road', screen: 'Export'}];
-
-function tapTab(page, name) {
-  return page.getByRole('tab', {name, exact: true}).tap();
-}
-
-function waitForText(page, text) {
-  return page.getByText(text).first().waitFor();
-}
-
-function chooseFiles(page, buttonName, bytesByName) {
-  return pickFiles(page, () => tapButton(page, buttonName), bytesByName);
-}
 
 /** Reports each photo as 90 MB, so that the sample needs three parts. */
 function inflatePhotoSizes(page) {
@@ -87,7 +81,7 @@ defineScreenshots('export tab', async ({page, t, openApp, saveScreenshot}) => {
   await saveScreenshot('export-upload-progress');
   await tapButton(page, t('cancel'));
 
-  await page.getByRole('radio', {name: t('exports:transfer.share')}).tap();
+  await tapRadio(page, t('exports:transfer.share'));
   await tapButton(page, t('exports:transfer.createZip'));
   await waitForText(page, t('exports:transfer.readyTitle'));
   await saveScreenshot('export-share-parts');
@@ -116,6 +110,19 @@ defineScreenshots(
 );
 
 defineScreenshots(
+  'export without an account',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({
+      sample: '',
+      license: 'active',
+      route: ['Transfer', {projectId: 'road'}],
+    });
+    await tapRadio(page, t('exports:transfer.office'));
+    await saveScreenshot('export-transfer-signed-out');
+  },
+);
+
+defineScreenshots(
   'export without a license',
   async ({page, t, openApp, saveScreenshot}) => {
     await openApp({sample: 'long', route: EXPORT_ROUTE});
@@ -130,12 +137,8 @@ defineScreenshots(
     await saveScreenshot('export-transfer-locked');
 
     await tapButton(page, t('back'));
-    const projectData = buildProjectData();
-    await dispatchAction(page, projectDataStored(projectData));
-    await navigateTo(page, 'Project', {
-      projectId: projectData.project.id,
-      screen: 'Export',
-    });
+    const projectId = await storeProject(page);
+    await navigateTo(page, 'Project', {projectId, screen: 'Export'});
     await saveScreenshot('export-csv-empty');
   },
 );
@@ -157,22 +160,14 @@ defineScreenshots(
     );
     await saveScreenshot('backup-shared');
 
-    for (const [pointId, value] of [
-      ['width-1', '7001'],
-      ['width-2', null],
-    ]) {
-      await dispatchAction(page, {
-        type: 'items/pointValueEntered',
-        payload: {
-          itemId: 'width',
-          pointId,
-          field: 'actualValue',
-          value,
-          mode: 'sheet',
-        },
-        meta: {timestamp: new Date().toISOString()},
-      });
-    }
+    await dispatchAction(
+      page,
+      enterActualValue({itemId: 'width', id: 'width-1'}, '7001'),
+    );
+    await dispatchAction(
+      page,
+      enterActualValue({itemId: 'width', id: 'width-2'}, null),
+    );
     await navigateTo(page, 'Restore');
     await saveScreenshot('restore');
     await chooseFiles(page, t('exports:restore.choose'), {
@@ -237,5 +232,9 @@ defineScreenshots(
     await tapButton(page, t('exports:backup.confirm'));
     await navigateTo(page, 'Backup', {projectId: 'road'});
     await saveScreenshot('backup-current');
+
+    await suspendNextCall(page, 'fileSystem', 'readBytes');
+    await tapButton(page, t('exports:backup.create'));
+    await saveScreenshot('backup-progress');
   },
 );

@@ -1,4 +1,3 @@
-import {pickFiles} from '../helpers/pickFiles.js';
 import {navigateTo, readDocumentFile, tapButton} from '../helpers/preview.js';
 import {
   editSamplePhoto,
@@ -7,6 +6,7 @@ import {
 } from '../helpers/previewPhotos.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
 import {setFreeByteCount} from '../helpers/setFreeByteCount.js';
+import {chooseFiles, tapFilter, waitForText} from './screenActions.js';
 
 const projectId = 'road';
 const LEDGER_ROUTE = ['Project', {projectId, screen: 'Ledger'}];
@@ -16,10 +16,6 @@ function openPhoto(page, pointId) {
     projectId,
     photoId: `photo-${pointId}`,
   });
-}
-
-function selectFilter(page, title) {
-  return page.getByRole('radio', {name: title}).tap();
 }
 
 defineScreenshots('ledger', async ({page, t, openApp, saveScreenshot}) => {
@@ -48,12 +44,8 @@ defineScreenshots('ledger', async ({page, t, openApp, saveScreenshot}) => {
   await replaceSamplePhoto(page, 'elevation-2', null);
   await tapButton(page, t('ledger:menu.label'));
   await saveScreenshot('ledger-menu');
-  await pickFiles(
-    page,
-    () => tapButton(page, t('ledger:reimport.title')),
-    bytesByName,
-  );
-  await page.getByText(t('ledger:reimport.resultTitle')).waitFor();
+  await chooseFiles(page, t('ledger:reimport.title'), bytesByName);
+  await waitForText(page, t('ledger:reimport.resultTitle'));
   await saveScreenshot('ledger-reimport');
   await tapButton(page, t('done'));
 
@@ -102,7 +94,7 @@ defineScreenshots(
     await navigateTo(page, 'Album', {projectId});
     await saveScreenshot('album-long-names');
     await navigateTo(page, 'Delivery', {projectId});
-    await page.getByText(t('delivery:accept')).waitFor();
+    await waitForText(page, t('delivery:accept'));
     await saveScreenshot('delivery-long-names');
   },
 );
@@ -129,11 +121,11 @@ defineScreenshots(
     await setFreeByteCount(page, 1e9);
     await tapButton(page, t('retry'));
     await saveScreenshot('album-progress');
-    await page.getByText(t('ledger:album.readyTitle')).waitFor();
+    await waitForText(page, t('ledger:album.readyTitle'));
     await saveScreenshot('album-ready');
     await tapButton(page, t('back'));
 
-    await selectFilter(page, t('ledger:filters.attention_narrow'));
+    await tapFilter(page, t('ledger:filters.attention_narrow'));
     await page.getByRole('button', {name: t('ledger:warnings.outdated')}).tap();
     await tapButton(page, t('ledger:deletion.action'));
     await tapButton(page, t('delete'));

@@ -1,24 +1,13 @@
-import {projectDataStored} from '../../mobile/src/store/projects/projectActions.js';
-import {buildProjectData} from '../helpers/builders.js';
 import {buildPointsWithDifferences} from '../helpers/buildReport.js';
-import {dispatchAction, navigateTo, tapButton} from '../helpers/preview.js';
+import {navigateTo, tapButton} from '../helpers/preview.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
+import {scrollToButton, storeProject, waitForText} from './screenActions.js';
 
 const ROAD_REPORT_ROUTE = ['Project', {projectId: 'road', screen: 'Report'}];
 
-function scrollToButton(page, name) {
-  return page
-    .getByRole('button', {name})
-    .evaluate(button => button.scrollIntoView({block: 'center'}));
-}
-
 async function openReportOf(page, projectFields) {
-  const projectData = buildProjectData(projectFields);
-  await dispatchAction(page, projectDataStored(projectData));
-  await navigateTo(page, 'Project', {
-    projectId: projectData.project.id,
-    screen: 'Report',
-  });
+  const projectId = await storeProject(page, projectFields);
+  await navigateTo(page, 'Project', {projectId, screen: 'Report'});
 }
 
 defineScreenshots('report', async ({page, t, openApp, saveScreenshot}) => {
@@ -44,7 +33,7 @@ defineScreenshots('report', async ({page, t, openApp, saveScreenshot}) => {
     route.abort(),
   );
   await tapButton(page, t('reports:scopes.item'));
-  await page.getByText(t('errors.unexpected')).waitFor();
+  await waitForText(page, t('reports:writeFailed'));
   await saveScreenshot('report-failed');
 });
 
@@ -98,7 +87,7 @@ defineScreenshots(
     await tapButton(page, t('reports:share.pdf'));
     await tapButton(page, t('reports:scopes.workType'));
     await saveScreenshot('report-progress');
-    await page.getByText(t('reports:severalFiles', {fileCount: 2})).waitFor();
+    await waitForText(page, t('reports:severalFiles', {fileCount: 2}));
     await saveScreenshot('report-several-files');
   },
 );

@@ -1,8 +1,15 @@
-import {pickFiles} from '../helpers/pickFiles.js';
 import {navigateTo, tapButton} from '../helpers/preview.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
 import {buildSketchImage} from '../helpers/sketchImages.js';
+import {
+  chooseFiles,
+  scrollToText,
+  takePhoto,
+  tapRadio,
+  tapTab,
+} from './screenActions.js';
 
+const BOX_CULVERT_PATTERN = /box culvert|ボックス/i;
 const PICKER_ROUTE = ['SketchPicker', {itemId: 'revetment-item'}];
 
 defineScreenshots('sketch pack', async ({page, t, openApp, saveScreenshot}) => {
@@ -29,15 +36,12 @@ defineScreenshots('sketch pack', async ({page, t, openApp, saveScreenshot}) => {
 
   await searchField.fill('zzz');
   await saveScreenshot('sketches-no-match');
-  await page.getByRole('radio', {name: t('sketches:mine')}).tap();
-  await saveScreenshot('sketches-mine-empty');
+  await tapRadio(page, t('sketches:userSketches'));
+  await saveScreenshot('sketches-user-empty');
 
-  await page.getByRole('radio', {name: t('sketches:all'), exact: true}).tap();
+  await tapRadio(page, t('sketches:all'));
   await searchField.fill('ぼっくす');
-  await page
-    .getByRole('button', {name: /box culvert|ボックス/i})
-    .first()
-    .tap();
+  await page.getByRole('button', {name: BOX_CULVERT_PATTERN}).first().tap();
   await saveScreenshot('sketches-enlarged');
 });
 
@@ -46,9 +50,7 @@ defineScreenshots(
   async ({page, t, openApp, saveScreenshot}) => {
     await openApp({sample: '', route: PICKER_ROUTE});
     await saveScreenshot('sketches-locked');
-    await page
-      .getByText(t('sketches:sketchCount', {count: 11}))
-      .scrollIntoViewIfNeeded();
+    await scrollToText(page, t('sketches:sketchCount', {count: 11}));
     await saveScreenshot('sketches-locked-categories');
 
     await tapButton(page, t('sketches:sketchCamera'));
@@ -56,7 +58,7 @@ defineScreenshots(
     await tapButton(page, t('back'));
 
     const buffer = await buildSketchImage().png().toBuffer();
-    await pickFiles(page, () => tapButton(page, t('sketches:fromLibrary')), {
+    await chooseFiles(page, t('sketches:fromLibrary'), {
       'wall.png': buffer,
     });
     for (const edge of ['left', 'left', 'right', 'right', 'top']) {
@@ -71,10 +73,10 @@ defineScreenshots(
     await tapButton(page, t('sketches:use'));
     await page.getByText(t('sketches:crop.title')).waitFor({state: 'detached'});
     await navigateTo(page, ...PICKER_ROUTE);
-    await page.getByRole('radio', {name: t('sketches:mine')}).tap();
-    await saveScreenshot('sketches-mine');
+    await tapRadio(page, t('sketches:userSketches'));
+    await saveScreenshot('sketches-user');
     await page.getByRole('button', {name: /\d\d:\d\d$/}).tap();
-    await saveScreenshot('sketches-mine-enlarged');
+    await saveScreenshot('sketches-user-enlarged');
     await tapButton(page, t('sketches:rename'));
     await saveScreenshot('sketches-rename');
   },
@@ -105,7 +107,7 @@ defineScreenshots(
       route: ['Sheet', {itemId: 'width', pointId: 'width-3'}],
     });
     await tapButton(page, t('measurements:sheet.sketch'));
-    await pickFiles(page, () => tapButton(page, t('sketches:fromLibrary')), {
+    await chooseFiles(page, t('sketches:fromLibrary'), {
       'wall.png': await buildSketchImage().png().toBuffer(),
     });
     await tapButton(page, t('sketches:use'));
@@ -113,8 +115,7 @@ defineScreenshots(
 
     await tapButton(page, t('measurements:keypad.photograph'));
     await saveScreenshot('sketches-on-blackboard');
-    await tapButton(page, t('camera:takePhoto'));
-    await page.getByRole('img', {name: t('camera:review.photo')}).waitFor();
+    await takePhoto(page, t);
     await saveScreenshot('sketches-on-photo');
     await tapButton(page, t('save'));
     await page
@@ -123,5 +124,27 @@ defineScreenshots(
 
     await navigateTo(page, 'Project', {projectId: 'road'});
     await saveScreenshot('sketches-on-project');
+    await tapTab(page, t('projectTabs.Ledger'));
+    await saveScreenshot('ledger-one-photo');
+  },
+);
+
+defineScreenshots(
+  'work type from a sketch',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({
+      sample: '',
+      account: 'unlicensed',
+      route: ['WorkTypeForm', {projectId: 'road'}],
+    });
+    await tapButton(page, t('projects:workTypeForm.sketch'));
+    await page
+      .getByRole('radio', {name: t('sketches:all'), exact: true})
+      .waitFor();
+    await page.getByRole('button', {name: BOX_CULVERT_PATTERN}).first().tap();
+    await tapButton(page, t('sketches:use'));
+    await saveScreenshot('sketches-on-work-type-form');
+    await tapButton(page, t('projects:saveAndContinue'));
+    await saveScreenshot('sketches-on-item-form');
   },
 );
