@@ -9,7 +9,7 @@ export {buildItemReport} from './form/buildItemReport.js';
 export {layoutDifferenceChart} from './form/layoutDifferenceChart.js';
 export {renderReportForm} from './form/renderReportForm.js';
 export {listItemsByWorkType} from './listItemsByWorkType.js';
-export {truncateStart} from './print/fitText.js';
+export {shortenLabel} from './print/fitText.js';
 export {REPORT_TEXTS} from './reportTexts.js';
 export {splitIntoVolumes} from './splitIntoVolumes.js';
 export {buildReportWorkbook} from './workbook/buildReportWorkbook.js';

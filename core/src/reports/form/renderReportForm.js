@@ -4,7 +4,7 @@ import {
   formatValue,
   getDifferenceUnit,
 } from '../../measurement/index.js';
-import {fitNumber, fitText, truncateStart} from '../print/fitText.js';
+import {fitNumber, fitText, shortenLabel} from '../print/fitText.js';
 import {renderPrintDocument} from '../print/renderPrintDocument.js';
 import {renderTemplate} from '../print/renderTemplate.js';
 import {REPORT_TEXTS} from '../reportTexts.js';
@@ -78,7 +78,7 @@ function buildChartView(report, rows) {
     width: axisWidth + PLOT_AREA.width + AXIS_CHARACTER_WIDTH,
     columns: chart.columns.map(({x, label}) => ({
       x,
-      label: truncateStart(label, CAPACITY.chartLabel),
+      label: shortenLabel(label, CAPACITY.chartLabel),
     })),
   };
 }

@@ -1,3 +1,6 @@
+import {parseLabel} from '../../measurement/labels.js';
+
+const TRAILING_NON_DIGITS = /[^\d０-９]+$/;
 const FULL_WIDTH_CHARACTER = /[^\u0020-\u04ff\u2212\uff61-\uff9f]/gu;
 // Two lines of the smaller type hold this many times the cell's capacity.
 const LONG_TEXT_RATIO = 2.4;
@@ -28,8 +31,7 @@ export function fitNumber(text, capacity) {
   return {text, sizePercent: Math.floor(scale * 100)};
 }
 
-/** Keeps the end of a text wider than `capacity`: the labels of a series differ there. */
-export function truncateStart(text, capacity) {
+function truncateStart(text, capacity) {
   if (measureTextWidth(text) <= capacity) {
     return text;
   }
@@ -38,4 +40,12 @@ export function truncateStart(text, capacity) {
     characters.shift();
   }
   return `…${characters.join('')}`;
+}
+
+/** Keeps the part of a label wider than `capacity` in which a series differs: its station, or else its end. */
+export function shortenLabel(label, capacity) {
+  const isLongStation =
+    measureTextWidth(label) > capacity && parseLabel(label).isChainage;
+  const text = isLongStation ? label.replace(TRAILING_NON_DIGITS, '') : label;
+  return truncateStart(text, capacity);
 }
