@@ -1,7 +1,11 @@
 import {indexById} from '../common/collections.js';
 import {formatUnit} from '../measurement/index.js';
 import {getDeliveryFields} from '../photo/index.js';
-import {groupPhotosByItem, isPhotoOutdated} from '../project/index.js';
+import {
+  groupPhotosByItem,
+  isPhotoOutdated,
+  listOutdatedRows,
+} from '../project/index.js';
 import {
   fitsDeliveryField,
   normalizeDeliveryText,
@@ -122,20 +126,27 @@ function createEntry({photo, workType, sketches}, getConvertedText) {
   return {photo, fields, references, forbiddenCharacters, isTruncated};
 }
 
-/** Sets `hasSubstitute` on each entry: whether it has a problem and all its points have a photo without one. */
-function markSubstitutes(entries) {
-  const coveredPointIds = new Set(
-    entries
-      .filter(entry => entry.problems.length === 0)
-      .flatMap(entry => entry.photo.pointIds),
-  );
-  for (const entry of entries) {
-    const {pointIds} = entry.photo;
-    entry.hasSubstitute =
-      entry.problems.length > 0 &&
-      pointIds.length > 0 &&
-      pointIds.every(id => coveredPointIds.has(id));
+/**
+ * Returns the entry's `{problems, hasSubstitute}`, given the points that have a photo
+ * without a problem. A station photo stops being outdated once its changed rows are
+ * retaken, because its other points have no other photo.
+ */
+function evaluateRetakes({photo, problems}, coveredPointIds, pointsById) {
+  if (problems.length === 0 || photo.pointIds.length === 0) {
+    return {problems, hasSubstitute: false};
   }
+  if (photo.pointIds.every(id => coveredPointIds.has(id))) {
+    return {problems, hasSubstitute: true};
+  }
+  const needsRetake = listOutdatedRows(photo, pointsById).some(
+    row => !coveredPointIds.has(row.pointId),
+  );
+  return {
+    problems: needsRetake
+      ? problems
+      : problems.filter(problem => problem !== 'outdated'),
+    hasSubstitute: false,
+  };
 }
 
 /**
@@ -166,8 +177,15 @@ export function listDeliveryEntries(projectData) {
     const entry = createEntry({...source, sketches}, getConvertedText);
     return {...entry, problems: listProblems(entry, pointsById)};
   });
-  markSubstitutes(entries);
-  return entries;
+  const coveredPointIds = new Set(
+    entries
+      .filter(entry => entry.problems.length === 0)
+      .flatMap(entry => entry.photo.pointIds),
+  );
+  return entries.map(entry => ({
+    ...entry,
+    ...evaluateRetakes(entry, coveredPointIds, pointsById),
+  }));
 }
 
 /**

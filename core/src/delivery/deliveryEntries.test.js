@@ -148,6 +148,23 @@ describe('filterDeliverableEntries', () => {
     expect(entries.map(entry => entry.photo)).toEqual([newPhoto]);
   });
 
+  test('keeps a station photo for its other points once the changed one is retaken', () => {
+    const projectData = buildProjectData({
+      items: [{points: [POINT]}, {points: [POINT]}],
+    });
+    const stationEntries = projectData.items.map(item => ({
+      item,
+      point: item.points[0],
+    }));
+    addPhotoRecord(projectData, {id: 'station', entries: stationEntries});
+    stationEntries[1].point.actualValue = '497';
+    addPhotoRecord(projectData, {id: 'retake', entries: [stationEntries[1]]});
+
+    const entries = filterDeliverableEntries(listDeliveryEntries(projectData));
+
+    expect(entries.map(({photo}) => photo.id)).toEqual(['station', 'retake']);
+  });
+
   test('never keeps an altered photo', () => {
     const entries = [{problems: ['altered']}];
 

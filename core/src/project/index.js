@@ -4,6 +4,7 @@ export {
   groupPhotosByItem,
   indexPhotosByPointId,
   isPhotoOutdated,
+  listOutdatedRows,
 } from './pointPhotos.js';
 export {
   listPhotos,

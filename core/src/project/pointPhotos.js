@@ -42,12 +42,16 @@ export function getPointPhotoStatus(point, photos = []) {
   return hasCurrentPhoto ? 'current' : 'outdated';
 }
 
-/** Whether a value on the photo's board differs from its point in the Map `pointsById`. */
-export function isPhotoOutdated(photo, pointsById) {
-  return photo.blackboardSnapshot.rows.some(row => {
+/** Lists the rows of the photo's board whose values differ from their point in the Map `pointsById`. */
+export function listOutdatedRows(photo, pointsById) {
+  return photo.blackboardSnapshot.rows.filter(row => {
     const point = pointsById.get(row.pointId);
     return point !== undefined && !isRowCurrent(row, point);
   });
+}
+
+export function isPhotoOutdated(photo, pointsById) {
+  return listOutdatedRows(photo, pointsById).length > 0;
 }
 
 /**

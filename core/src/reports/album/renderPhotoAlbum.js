@@ -1,10 +1,10 @@
-import {getPointPhotoStatus} from '../../project/index.js';
 import {fitText} from '../print/fitText.js';
 import {renderPrintDocument} from '../print/renderPrintDocument.js';
 import {renderTemplate} from '../print/renderTemplate.js';
 import {REPORT_TEXTS} from '../reportTexts.js';
 import {splitIntoChunks} from '../splitIntoChunks.js';
 import {formatSnapshotRow} from './formatSnapshotRow.js';
+import {isEntryOutdated} from './listAlbumEntries.js';
 import {
   COVER_TEMPLATE,
   PHOTO_ALBUM_STYLES,
@@ -39,8 +39,7 @@ function buildEntryView({item, point, photo, imageUri}, texts) {
     values: row ? formatSnapshotRow(row) : null,
     sketchId: item.sketchId,
     isAltered: photo.tamperState === 'altered',
-    isOutdated:
-      point !== null && getPointPhotoStatus(point, [photo]) === 'outdated',
+    isOutdated: isEntryOutdated({point, photo}),
   };
 }
 

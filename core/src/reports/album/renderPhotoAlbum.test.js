@@ -83,3 +83,28 @@ test('lists no re-imported edited copy', () => {
 
   expect(listAlbumEntries(projectData)).toEqual([]);
 });
+
+describe('after the width is corrected and retaken', () => {
+  function listPhotoIds(retakeFields) {
+    const projectData = buildStationProject({id: 'station'});
+    const [item] = projectData.items;
+    const [point] = item.points;
+    point.actualValue = '6990';
+    item.photos.push(
+      buildPhoto({id: 'retake', entries: [{item, point}], ...retakeFields}),
+    );
+    return listAlbumEntries(projectData)[0].entries.map(({photo}) => photo.id);
+  }
+
+  test('lists the station photo only under the thickness', () => {
+    expect(listPhotoIds()).toEqual(['retake', 'station']);
+  });
+
+  test('keeps the earlier photo when the file of the retake is missing', () => {
+    expect(listPhotoIds({isFileMissing: true})).toEqual([
+      'station',
+      'retake',
+      'station',
+    ]);
+  });
+});
