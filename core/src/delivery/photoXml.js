@@ -1,5 +1,6 @@
 // PHOTO.XML and its DTD, after MLIT's デジタル写真管理情報基準 of March 2023.
 import {escapeXml} from '../common/xml.js';
+import {concatenateBytes} from '../photo/jpegSegments.js';
 import {DELIVERY_PATHS} from './deliveryPlan.js';
 import {encodeShiftJis} from './shiftJis.js';
 
@@ -22,6 +23,15 @@ const CONTENT_MODELS = {
 };
 const ELEMENT_NAME = /[^\s,?*+]+/g;
 
+/** Most lines repeat for every photo, so each distinct line is encoded once. */
+function encodeLines(lines) {
+  const bytesByLine = new Map();
+  for (const line of new Set(lines)) {
+    bytesByLine.set(line, encodeShiftJis(line + LINE_BREAK));
+  }
+  return concatenateBytes(lines.map(line => bytesByLine.get(line)));
+}
+
 export function encodePhotoDtd() {
   const lines = [XML_DECLARATION];
   for (const [name, contentModel] of Object.entries(CONTENT_MODELS)) {
@@ -33,20 +43,19 @@ export function encodePhotoDtd() {
       ...textElementNames.map(childName => `<!ELEMENT ${childName} (#PCDATA)>`),
     );
   }
-  lines.push('<!ATTLIST photodata DTD_version CDATA #FIXED "05">', '');
-  return encodeShiftJis(lines.join(LINE_BREAK));
+  lines.push('<!ATTLIST photodata DTD_version CDATA #FIXED "05">');
+  return encodeLines(lines);
 }
 
-/** An element whose `value` is null is left out. */
+/** Returns the element's one line, or no lines when `value` is null. */
 function renderText(name, value) {
-  if (value === null) {
-    return '';
-  }
-  return `<${name}>${escapeXml(String(value))}</${name}>${LINE_BREAK}`;
+  return value === null
+    ? []
+    : [`<${name}>${escapeXml(String(value))}</${name}>`];
 }
 
 function renderGroup(name, children) {
-  return `<${name}>${LINE_BREAK}${children.join('')}</${name}>${LINE_BREAK}`;
+  return [`<${name}>`].concat(...children, `</${name}>`);
 }
 
 function renderPhoto(photoFile, mediumNumber, fileNamesBySketch) {
@@ -95,14 +104,17 @@ export function encodePhotoXml({media, sketchFiles}) {
     renderText('適用要領基準', STANDARD_VERSION),
   ]);
   const photos = media.flatMap(({mediumNumber, photoFiles}) =>
-    photoFiles.map(file => renderPhoto(file, mediumNumber, fileNamesBySketch)),
+    photoFiles.flatMap(file =>
+      renderPhoto(file, mediumNumber, fileNamesBySketch),
+    ),
   );
   const lines = [
     XML_DECLARATION,
     '<!DOCTYPE photodata SYSTEM "PHOTO05.DTD">',
     '<photodata DTD_version="05">',
-    `${header}${photos.join('')}</photodata>`,
-    '',
+    ...header,
+    ...photos,
+    '</photodata>',
   ];
-  return encodeShiftJis(lines.join(LINE_BREAK));
+  return encodeLines(lines);
 }

@@ -9,8 +9,13 @@ export const RELATIONSHIP_NAMESPACE =
 export const CHART_CONTENT_TYPE =
   'application/vnd.openxmlformats-officedocument.drawingml.chart+xml';
 
+/** Compression takes most of a workbook's time, and write-excel-file has no option to reduce it. */
+function removeIndentation(xml) {
+  return xml.replace(/\n */g, '');
+}
+
 // Anchors count from zero. The shape id 1 is the sketch's.
-export const ANCHOR_XML = `
+export const ANCHOR_XML = removeIndentation(`
 <xdr:twoCellAnchor>
   <xdr:from>
     <xdr:col>0</xdr:col><xdr:colOff>0</xdr:colOff>
@@ -30,13 +35,14 @@ export const ANCHOR_XML = `
     </a:graphic>
   </xdr:graphicFrame>
   <xdr:clientData/>
-</xdr:twoCellAnchor>`;
+</xdr:twoCellAnchor>`);
 
 const AXIS_LINE_XML =
   '<c:spPr><a:ln w="6350"><a:solidFill><a:srgbClr val="{{axisColor}}"/></a:solidFill></a:ln></c:spPr>';
 
 // Excel rejects a chart whose elements are not in the order of the ECMA-376 schema.
-export const CHART_TEMPLATE = `<?xml version="1.0" encoding="UTF-8" standalone="yes"?>
+export const CHART_TEMPLATE = removeIndentation(`
+<?xml version="1.0" encoding="UTF-8" standalone="yes"?>
 <c:chartSpace xmlns:c="${CHART_NAMESPACE}" xmlns:a="${DRAWING_NAMESPACE}">
   <c:roundedCorners val="0"/>
   <c:chart>
@@ -102,4 +108,4 @@ export const CHART_TEMPLATE = `<?xml version="1.0" encoding="UTF-8" standalone="
     <c:dispBlanksAs val="gap"/>
   </c:chart>
   <c:spPr><a:noFill/><a:ln><a:noFill/></a:ln></c:spPr>
-</c:chartSpace>`;
+</c:chartSpace>`);
