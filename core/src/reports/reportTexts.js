@@ -2,7 +2,7 @@
 export const REPORT_TEXTS = {
   en: {
     formTitle: 'As-Built Control Chart',
-    albumTitle: 'Construction Photo Ledger',
+    albumTitle: 'Construction Photo Album',
     project: 'Project',
     contractNo: 'Contract no.',
     contractor: 'Contractor',
@@ -50,7 +50,7 @@ export const REPORT_TEXTS = {
   },
   ja: {
     formTitle: '出来形管理図表',
-    albumTitle: '工事写真台帳',
+    albumTitle: '工事写真帳',
     project: '工事名',
     contractNo: '工事番号',
     contractor: '受注者',
@@ -74,7 +74,7 @@ export const REPORT_TEXTS = {
     volume: '分冊',
     overview: '全景',
     fileMissing: '写真ファイルがありません',
-    altered: '撮影後に改変されています',
+    altered: '改ざんを検知しました',
     outdated: '撮影後に値が変更されています',
     rangeSeparator: ' ～ ',
     tolerances: {100: '規格値', 80: '規格値の80%', 50: '規格値の50%'},

@@ -132,3 +132,7 @@ progress {
   width: 100%;
   accent-color: var(--accent);
 }
+
+.upload-icon {
+  display: flex;
+}

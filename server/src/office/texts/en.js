@@ -53,7 +53,7 @@ export const en = {
       'Some photos are not here yet. Ask the sender to retry, or import the missing file.',
     emptyTitle: 'Nothing received yet',
     emptyMessage:
-      'On the phone, open the photo ledger and tap “Share / export to PC”. A package that came as a file can be imported here.',
+      'On the phone, open the photo ledger and tap “Share / export to PC”. A zip file from the phone can be imported here.',
   },
   ledger: {
     tab: 'Photos',
@@ -99,9 +99,9 @@ export const en = {
     heading: 'Downloads',
     csv: 'Measurements (CSV)',
     csvNote: 'Every point, ready for a spreadsheet',
-    package: 'Original package (ZIP)',
+    package: 'Original zip file',
     formatPartName: (number, count) =>
-      `Original package, part ${number} of ${count}`,
+      `Original zip file, part ${number} of ${count}`,
     missing: 'Not received',
   },
   deletion: {
@@ -112,10 +112,10 @@ export const en = {
       'It is removed from Sokuten Office for everyone and cannot be brought back. The project on the phone stays.',
   },
   import: {
-    title: 'Import a package',
+    title: 'Import zip files',
     introduction:
-      'For a ZIP file from “Share / export to PC” that came by mail, cloud storage or cable.',
-    dropFiles: 'Drop ZIP files here',
+      'For a zip file from “Share / export to PC” that came by mail, cloud storage or cable.',
+    dropFiles: 'Drop zip files here',
     chooseFiles: 'Choose files',
     limits: `Several parts at once, up to ${partSize} each`,
     visibility: 'Everyone who holds your license key can see what you import.',
@@ -151,7 +151,7 @@ export const en = {
     descriptions: {
       none: 'Enter your company’s license key to see what the site sends.',
       active:
-        'You see everything sent under this key, and can import packages.',
+        'You see everything sent under this key, and can import zip files.',
       expired:
         'Your license has expired. What was received stays readable; importing needs an active key.',
       invalid:
@@ -186,10 +186,10 @@ export const en = {
     packageDamaged:
       'The file is damaged or incomplete. Ask for it to be sent again.',
     packageForeign:
-      'This is not a Sokuten package. Choose the ZIP file as the phone made it.',
+      'This is not a Sokuten file. Choose the zip file as the phone made it.',
     packageVersionUnsupported:
-      'This package is from a newer Sokuten. The server needs an update.',
-    packageTooLarge: `The file is too large. A Sokuten package is at most ${partSize}.`,
+      'This file is from a newer Sokuten. The server needs an update.',
+    packageTooLarge: `The file is too large. A Sokuten file is at most ${partSize}.`,
     storageQuotaExceeded:
       'Your storage is full. Delete older transfers and retry.',
     transferConflict:

@@ -26,7 +26,7 @@ export const ja = {
   },
   account: {
     tagline: '現場の写真を、そのまま台帳へ。',
-    introduction: '現場から届いた写真を確認し、写真台帳を印刷できます。',
+    introduction: '現場から届いた写真を確認し、工事写真帳を印刷できます。',
     signIn: 'ログイン',
     register: 'アカウントを作成',
     signOut: 'ログアウト',
@@ -43,10 +43,10 @@ export const ja = {
     status: '状態',
     parts: '受信ファイル',
     complete: '受信完了',
-    formatAlteredCount: count => `改変あり ${count}枚`,
+    formatAlteredCount: count => `改ざんあり ${count}枚`,
     formatMissingFileCount: count => `ファイルなし ${count}枚`,
     formatMissingParts: (numbers, count) =>
-      `${count}分割中 ${numbers.join('、')}番が未受信`,
+      `全${count}個のうち${numbers.join('、')}個目が未受信`,
     missingPartsAdvice:
       '一部の写真がまだ届いていません。送信者に再送を依頼するか、不足しているファイルを取り込んでください。',
     emptyTitle: '受信した工事はまだありません',
@@ -56,7 +56,7 @@ export const ja = {
   ledger: {
     tab: '写真',
     items: '工種と測定項目',
-    alteredPhotos: '改変された写真',
+    alteredPhotos: '改ざんを検知した写真',
     emptyTitle: '写真はありません',
     emptyMessage:
       'ほかの測定項目を選ぶか、撮影後にもう一度送信するよう現場に依頼してください。',
@@ -67,8 +67,8 @@ export const ja = {
     tamperCheck: '改ざんチェック',
     tamperCheckNote: '受信時にサーバーで確認',
     tamperStates: {
-      ok: '改変なし',
-      altered: '改変あり',
+      ok: '改ざんなし',
+      altered: '改ざんあり',
       unknown: 'ファイルなし',
     },
     alteredAdvice:
@@ -85,8 +85,8 @@ export const ja = {
   },
   documents: {
     tab: '帳票・ダウンロード',
-    heading: '写真台帳と出来形管理図表',
-    album: '写真台帳',
+    heading: '工事写真帳と出来形管理図表',
+    album: '工事写真帳',
     reportForm: '出来形管理図表',
     noPhotos: '写真なし',
     empty: 'この工事には測定項目がまだありません。',

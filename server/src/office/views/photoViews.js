@@ -8,7 +8,7 @@ import {buildBadge} from './badges.js';
 import {formatCaptureTime} from './formatters.js';
 
 const JUDGEMENT_TONES = {pass: 'success', fail: 'danger', pending: 'neutral'};
-const TAMPER_TONES = {ok: 'success', altered: 'warning', unknown: 'neutral'};
+const TAMPER_TONES = {ok: 'success', altered: 'warning', unknown: 'warning'};
 const COORDINATE_DECIMAL_PLACES = 5;
 
 /** The server verifies every file that it receives, so only a missing one is 'unknown'. */
