@@ -51,7 +51,7 @@ export function buildStone(center, radius, variant = 0) {
 }
 
 /** Moves marks from facing coordinates onto the slope from toe to crest. */
-export function placeOnSlope(marks, toe, crest) {
+export function transformToSlope(marks, toe, crest) {
   return translateMarks(rotateMarks(marks, getAngle(toe, crest)), toe);
 }
 

@@ -30,7 +30,7 @@ import {
   buildBlockRow,
   drawBedding,
   drawBondedFace,
-  placeOnSlope,
+  transformToSlope,
 } from '../../parts/index.js';
 import {drawWedgeBlocks} from './facings.js';
 
@@ -98,7 +98,10 @@ export function drawWallCoping() {
     drawThinSection(buildRectangle(0, 22, length + 30, 52), 'crushedStone'),
   ];
   return [
-    clipMarks(placeOnSlope(wall, toe, crest), buildRectangle(0, 64, 200, 128)),
+    clipMarks(
+      transformToSlope(wall, toe, crest),
+      buildRectangle(0, 64, 200, 128),
+    ),
     drawSection(coping, 'concrete'),
     drawBreakLine([36, 128], [110, 128]),
     drawGround([142, 42], [176, 42]),

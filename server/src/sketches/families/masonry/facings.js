@@ -20,7 +20,7 @@ import {
   buildBlockRow,
   buildStone,
   drawStackedUnits,
-  placeOnSlope,
+  transformToSlope,
 } from '../../parts/index.js';
 
 // A facing is drawn flat, with its face on y = 0 from x = 0 at the toe to
@@ -125,7 +125,7 @@ export function drawFacedSlope({
   );
   const [, [shoulderX]] = excavation;
   return [
-    placeOnSlope(
+    transformToSlope(
       drawFacing({length: getDistance(...face), thickness}),
       ...face,
     ),

@@ -32,7 +32,11 @@ import {
   spreadValues,
   translatePoints,
 } from '../../drawing/index.js';
-import {buildStone, drawGroundAnchor, placeOnSlope} from '../../parts/index.js';
+import {
+  buildStone,
+  drawGroundAnchor,
+  transformToSlope,
+} from '../../parts/index.js';
 import {
   FACE_HEIGHT,
   FACE_WIDTH,
@@ -143,7 +147,7 @@ export function drawSprayedSlope({
       ),
   ];
   return [
-    placeOnSlope(marks, toe, crest),
+    transformToSlope(marks, toe, crest),
     hasGrass && drawGrass([toe, crest]),
     drawSubstrate([16, innerToe[1]], innerToe, innerCrest, [
       184,

@@ -20,7 +20,7 @@ import {
   offsetPolyline,
   spreadPoints,
 } from '../../drawing/index.js';
-import {drawLinkedBlocks, placeOnSlope} from '../../parts/index.js';
+import {drawLinkedBlocks, transformToSlope} from '../../parts/index.js';
 
 export function drawEarthCofferdam() {
   const fill = buildTrapezoid({
@@ -65,7 +65,7 @@ export function drawFacedCofferdam() {
   const [faceToe, faceCrest] = offsetPolyline([toe, crest], -9);
   return [
     drawThinSection([toe, crest, [152, 44], [188, 112]], 'soil'),
-    placeOnSlope(
+    transformToSlope(
       drawLinkedBlocks({length: getDistance(toe, crest), thickness: 9}),
       faceToe,
       faceCrest,
