@@ -8,6 +8,7 @@ export function createBackup({projectId, language, onProgress, signal}) {
         projectId,
         transferId: crypto.createUuid(),
         nameSuffix: 'backup',
+        includesUnusedBlackboards: true,
         language,
         onProgress,
         signal,

@@ -1,6 +1,7 @@
 import {AppError, listPhotos, readTransferPart} from '@sokuten/core';
 
 import {signInAs} from '../../../../test/helpers/accountActions.js';
+import {buildCustomTemplate} from '../../../../test/helpers/blackboards.js';
 import {createTestStore} from '../../../../test/helpers/createTestStore.js';
 import {loadStore} from '../../../../test/helpers/loadStore.js';
 import {
@@ -12,6 +13,7 @@ import {
   buildPhotographedProject,
   createBytesReader,
 } from '../../../../test/helpers/transferPackages.js';
+import {customBlackboardStored} from '../customBlackboards/customBlackboardsSlice.js';
 import {flushStore} from '../persistence/flushStore.js';
 import {deleteProject} from '../projects/deletionThunks.js';
 import {photosDeleted, pointsUpserted} from '../projects/itemsSlice.js';
@@ -85,6 +87,15 @@ test('records an upload of every part as one finished job', async () => {
   expect(listJobs()).toMatchObject([
     {kind: 'pc_transfer', status: 'done', rowCount: 3, photoCount: 3},
   ]);
+});
+
+test('uploads no custom blackboard that the project does not use', async () => {
+  store.dispatch(customBlackboardStored(buildCustomTemplate()));
+
+  await startUpload();
+
+  const [manifest] = await readUploadedManifests();
+  expect(manifest.projectData.customBlackboards).toEqual([]);
 });
 
 test('reports the stages of an upload in order', async () => {
