@@ -111,7 +111,7 @@ async function writePhoto({language, services, store}, {shot, scene, time}) {
     date: formatLocalDate(time),
     language,
     sketchGraphic: await loadSketchGraphic(
-      fileSystem,
+      services,
       state.sketches[item.sketchId],
     ),
   });

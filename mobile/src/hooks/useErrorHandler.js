@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {showToast} from '../components/ToastHost.js';
+import {reportUnexpectedError} from '../store/reportUnexpectedError.js';
 import {useServices} from './useServices.js';
 
 /**
@@ -24,9 +25,7 @@ export function useErrorHandler() {
     }
 
     function reportError(error) {
-      if (!(error instanceof AppError)) {
-        crashReporter.recordError(error);
-      }
+      reportUnexpectedError(crashReporter, error);
     }
 
     function showError(error) {

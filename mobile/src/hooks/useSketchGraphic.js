@@ -6,7 +6,7 @@ import {useServices} from './useServices.js';
 
 /** The result of `loadSketchGraphic`: undefined while it loads, null without a readable sketch. */
 export function useSketchGraphic(sketchId) {
-  const {crashReporter, fileSystem} = useServices();
+  const services = useServices();
   const sketch = useSelector(state => state.sketches[sketchId]);
   const [loaded, setLoaded] = useState(null);
 
@@ -15,16 +15,15 @@ export function useSketchGraphic(sketchId) {
       return undefined;
     }
     let isCurrent = true;
-    loadSketchGraphic(fileSystem, sketch)
-      .catch(error => {
-        crashReporter.recordError(error);
-        return null;
-      })
-      .then(graphic => isCurrent && setLoaded({sketchId: sketch.id, graphic}));
+    loadSketchGraphic(services, sketch).then(graphic => {
+      if (isCurrent) {
+        setLoaded({sketchId: sketch.id, graphic});
+      }
+    });
     return () => {
       isCurrent = false;
     };
-  }, [crashReporter, fileSystem, sketch]);
+  }, [services, sketch]);
 
   if (!sketch) {
     return null;

@@ -12,6 +12,7 @@ import {
   TRANSIENT_SLICE_NAMES,
 } from './persistence/storedValues.js';
 import {withStorageLimits} from './persistence/withStorageLimits.js';
+import {createRecoveryFileQueue} from './recovery/createRecoveryFileQueue.js';
 import {rootReducer} from './rootReducer.js';
 
 /** Drops a failed REHYDRATE, after which redux-persist would write the initial state over the stored one. */
@@ -55,8 +56,7 @@ export function createStore(services) {
       await engine.flush();
     },
     getReadableState: engine.getWrittenState,
-    /** The project data last written to each recovery file, by project id. */
-    recoveryFileContents: new Map(),
+    recoveryFileQueue: createRecoveryFileQueue(services.fileSystem),
   };
 
   const store = configureStore({

@@ -6,6 +6,12 @@ export function putRecords(table, records) {
   }
 }
 
+export function putAbsentRecords(table, records) {
+  for (const record of records) {
+    table[record.id] ??= record;
+  }
+}
+
 export function removeRecords(table, ids) {
   for (const id of ids) {
     delete table[id];

@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-import {withTimestamp} from '../projects/projectActions.js';
+import {withTimestamp} from '../timestampedActions.js';
 
 // `expiredEmail` is the account whose session the server ended.
 const SIGNED_OUT_STATE = {user: null, expiredEmail: null};

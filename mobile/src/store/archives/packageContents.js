@@ -4,6 +4,8 @@ import {
   replacePhotos,
 } from '@sokuten/core';
 
+import {readDocumentFile} from '../readDocumentFile.js';
+
 export function countPoints({items}) {
   return items.reduce((sum, item) => sum + item.points.length, 0);
 }
@@ -27,19 +29,23 @@ export function filterPhotos(projectData, photoIds) {
   return replacePhotos(projectData, photos);
 }
 
-/** Resolves to a Map from `fileUri` to size, for each photo and sketch whose file exists. */
-export async function readFileSizes(fileSystem, projectData, signal) {
+/** Resolves to a Map from `fileUri` to size, for each photo and sketch whose file can be packed. */
+export async function readFileSizes(services, projectData, signal) {
+  const {fileSystem} = services;
   const checkCancellation = createCancellationCheck(signal);
-  const fileUris = [
-    ...listPhotos(projectData).map(photo => photo.fileUri),
-    ...projectData.sketches.map(sketch => sketch.imageUri),
-  ];
   const byteCountsByFileUri = new Map();
-  for (const fileUri of fileUris) {
+  for (const {fileUri, isFileMissing} of listPhotos(projectData)) {
     await checkCancellation();
     const uri = fileSystem.getDocumentUri(fileUri);
-    if (await fileSystem.exists(uri)) {
+    if (!isFileMissing && (await fileSystem.exists(uri))) {
       byteCountsByFileUri.set(fileUri, await fileSystem.getSize(uri));
+    }
+  }
+  for (const {imageUri} of projectData.sketches) {
+    await checkCancellation();
+    const bytes = await readDocumentFile(services, imageUri);
+    if (bytes) {
+      byteCountsByFileUri.set(imageUri, bytes.length);
     }
   }
   return byteCountsByFileUri;

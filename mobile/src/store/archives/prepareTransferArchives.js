@@ -4,6 +4,7 @@ import {
   formatLocalTimestamp,
   listPhotos,
   listTransferEntries,
+  omitUnusedBlackboards,
   planTransferPackage,
 } from '@sokuten/core';
 
@@ -33,13 +34,22 @@ export function prepareTransferArchives({
   photoIds,
   transferId,
   nameSuffix,
+  includesUnusedBlackboards = false,
   language,
   onProgress,
   signal,
 }) {
-  return async (dispatch, getState, {crypto, fileSystem}) => {
-    const getProjectData = () =>
-      filterPhotos(selectProjectData(getState(), projectId), photoIds);
+  return async (dispatch, getState, services) => {
+    const {crypto, fileSystem} = services;
+    function getProjectData() {
+      const selectedData = filterPhotos(
+        selectProjectData(getState(), projectId),
+        photoIds,
+      );
+      return includesUnusedBlackboards
+        ? selectedData
+        : omitUnusedBlackboards(selectedData);
+    }
 
     await dispatch(
       verifyPhotos({
@@ -51,7 +61,7 @@ export function prepareTransferArchives({
 
     const projectData = getProjectData();
     const byteCountsByFileUri = await readFileSizes(
-      fileSystem,
+      services,
       projectData,
       signal,
     );

@@ -1,75 +1,17 @@
 import {
   AppError,
-  createCancellationCheck,
   listPhotos,
   listValueDifferences,
   mergeProjectData,
-  readTransferPart,
-  readZipEntry,
-  throwIfAborted,
-  verifyPhotoRecord,
 } from '@sokuten/core';
 
-import {assertFreeSpace} from '../archives/assertFreeSpace.js';
 import {countPoints} from '../archives/packageContents.js';
 import {flushStore} from '../persistence/flushStore.js';
 import {photosUpdated} from '../projects/itemsSlice.js';
 import {projectDataStored} from '../projects/projectActions.js';
 import {selectProjectData} from '../projects/projectSelectors.js';
 import {recoverProject} from '../recovery/recoveryThunks.js';
-
-async function listAbsentFiles(fileSystem, entriesByFileUri, signal) {
-  const checkCancellation = createCancellationCheck(signal);
-  const files = [];
-  for (const [fileUri, entry] of entriesByFileUri) {
-    await checkCancellation();
-    if (!(await fileSystem.exists(fileSystem.getDocumentUri(fileUri)))) {
-      files.push({fileUri, entry});
-    }
-  }
-  return files;
-}
-
-/**
- * Unpacks the files that the phone lacks into `stagingDirectory`. Resolves to
- * `{manifest, stagedFiles: [{fileUri, stagedUri, tamperState}]}`.
- */
-async function stagePart(
-  {crypto, fileSystem},
-  {reader, stagingDirectory, onProgress, signal},
-) {
-  const {manifest, entriesByFileUri} = await readTransferPart(reader);
-  const files = await listAbsentFiles(fileSystem, entriesByFileUri, signal);
-  await assertFreeSpace(
-    fileSystem,
-    files.reduce((sum, {entry}) => sum + entry.byteCount, 0),
-  );
-
-  const photosByFileUri = new Map(
-    listPhotos(manifest.projectData).map(photo => [photo.fileUri, photo]),
-  );
-  const checkCancellation = createCancellationCheck(signal);
-  const stagedFiles = [];
-  for (const {fileUri, entry} of files) {
-    await checkCancellation();
-    const bytes = await readZipEntry(reader, entry);
-    const stagedUri = fileSystem.getTemporaryUri(
-      `${stagingDirectory}/${stagedFiles.length}`,
-    );
-    await fileSystem.writeFile(stagedUri, bytes);
-
-    const photo = photosByFileUri.get(fileUri);
-    const tamperState =
-      photo && (await verifyPhotoRecord(bytes, photo, crypto.computeSha256));
-    stagedFiles.push({fileUri, stagedUri, tamperState});
-    onProgress?.({
-      completedCount: stagedFiles.length,
-      totalCount: files.length,
-    });
-  }
-  throwIfAborted(signal);
-  return {manifest, stagedFiles};
-}
+import {stagePart} from './stagePart.js';
 
 function countStagedFiles(stagedFiles) {
   const photoFiles = stagedFiles.filter(file => file.tamperState);
@@ -116,13 +58,10 @@ function countAddedRecords(previous, current) {
 /** Returns the values that differ between the stored project and `backup`. */
 function storeAbsentRecords(backup) {
   return (dispatch, getState) => {
-    const state = getState();
-    assertNoForeignIds(state, backup);
-    const local = selectProjectData(state, backup.project.id);
+    assertNoForeignIds(getState(), backup);
+    const local = selectProjectData(getState(), backup.project.id);
     const merged = local.project ? mergeProjectData(local, backup) : backup;
-    // Other projects share the sketches, and may have newer versions.
-    const sketches = merged.sketches.filter(({id}) => !state.sketches[id]);
-    dispatch(projectDataStored({...merged, sketches}));
+    dispatch(projectDataStored(merged));
     return listValueDifferences(local, backup);
   };
 }
@@ -154,17 +93,13 @@ function updateRestoredPhotos(projectId, stagedFiles) {
  * what was added, and the `differences` of `listValueDifferences`.
  */
 export function restorePart({uri, onProgress, signal}) {
-  return async (dispatch, getState, services) => {
-    const {crypto, fileSystem} = services;
+  return async (dispatch, getState, {crypto, fileSystem}) => {
     const stagingDirectory = `restore/${crypto.createUuid()}`;
     const reader = await fileSystem.openReader(uri);
     try {
-      const {manifest, stagedFiles} = await stagePart(services, {
-        reader,
-        stagingDirectory,
-        onProgress,
-        signal,
-      });
+      const {manifest, stagedFiles} = await dispatch(
+        stagePart({reader, stagingDirectory, onProgress, signal}),
+      );
       const {projectData, transferId, partNumber, partCount} = manifest;
       const projectId = projectData.project.id;
       const previousData = selectProjectData(getState(), projectId);

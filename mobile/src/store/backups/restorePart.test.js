@@ -5,7 +5,10 @@ import {createTestStore} from '../../../../test/helpers/createTestStore.js';
 import {loadStore} from '../../../../test/helpers/loadStore.js';
 import {
   createServicesWithFiles,
+  deletePhotoFile,
   listFileUris,
+  makePhotoFileUnreadable,
+  readPhotoFile,
   simulateLargePhotos,
 } from '../../../../test/helpers/photoFiles.js';
 import {
@@ -14,6 +17,7 @@ import {
   corruptStoredFile,
   editZipFiles,
 } from '../../../../test/helpers/transferPackages.js';
+import {customBlackboardStored} from '../customBlackboards/customBlackboardsSlice.js';
 import {verifyPhotos} from '../photos/verifyPhotos.js';
 import {pointsUpserted} from '../projects/itemsSlice.js';
 import {selectProjectData} from '../projects/projectSelectors.js';
@@ -116,6 +120,19 @@ test('back up, wipe, restore gives an equal project that survives a restart', as
   expect(await readProject({...newPhone, store})).toEqual(project);
 });
 
+test('restores a custom blackboard that the project does not use', async () => {
+  const unusedBlackboard = {...CUSTOM_BLACKBOARD, id: 'custom-2'};
+  oldPhone.store.dispatch(customBlackboardStored(unusedBlackboard));
+  const [bytes] = await backUpProject(oldPhone);
+  const newPhone = await createTestStore();
+
+  await restoreBytes(newPhone, bytes);
+
+  expect(getProjectData(newPhone).customBlackboards).toContainEqual(
+    unusedBlackboard,
+  );
+});
+
 test('restores parts in any order', async () => {
   simulateLargePhotos(oldPhone.services.fileSystem);
   const parts = await backUpProject(oldPhone);
@@ -137,11 +154,13 @@ test('adds nothing when the project is already on the phone', async () => {
   expect(await readProject(oldPhone)).toEqual(project);
 });
 
-test('brings back the file of a photo that is marked missing', async () => {
+test.each([
+  ['a deleted', deletePhotoFile],
+  ['an unreadable', makePhotoFileUnreadable],
+])('repairs %s photo file', async (_, damagePhotoFile) => {
   const [backup] = await backUpProject(oldPhone);
-  const {fileSystem} = oldPhone.services;
   const [photo] = listPhotos(project.projectData);
-  await fileSystem.deleteFile(fileSystem.getDocumentUri(photo.fileUri));
+  await damagePhotoFile(oldPhone.services, photo);
   await oldPhone.store.dispatch(verifyPhotos({photos: [photo]}));
 
   await restoreBytes(oldPhone, backup);
@@ -150,6 +169,16 @@ test('brings back the file of a photo that is marked missing', async () => {
     isFileMissing: false,
     tamperState: 'ok',
   });
+});
+
+test('backs up the other photos when one file is unreadable', async () => {
+  const [photo] = listPhotos(project.projectData);
+  makePhotoFileUnreadable(oldPhone.services, photo);
+
+  const [backup] = await backUpProject(oldPhone);
+
+  const result = await restoreBytes(await createTestStore(), backup);
+  expect(result.addedPhotoCount).toBe(2);
 });
 
 describe('a backup with an edited photo', () => {
@@ -169,6 +198,21 @@ describe('a backup with an edited photo', () => {
 
     expect(listPhotos(getProjectData(newPhone)).at(-1).tamperState).toBe(
       'altered',
+    );
+  });
+
+  test('never replaces a file that could not be read once', async () => {
+    const {services, store} = oldPhone;
+    const photo = listPhotos(project.projectData).at(-1);
+    jest
+      .spyOn(services.fileSystem, 'readBytes')
+      .mockRejectedValueOnce(new Error('EIO'));
+    await store.dispatch(verifyPhotos({photos: [photo]}));
+
+    await restoreBytes(oldPhone, editedBackup);
+
+    expect(await readPhotoFile(services, photo)).toEqual(
+      project.bytesByFileUri.get(photo.fileUri),
     );
   });
 

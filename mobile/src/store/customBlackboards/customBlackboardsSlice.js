@@ -1,7 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 
 import {projectDataStored} from '../projects/projectActions.js';
-import {putRecords} from '../recordTables.js';
+import {putAbsentRecords} from '../recordTables.js';
 
 export const customBlackboardsSlice = createSlice({
   name: 'customBlackboards',
@@ -18,11 +18,7 @@ export const customBlackboardsSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(projectDataStored, (customBlackboards, {payload}) => {
-      // Projects share these boards, so the stored version may be newer than the restored one.
-      putRecords(
-        customBlackboards,
-        payload.customBlackboards.filter(({id}) => !customBlackboards[id]),
-      );
+      putAbsentRecords(customBlackboards, payload.customBlackboards);
     }),
 });
 

@@ -13,6 +13,7 @@ import {formatExportFileName} from '../archives/formatExportFileName.js';
 import {writeArchives} from '../archives/writeArchives.js';
 import {verifyPhotos} from '../photos/verifyPhotos.js';
 import {selectProject} from '../projects/projectSelectors.js';
+import {readDocumentFile} from '../readDocumentFile.js';
 import {renderSketchJpeg} from '../sketches/renderSketchJpeg.js';
 
 /** Records what happened to a photo's file since the check, and stops the export. */
@@ -28,11 +29,12 @@ function rejectChangedPhoto(photo) {
 
 /** Verifies the very bytes that go into the package. */
 function readVerifiedBytes(photo) {
-  return async (dispatch, getState, {crypto, fileSystem}) => {
-    const uri = fileSystem.getDocumentUri(photo.fileUri);
-    const bytes = await fileSystem.readBytes(uri);
-    const state = await verifyPhotoRecord(bytes, photo, crypto.computeSha256);
-    if (state !== 'ok') {
+  return async (dispatch, getState, services) => {
+    const {computeSha256} = services.crypto;
+    const bytes = await readDocumentFile(services, photo.fileUri);
+    const tamperState =
+      bytes && (await verifyPhotoRecord(bytes, photo, computeSha256));
+    if (tamperState !== 'ok') {
       await dispatch(rejectChangedPhoto(photo));
     }
     return bytes;

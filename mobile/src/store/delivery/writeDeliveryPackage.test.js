@@ -7,6 +7,7 @@ import {
   alterPhotoFile,
   buildProjectWithFiles,
   deletePhotoFile,
+  makePhotoFileUnreadable,
   readPhotoFile,
 } from '../../../../test/helpers/photoFiles.js';
 import {writeDeliveryPackage} from './writeDeliveryPackage.js';
@@ -103,6 +104,7 @@ test('gives each medium PHOTO.XML, its DTD and its own photos', async () => {
 test.each([
   ['altered', alterPhotoFile],
   ['deleted', deletePhotoFile],
+  ['made unreadable', makePhotoFileUnreadable],
 ])(
   'stops at a file that was %s after the check',
   async (_, damagePhotoFile) => {

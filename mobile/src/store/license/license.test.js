@@ -61,6 +61,16 @@ test('a phone whose clock is a year ahead keeps a license that was just checked'
   expect(getStatus()).toBe('active');
 });
 
+test('a mistyped key is forgotten once the account has a key', async () => {
+  await store.dispatch(signInAs('unlicensed'));
+  await enterRefusedKey('MISTYPED');
+  await enterKey(ACTIVE_KEY);
+
+  await store.dispatch(signOutUser());
+
+  expect(getStatus()).toBe('none');
+});
+
 describe('a key entered while signed out', () => {
   beforeEach(() => enterKey(ACTIVE_KEY));
 

@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 import {signedIn, signedOut} from '../account/accountSlice.js';
-import {withTimestamp} from '../projects/projectActions.js';
+import {withTimestamp} from '../timestampedActions.js';
 
 // `phone` and `account` are each null or `{key, status, checkedAt, expiresAt}`.
 // They are separate because signing out removes only the account's key.
@@ -20,7 +20,7 @@ function synchronizeClock(state, serverTimestamp, phoneTimestamp) {
 
 function setAccountLicense(state, license) {
   state.account = license;
-  if (state.phone?.key === license.key) {
+  if (state.phone?.key === license.key || state.phone?.status === 'invalid') {
     state.phone = null;
   }
 }

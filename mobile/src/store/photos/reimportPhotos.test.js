@@ -10,6 +10,7 @@ import {
   alterPhotoFile,
   buildProjectWithFiles,
   deletePhotoFile,
+  makePhotoFileUnreadable,
   readPhotoFile,
 } from '../../../../test/helpers/photoFiles.js';
 import {selectProjectData} from '../projects/projectSelectors.js';
@@ -132,6 +133,7 @@ describe('an untouched file', () => {
   test.each([
     ['a missing', deletePhotoFile],
     ['an altered', alterPhotoFile],
+    ['an unreadable', makePhotoFileUnreadable],
   ])('repairs %s photo', async (_, damagePhotoFile) => {
     const {original, originalBytes, services, reimportContent} =
       await setUpStore();

@@ -2,15 +2,16 @@ import {createCancellationCheck, verifyPhotoRecord} from '@sokuten/core';
 
 import {photosUpdated} from '../projects/itemsSlice.js';
 import {selectItem} from '../projects/projectSelectors.js';
+import {readDocumentFile} from '../readDocumentFile.js';
 
-async function checkPhotoFile(photo, {crypto, fileSystem}) {
-  const uri = fileSystem.getDocumentUri(photo.fileUri);
-  if (!(await fileSystem.exists(uri))) {
+async function checkPhotoFile(photo, services) {
+  const bytes = await readDocumentFile(services, photo.fileUri);
+  if (!bytes) {
     return {tamperState: 'unknown', isFileMissing: true};
   }
-  const bytes = await fileSystem.readBytes(uri);
+  const {computeSha256} = services.crypto;
   return {
-    tamperState: await verifyPhotoRecord(bytes, photo, crypto.computeSha256),
+    tamperState: await verifyPhotoRecord(bytes, photo, computeSha256),
     isFileMissing: false,
   };
 }

@@ -10,6 +10,7 @@ import {
   alterPhotoFile,
   buildProjectWithFiles,
   deletePhotoFile,
+  makePhotoFileUnreadable,
   writePhotoFile,
 } from '../../../../test/helpers/photoFiles.js';
 import {verifyPhotos} from './verifyPhotos.js';
@@ -68,6 +69,20 @@ test('records a missing file without calling it altered', async () => {
     isFileMissing: true,
     tamperState: 'unknown',
   });
+});
+
+test('records an unreadable file as missing and checks the rest', async () => {
+  const {photos, services, store, getRecords} = await setUpStore();
+  makePhotoFileUnreadable(services, photos[0]);
+  await alterPhotoFile(services, photos[2]);
+
+  await store.dispatch(verifyPhotos({photos}));
+
+  expect(getRecords()).toMatchObject([
+    {isFileMissing: true},
+    {tamperState: 'ok'},
+    {tamperState: 'altered'},
+  ]);
 });
 
 test('keeps only what it found before a cancellation', async () => {

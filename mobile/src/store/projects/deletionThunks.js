@@ -1,11 +1,11 @@
 import {flushStore} from '../persistence/flushStore.js';
-import {deleteRecoveryFiles} from '../recovery/recoveryFiles.js';
 import {
   itemDeleted,
   projectDeleted,
   workTypeDeleted,
 } from './projectActions.js';
 import {photosDeleted, pointsDeleted} from './itemsSlice.js';
+import {getProjectDirectory} from './projectPaths.js';
 import {
   selectItem,
   selectItems,
@@ -80,8 +80,19 @@ export function deleteWorkType(workTypeId, onProgress) {
   };
 }
 
+/** Keeps a directory that still holds a JPEG: the user confirmed the deletion of recorded photos only. */
+function deleteProjectDirectory(projectId) {
+  return async (dispatch, getState, {fileSystem}) => {
+    const uri = fileSystem.getDocumentUri(getProjectDirectory(projectId));
+    const names = await fileSystem.listNames(uri);
+    if (!names.some(name => name.endsWith('.jpg'))) {
+      await fileSystem.deleteDirectory(uri);
+    }
+  };
+}
+
 export function deleteProject(projectId, onProgress) {
-  return async (dispatch, getState, {fileSystem, persistence}) => {
+  return async (dispatch, getState, {persistence}) => {
     const workTypes = selectWorkTypes(getState(), projectId);
     const items = selectProjectItems(getState(), projectId);
     const photos = items.flatMap(item => item.photos);
@@ -93,8 +104,8 @@ export function deleteProject(projectId, onProgress) {
       }),
     );
     await dispatch(flushStore());
-    await deleteRecoveryFiles(fileSystem, projectId);
-    persistence.recoveryFileContents.delete(projectId);
+    await persistence.recoveryFileQueue.deleteFiles(projectId);
     await dispatch(deletePhotoFiles(photos, onProgress));
+    await dispatch(deleteProjectDirectory(projectId));
   };
 }

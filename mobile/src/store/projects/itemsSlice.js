@@ -2,12 +2,12 @@ import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
 import {groupBy, indexById} from '@sokuten/core';
 
 import {putRecords, removeRecords, reorderRecords} from '../recordTables.js';
+import {withTimestamp} from '../timestampedActions.js';
 import {detachPhotos} from './detachPhotos.js';
 import {
   itemDeleted,
   projectDataStored,
   projectDeleted,
-  withTimestamp,
   workTypeAdded,
   workTypeDeleted,
 } from './projectActions.js';

@@ -1,16 +1,11 @@
 import {createAction} from '@reduxjs/toolkit';
 
-/** Adds the current time as `meta.timestamp`, which keeps reducers pure. */
-export function prepareTimestampedAction(payload) {
-  return {payload, meta: {timestamp: new Date().toISOString()}};
-}
+import {prepareTimestampedAction} from '../timestampedActions.js';
 
-/** Declares a slice reducer whose action carries `meta.timestamp`. */
-export function withTimestamp(reducer) {
-  return {prepare: prepareTimestampedAction, reducer};
-}
-
-/** Adds or replaces each record of `{project, workTypes, items, sketches, customBlackboards}`. */
+/**
+ * Stores each record of `{project, workTypes, items, sketches, customBlackboards}`.
+ * Projects share the last two, so a stored one is kept: it may be the newer.
+ */
 export const projectDataStored = createAction('projects/projectDataStored');
 
 /** Payload: `{projectId, workTypeIds, itemIds}`. Dispatch it through `deleteProject`. */

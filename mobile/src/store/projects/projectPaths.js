@@ -9,3 +9,8 @@ export function getProjectDirectory(projectId) {
 export function getPhotoPath(projectId, photoId) {
   return `${getProjectDirectory(projectId)}/${photoId}.jpg`;
 }
+
+export function getPhotoProjectId(photoPath) {
+  const [, projectId] = photoPath.split('/');
+  return projectId;
+}

@@ -1,10 +1,10 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 
+import {withTimestamp} from '../timestampedActions.js';
 import {
   itemDeleted,
   projectDataStored,
   projectDeleted,
-  withTimestamp,
   workTypeAdded,
   workTypeDeleted,
 } from './projectActions.js';

@@ -1,6 +1,3 @@
-import {projectDataSchema} from '@sokuten/core';
-import {z} from 'zod';
-
 import {getProjectDirectory} from '../projects/projectPaths.js';
 import {writeFileAtomically} from '../writeFileAtomically.js';
 
@@ -9,12 +6,6 @@ import {writeFileAtomically} from '../writeFileAtomically.js';
 
 const RECOVERY_FILE_VERSION = 1;
 const RECOVERY_FILE_NAME = /^recovery-(\d+)\.json$/;
-
-const recoveryFileSchema = z.object({
-  version: z.literal(RECOVERY_FILE_VERSION),
-  savedAt: z.iso.datetime(),
-  projectData: projectDataSchema,
-});
 
 function getRecoveryFileUri(fileSystem, projectId, sequenceNumber) {
   return fileSystem.getDocumentUri(
@@ -58,6 +49,17 @@ export async function writeRecoveryFile(fileSystem, projectData) {
   await deleteFiles(fileSystem, projectId, olderNumbers);
 }
 
+/** The records are the store's own and are not validated: one refused field would cost the whole project. */
+function parseRecoveryFile(text) {
+  const {version, savedAt, projectData} = JSON.parse(text);
+  if (version !== RECOVERY_FILE_VERSION) {
+    throw new Error(
+      `Recovery file version is ${version}; expected ${RECOVERY_FILE_VERSION}`,
+    );
+  }
+  return {savedAt, projectData};
+}
+
 /** Resolves to `{savedAt, projectData}` from the newest valid file, or null. */
 export async function readRecoveryFile({fileSystem, crashReporter}, projectId) {
   for (const sequenceNumber of await listSequenceNumbers(
@@ -68,7 +70,7 @@ export async function readRecoveryFile({fileSystem, crashReporter}, projectId) {
       const text = await fileSystem.readText(
         getRecoveryFileUri(fileSystem, projectId, sequenceNumber),
       );
-      return recoveryFileSchema.parse(JSON.parse(text));
+      return parseRecoveryFile(text);
     } catch (error) {
       crashReporter.recordError(error);
     }

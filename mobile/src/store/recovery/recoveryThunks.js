@@ -1,8 +1,4 @@
-import {REHYDRATE} from 'redux-persist';
-
 import {flushStore} from '../persistence/flushStore.js';
-import {removeDuplicatePhotos} from '../persistence/movedPhotos.js';
-import {PERSIST_KEY} from '../persistence/storedValues.js';
 import {projectDataStored} from '../projects/projectActions.js';
 import {
   getProjectDirectory,
@@ -13,38 +9,17 @@ import {
   selectProjectData,
   selectProjectItems,
 } from '../projects/projectSelectors.js';
-import {readRecoveryFile, writeRecoveryFile} from './recoveryFiles.js';
-
-const RECORD_TABLE_NAMES = [
-  'projects',
-  'workTypes',
-  'items',
-  'sketches',
-  'customBlackboards',
-];
+import {readRecoveryFile} from './recoveryFiles.js';
 
 /** Rewrites the recovery file of each of `projectIds` that changed. A failure keeps the older file. */
 export function updateRecoveryFiles(projectIds) {
-  return async (
-    dispatch,
-    getState,
-    {crashReporter, fileSystem, persistence},
-  ) => {
-    const {recoveryFileContents} = persistence;
+  return async (dispatch, getState, {crashReporter, persistence}) => {
     for (const projectId of projectIds) {
       const projectData = selectProjectData(getState(), projectId);
-      if (
-        !projectData.project ||
-        recoveryFileContents.get(projectId) === projectData
-      ) {
-        continue;
-      }
-      recoveryFileContents.set(projectId, projectData);
-      try {
-        await writeRecoveryFile(fileSystem, projectData);
-      } catch (error) {
-        recoveryFileContents.delete(projectId);
-        crashReporter.recordError(error);
+      if (projectData.project) {
+        await persistence.recoveryFileQueue
+          .writeFile(projectData)
+          .catch(error => crashReporter.recordError(error));
       }
     }
   };
@@ -63,11 +38,6 @@ export function listRecoverableProjects() {
     );
     return recoveryFiles.filter(Boolean);
   };
-}
-
-function storeRecoveredProject(projectData) {
-  const project = {...projectData.project, isRecovered: true};
-  return projectDataStored({...projectData, project});
 }
 
 /** Resolves to the paths of the photos that were saved after a recovered project's recovery file. */
@@ -99,27 +69,10 @@ export function recoverProject(projectId) {
     }
     const recoveryFile = await readRecoveryFile(services, projectId);
     if (recoveryFile) {
-      dispatch(storeRecoveredProject(recoveryFile.projectData));
+      const {projectData} = recoveryFile;
+      const project = {...projectData.project, isRecovered: true};
+      dispatch(projectDataStored({...projectData, project}));
       await dispatch(flushStore());
     }
-  };
-}
-
-/**
- * Starts the app after a failed read. Records that were readable are kept,
- * since they are at least as new; the recovery files supply the others.
- */
-export function rebuildStore() {
-  return async (dispatch, getState, {persistence}) => {
-    for (const {projectData} of await dispatch(listRecoverableProjects())) {
-      dispatch(storeRecoveredProject(projectData));
-    }
-    const state = {...persistence.getReadableState()};
-    for (const name of RECORD_TABLE_NAMES) {
-      state[name] = {...getState()[name], ...state[name]};
-    }
-    state.items = removeDuplicatePhotos(state.items);
-    dispatch({type: REHYDRATE, key: PERSIST_KEY, payload: state});
-    await dispatch(flushStore());
   };
 }

@@ -10,13 +10,13 @@ async function embedImage(fileSystem, graphic) {
 
 /** Resolves to the graphics of the sketches of `items` by sketch id. Images are data URIs, as the printer needs. */
 export function loadPrintableSketches(items) {
-  return async (dispatch, getState, {fileSystem}) => {
+  return async (dispatch, getState, services) => {
     const {sketches} = getState();
     const graphics = {};
     for (const sketchId of new Set(items.map(item => item.sketchId))) {
-      const graphic = await loadSketchGraphic(fileSystem, sketches[sketchId]);
+      const graphic = await loadSketchGraphic(services, sketches[sketchId]);
       if (graphic) {
-        graphics[sketchId] = await embedImage(fileSystem, graphic);
+        graphics[sketchId] = await embedImage(services.fileSystem, graphic);
       }
     }
     return graphics;

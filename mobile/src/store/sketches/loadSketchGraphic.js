@@ -1,18 +1,24 @@
+import {decodeUtf8} from '@sokuten/core';
+
+import {readDocumentFile} from '../readDocumentFile.js';
+
 /**
  * Resolves to `{drawing}` for a built-in sketch, `{uri, widthPx, heightPx}` for
- * the user's own, and null when `sketch` or its file is missing.
+ * the user's own, and null without a `sketch` or a readable file.
  */
-export async function loadSketchGraphic(fileSystem, sketch) {
-  if (!sketch) {
+export async function loadSketchGraphic(services, sketch) {
+  const bytes = sketch && (await readDocumentFile(services, sketch.imageUri));
+  if (!bytes) {
     return null;
   }
-  const uri = fileSystem.getDocumentUri(sketch.imageUri);
-  if (!(await fileSystem.exists(uri))) {
+  if (sketch.source !== 'builtin') {
+    const uri = services.fileSystem.getDocumentUri(sketch.imageUri);
+    return {uri, widthPx: sketch.widthPx, heightPx: sketch.heightPx};
+  }
+  try {
+    return {drawing: JSON.parse(decodeUtf8(bytes)).drawing};
+  } catch (error) {
+    services.crashReporter.recordError(error);
     return null;
   }
-  if (sketch.source === 'builtin') {
-    const {drawing} = JSON.parse(await fileSystem.readText(uri));
-    return {drawing};
-  }
-  return {uri, widthPx: sketch.widthPx, heightPx: sketch.heightPx};
 }

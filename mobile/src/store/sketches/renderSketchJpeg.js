@@ -8,7 +8,7 @@ const DRAWING_WIDTH_PX = 800;
 export function renderSketchJpeg(sketch) {
   return async (dispatch, getState, services) => {
     const {blackboardFont, fileSystem, photoCompositor} = services;
-    const graphic = await loadSketchGraphic(fileSystem, sketch);
+    const graphic = await loadSketchGraphic(services, sketch);
     if (!graphic) {
       return null;
     }

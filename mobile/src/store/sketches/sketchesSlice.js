@@ -1,7 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 
 import {projectDataStored} from '../projects/projectActions.js';
-import {putRecords} from '../recordTables.js';
+import {putAbsentRecords} from '../recordTables.js';
 
 export const sketchesSlice = createSlice({
   name: 'sketches',
@@ -22,7 +22,7 @@ export const sketchesSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(projectDataStored, (sketches, {payload}) => {
-      putRecords(sketches, payload.sketches);
+      putAbsentRecords(sketches, payload.sketches);
     }),
 });
 
