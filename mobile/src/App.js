@@ -2,6 +2,7 @@ import {NotoSansJP_400Regular} from '@expo-google-fonts/noto-sans-jp/400Regular'
 import {NotoSansJP_700Bold} from '@expo-google-fonts/noto-sans-jp/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import {useFonts} from 'expo-font';
+import {NavigationBar} from 'expo-navigation-bar';
 import {StatusBar} from 'expo-status-bar';
 import {useEffect, useMemo} from 'react';
 import {I18nextProvider} from 'react-i18next';
@@ -54,10 +55,12 @@ function AppContent({navigationRef}) {
   if (!isReady) {
     return null;
   }
+  const systemBarStyle = THEMES[themeName].isDark ? 'light' : 'dark';
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider name={themeName}>
-        <StatusBar style={THEMES[themeName].isDark ? 'light' : 'dark'} />
+        <StatusBar style={systemBarStyle} />
+        <NavigationBar style={systemBarStyle} />
         <ErrorBoundary>
           <DialogProvider>
             {isStoreLoaded ? (

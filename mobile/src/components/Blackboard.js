@@ -39,6 +39,8 @@ export const Blackboard = memo(function Blackboard({displayList, width}) {
       aria-hidden
       width={width}
       height={(width * displayList.height) / displayList.width}
+      // Native Svg truncates its size to whole points, which would otherwise shrink a thin layer on both axes.
+      preserveAspectRatio="none"
       viewBox={`0 0 ${displayList.width} ${displayList.height}`}>
       {displayList.nodes.map(renderNode)}
     </Svg>

@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme/index.js';
 
 /** Lays buttons side by side, and stacks them when their titles do not fit. */
-export function ButtonRow({children, style}) {
+export function ButtonRow({children}) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {Children.map(
         children,
         child => child && <View style={styles.cell}>{child}</View>,

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {useServices} from '../hooks/useServices.js';
 import {SPACING} from '../theme/index.js';
+import {Button} from './Button.js';
 import {IconButton} from './IconButton.js';
 import {Screen} from './Screen.js';
 import {StateView} from './StateView.js';
@@ -16,7 +17,10 @@ export function CameraProblem({session, onClose}) {
     failed: {title: t('retry'), onPress: session.restart},
   };
   return (
-    <Screen isScrollable contentStyle={styles.content}>
+    <Screen
+      isScrollable
+      contentStyle={styles.content}
+      footer={<Button {...actions[session.problem]} />}>
       <IconButton
         isFilled
         icon="close"
@@ -28,7 +32,6 @@ export function CameraProblem({session, onClose}) {
         tone={session.problem === 'denied' ? 'info' : 'warning'}
         title={t(`problems.${session.problem}.title`)}
         message={t(`problems.${session.problem}.message`)}
-        action={actions[session.problem]}
       />
     </Screen>
   );

@@ -12,7 +12,6 @@ export function ChipGroup({
   options,
   value,
   isScrollable = false,
-  isDisabled = false,
   style,
   onChange,
 }) {
@@ -23,7 +22,6 @@ export function ChipGroup({
       title={option.title}
       aria-checked={option.value === value}
       isSelected={option.value === value}
-      isDisabled={isDisabled && option.value !== value}
       onPress={() => onChange(option.value)}
     />
   ));

@@ -10,7 +10,6 @@ import {Text} from './Text.js';
 /** A form field for a decimal string or null, typed on the app's keypad. `prefix` is a sign such as ±. */
 export function DecimalField({
   label,
-  hint,
   error,
   prefix,
   unit,
@@ -26,7 +25,7 @@ export function DecimalField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} error={error} style={style}>
       <InputBox
         label={label}
         aria-valuetext={formatValue(value)}

@@ -4,8 +4,8 @@ import {createStyles, RADII, SIZES, SPACING} from '../theme/index.js';
 import {Overlay} from './Overlay.js';
 import {Text} from './Text.js';
 
-/** A centred dialog, open while mounted. */
-export function Dialog({title, message, onClose, children}) {
+/** A centred dialog, open while mounted. `footer` holds the buttons, and stays in view while the rest scrolls. */
+export function Dialog({title, message, footer, onClose, children}) {
   const styles = useStyles();
   return (
     <Overlay style={styles.overlay} onClose={onClose}>
@@ -21,6 +21,7 @@ export function Dialog({title, message, onClose, children}) {
           {Boolean(message) && <Text color="textSecondary">{message}</Text>}
           {children}
         </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -36,10 +37,13 @@ const useStyles = createStyles(colors => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: SIZES.maxDialogWidth,
+    gap: SPACING.lg,
+    paddingVertical: SPACING.xl,
     borderRadius: RADII.sheet,
     borderWidth: SIZES.border,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: {gap: SPACING.lg, padding: SPACING.xl},
+  content: {gap: SPACING.lg, paddingHorizontal: SPACING.xl},
+  footer: {paddingHorizontal: SPACING.xl},
 }));

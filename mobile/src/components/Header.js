@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: SPACING.xs,
   },
-  titles: {flex: 1},
+  titles: {flex: 1, paddingBottom: SPACING.xs},
   action: {width: SIZES.touchTarget},
 });

@@ -10,10 +10,9 @@ import {Sheet} from './Sheet.js';
 
 /**
  * Edits one decimal string in a sheet, open while mounted. However the sheet is
- * closed, `onDone` receives the typed value, or null. `renderReadout(draft)`
- * replaces the plain readout.
+ * closed, `onDone` receives the typed value, or null.
  */
-export function KeypadSheet({title, unit, value, renderReadout, onDone}) {
+export function KeypadSheet({title, unit, value, onDone}) {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
   const [draft, pressKey] = useReducer(applyKey, value, createDraft);
@@ -22,11 +21,7 @@ export function KeypadSheet({title, unit, value, renderReadout, onDone}) {
   return (
     <Sheet title={title} onClose={finishEditing}>
       <DraftError draft={draft} />
-      {renderReadout ? (
-        renderReadout(draft)
-      ) : (
-        <DraftValue draft={draft} unit={unit} maxWidth={width / 2} />
-      )}
+      <DraftValue draft={draft} unit={unit} maxWidth={width / 2} />
       <Keypad
         primaryAction={{
           title: t('done'),

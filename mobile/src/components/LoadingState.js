@@ -4,14 +4,14 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {SPACING, useTheme} from '../theme/index.js';
 import {Text} from './Text.js';
 
-export function LoadingState({message}) {
+export function LoadingState() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
     <View style={styles.container}>
       <ActivityIndicator size="large" color={colors.accent} />
       <Text color="textMuted" align="center">
-        {message ?? t('loading')}
+        {t('loading')}
       </Text>
     </View>
   );

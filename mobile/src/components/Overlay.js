@@ -29,7 +29,7 @@ function OverlayContent({style, onClose, children}) {
     transform: [{translateY: (1 - progress.get()) * ENTRY_OFFSET}],
   }));
 
-  useOverlayRegistration();
+  const {isCovered} = useOverlayRegistration();
   useBackButton(() => onClose?.());
   useEffect(() => {
     // withTiming jumps to the end when the system asks for reduced motion.
@@ -37,7 +37,9 @@ function OverlayContent({style, onClose, children}) {
   }, [progress]);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]}>
+    <Animated.View
+      aria-hidden={isCovered}
+      style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Animated.View style={[styles.fill, style, slideStyle]}>
           <Pressable

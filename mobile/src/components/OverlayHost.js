@@ -1,8 +1,8 @@
 import {PortalProvider} from '@gorhom/portal';
-import {createContext, useContext, useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useId, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-const OverlayCountContext = createContext(null);
+const OverlayStackContext = createContext(null);
 
 /**
  * Draws sheets and dialogs above `children`, and hides `children` from screen
@@ -10,27 +10,30 @@ const OverlayCountContext = createContext(null);
  * gestures on Android, and on iOS cannot open while another one closes.
  */
 export function OverlayHost({children}) {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState([]);
   return (
-    <OverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={{overlayIds, setOverlayIds}}>
       <PortalProvider>
         <View
           collapsable={false}
-          aria-hidden={overlayCount > 0}
+          aria-hidden={overlayIds.length > 0}
           style={styles.content}>
           {children}
         </View>
       </PortalProvider>
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
 }
 
+/** Registers an overlay while it is mounted. `isCovered` is true while a later one is open. */
 export function useOverlayRegistration() {
-  const setOverlayCount = useContext(OverlayCountContext);
+  const id = useId();
+  const {overlayIds, setOverlayIds} = useContext(OverlayStackContext);
   useEffect(() => {
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds(ids => [...ids, id]);
+    return () => setOverlayIds(ids => ids.filter(otherId => otherId !== id));
+  }, [id, setOverlayIds]);
+  return {isCovered: overlayIds.slice(0, -1).includes(id)};
 }
 
 const styles = StyleSheet.create({content: {flex: 1}});

@@ -5,7 +5,7 @@ import {createStyles, RADII, useTheme} from '../theme/index.js';
 const BAR_HEIGHT = 6;
 
 /** `segments` is a list of `{count, color}`, drawn in order as parts of `totalCount`. */
-export function ProgressBar({segments, totalCount, label, style}) {
+export function ProgressBar({segments, totalCount, label}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const completedCount = segments.reduce(
@@ -20,7 +20,7 @@ export function ProgressBar({segments, totalCount, label, style}) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(toPercent(completedCount))}
-      style={[styles.track, style]}>
+      style={styles.track}>
       {segments.map(({count, color}) => (
         <View
           key={color}

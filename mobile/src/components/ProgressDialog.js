@@ -21,7 +21,14 @@ export function ProgressDialog({
   // The system suspends the app, and with it the work, when the screen locks.
   useKeepAwake();
   return (
-    <Dialog title={title} message={message}>
+    <Dialog
+      title={title}
+      message={message}
+      footer={
+        onCancel && (
+          <Button variant="secondary" title={t('cancel')} onPress={onCancel} />
+        )
+      }>
       {progress ? (
         <>
           <ProgressBar
@@ -35,9 +42,6 @@ export function ProgressDialog({
         </>
       ) : (
         <ActivityIndicator size="large" color={colors.accent} />
-      )}
-      {onCancel && (
-        <Button variant="secondary" title={t('cancel')} onPress={onCancel} />
       )}
     </Dialog>
   );

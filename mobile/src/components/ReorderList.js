@@ -33,6 +33,7 @@ function ReorderRow({row, index, rowCount, onMove}) {
   return (
     <View style={styles.row}>
       <Pressable
+        role="listitem"
         delayLongPress={LONG_PRESS_DURATION_MS}
         style={styles.handle}
         onLongPress={handleLongPress}>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from './IconButton.js';
 import {TextField} from './TextField.js';
 
-export function SearchField({label, value, style, onChangeText}) {
+export function SearchField({label, value, onChangeText}) {
   const {t} = useTranslation();
   return (
     <TextField
@@ -13,7 +13,6 @@ export function SearchField({label, value, style, onChangeText}) {
       value={value}
       autoCapitalize="none"
       returnKeyType="search"
-      style={style}
       trailing={
         value !== '' && (
           <IconButton

@@ -7,8 +7,16 @@ import {Touchable} from './Touchable.js';
 /**
  * A tracked capital heading with optional link `actions`, a list of
  * `{title, label, onPress}`. `unit` follows the title and keeps its case.
+ * Set `isCaseKept` for a title that the user typed, which may hold units.
  */
-export function SectionLabel({title, unit, actions = [], trailing, style}) {
+export function SectionLabel({
+  title,
+  unit,
+  isCaseKept = false,
+  actions = [],
+  trailing,
+  style,
+}) {
   return (
     <View style={[styles.row, style]}>
       <Text
@@ -17,14 +25,14 @@ export function SectionLabel({title, unit, actions = [], trailing, style}) {
         size="caption"
         color="textMuted"
         numberOfLines={2}
-        style={styles.title}>
+        style={[styles.title, isCaseKept && styles.originalCase]}>
         {title}
         {Boolean(unit) && (
           <Text
             isBold
             size="caption"
             color="textMuted"
-            style={styles.unit}>{` (${unit})`}</Text>
+            style={styles.originalCase}>{` (${unit})`}</Text>
         )}
       </Text>
       {actions.map(action => (
@@ -52,7 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   title: {flex: 1, letterSpacing: 1, textTransform: 'uppercase'},
-  unit: {textTransform: 'none'},
+  originalCase: {textTransform: 'none'},
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

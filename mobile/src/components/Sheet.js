@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsShortScreen} from '../hooks/useIsShortScreen.js';
 import {createStyles, RADII, SIZES, SPACING} from '../theme/index.js';
 import {IconButton} from './IconButton.js';
 import {Overlay} from './Overlay.js';
+import {SheetScrollView} from './SheetScrollView.js';
 import {Text} from './Text.js';
 
 const MAX_SHEET_WIDTH = 560;
@@ -25,6 +27,7 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   return (
     <Overlay
       style={[styles.overlay, {paddingTop: insets.top + SPACING.sm}]}
@@ -36,7 +39,7 @@ export function Sheet({
         style={[styles.sheet, {paddingBottom: insets.bottom + SPACING.md}]}
         onAccessibilityEscape={onClose}>
         <View style={styles.header}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, !isShortScreen && styles.paddedTitles]}>
             <Text role="heading" isBold size="large" numberOfLines={2}>
               {title}
             </Text>
@@ -54,12 +57,9 @@ export function Sheet({
           />
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.body}
-            contentContainerStyle={styles.content}>
+          <SheetScrollView style={styles.body} contentStyle={styles.content}>
             {children}
-          </ScrollView>
+          </SheetScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
@@ -89,6 +89,7 @@ const useStyles = createStyles(colors => ({
     paddingLeft: SPACING.lg,
   },
   titles: {flex: 1},
+  paddedTitles: {paddingVertical: SPACING.sm},
   body: {flexGrow: 0, flexShrink: 1},
   content: {gap: SPACING.md, paddingHorizontal: SPACING.lg},
   footer: {

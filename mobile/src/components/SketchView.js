@@ -7,11 +7,11 @@ import {Icon} from './Icon.js';
 import {SketchDrawing} from './SketchDrawing.js';
 
 /** A 4:3 tile with a stored sketch, or a placeholder icon when `sketchId` is null. */
-export function SketchView({sketchId, width, style}) {
+export function SketchView({sketchId, width}) {
   const styles = useStyles();
   const graphic = useSketchGraphic(sketchId);
   return (
-    <View style={[styles.tile, {width}, style]}>
+    <View style={[styles.tile, {width}]}>
       {graphic?.drawing && (
         <SketchDrawing drawing={graphic.drawing} color="textSecondary" />
       )}

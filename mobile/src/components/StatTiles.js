@@ -1,13 +1,23 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
-import {createStyles, RADII, SPACING} from '../theme/index.js';
+import {createStyles, RADII, SIZES, SPACING} from '../theme/index.js';
+import {estimateTextWidth} from './fitTextSize.js';
 import {Text} from './Text.js';
 import {Touchable} from './Touchable.js';
 
 // Characters of all values in a row that fit at the title size on the narrowest phone.
 const MAX_TITLE_SIZE_CHARACTER_COUNT = 18;
 
-function StatTile({value, title, note, color, valueSize, label, onPress}) {
+function StatTile({
+  value,
+  title,
+  note,
+  color,
+  valueSize,
+  label,
+  style,
+  onPress,
+}) {
   const styles = useStyles();
   const content = (
     <>
@@ -28,19 +38,34 @@ function StatTile({value, title, note, color, valueSize, label, onPress}) {
 
   if (onPress) {
     return (
-      <Touchable label={tileLabel} style={styles.tile} onPress={onPress}>
+      <Touchable
+        label={tileLabel}
+        style={[styles.tile, style]}
+        onPress={onPress}>
         {content}
       </Touchable>
     );
   }
   return (
-    <View accessible aria-label={tileLabel} style={styles.tile}>
+    <View accessible aria-label={tileLabel} style={[styles.tile, style]}>
       {content}
     </View>
   );
 }
 
-/** `tiles` is a list of `{value, title, note, color, label, onPress}`. Tiles wrap rather than cut a number. */
+/** The width below which a tile's number, or a word of its title, would break. */
+function estimateMinimumWidth({value, title}, valueSize) {
+  const wordWidths = title
+    .split(' ')
+    .map(word => estimateTextWidth(word, 'caption'));
+  const valueWidth = estimateTextWidth(String(value), valueSize);
+  return Math.max(valueWidth, ...wordWidths) + 2 * SPACING.xs;
+}
+
+/**
+ * A row across the screen of `tiles`, a list of `{value, title, note, color, label, onPress}`.
+ * They are equally wide unless that would break a number or a word.
+ */
 export function StatTiles({tiles, style}) {
   const styles = useStyles();
   const longestValueLength = Math.max(
@@ -50,10 +75,21 @@ export function StatTiles({tiles, style}) {
     longestValueLength * tiles.length > MAX_TITLE_SIZE_CHARACTER_COUNT
       ? 'large'
       : 'title';
+  const width = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
+  const spacingWidth = 2 * SPACING.lg + (tiles.length - 1) * SPACING.sm;
+  const equalWidth = (width - spacingWidth) / tiles.length;
+  const fitsEqualWidth = tiles.every(
+    tile => estimateMinimumWidth(tile, valueSize) <= equalWidth,
+  );
   return (
     <View style={[styles.row, style]}>
       {tiles.map(tile => (
-        <StatTile key={tile.title} valueSize={valueSize} {...tile} />
+        <StatTile
+          key={tile.title}
+          valueSize={valueSize}
+          style={fitsEqualWidth && styles.equalTile}
+          {...tile}
+        />
       ))}
     </View>
   );
@@ -70,4 +106,5 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceRaised,
   },
+  equalTile: {flexBasis: 0},
 }));

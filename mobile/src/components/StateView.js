@@ -1,13 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
 import {SIZES, SPACING} from '../theme/index.js';
-import {Button} from './Button.js';
 import {IconCircle} from './IconCircle.js';
 import {Text} from './Text.js';
 
 /**
  * An empty, locked, denied, failed or successful state that fills its parent.
- * It shows `illustration` or else `icon`. `action` is the props of a Button.
+ * It shows `illustration` or else `icon`.
  */
 export function StateView({
   illustration,
@@ -15,7 +14,6 @@ export function StateView({
   tone = 'info',
   title,
   message,
-  action,
   children,
 }) {
   return (
@@ -23,7 +21,12 @@ export function StateView({
       <View style={styles.picture}>
         {illustration ?? <IconCircle isLarge icon={icon} tone={tone} />}
       </View>
-      <Text role="heading" isBold size="title" align="center">
+      <Text
+        role="heading"
+        isBold
+        size="title"
+        align="center"
+        maxFontSizeMultiplier={1}>
         {title}
       </Text>
       {Boolean(message) && (
@@ -31,7 +34,6 @@ export function StateView({
           {message}
         </Text>
       )}
-      {action && <Button style={styles.action} {...action} />}
       {children}
     </View>
   );
@@ -48,5 +50,4 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   picture: {alignItems: 'center', marginBottom: SPACING.md},
-  action: {marginTop: SPACING.md},
 });

@@ -1,6 +1,12 @@
 import {StyleSheet, Text as NativeText} from 'react-native';
 
-import {FONTS, MAX_FONT_SCALE, TEXT_SIZES, useTheme} from '../theme/index.js';
+import {
+  FONTS,
+  MAX_FONT_SCALE,
+  TEXT_SIZES,
+  useFontScale,
+  useTheme,
+} from '../theme/index.js';
 
 /** `size` names an entry of TEXT_SIZES and `color` a theme colour. */
 export function Text({
@@ -8,16 +14,23 @@ export function Text({
   color = 'text',
   isBold = false,
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }) {
   const {colors} = useTheme();
+  const scale = Math.min(useFontScale(), maxFontSizeMultiplier);
+  const {fontSize, lineHeight} = TEXT_SIZES[size];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Android's own scaling limits the font size but not the line height.
+      allowFontScaling={false}
+      accessibilityLiveRegion={liveRegion}
+      lineBreakStrategyIOS="standard"
       style={[
         isBold ? styles.bold : styles.regular,
-        TEXT_SIZES[size],
+        {fontSize: fontSize * scale, lineHeight: lineHeight * scale},
         {color: colors[color], textAlign: align},
         style,
       ]}

@@ -6,7 +6,6 @@ import {
   FONTS,
   MAX_FONT_SCALE,
   SIZES,
-  SPACING,
   TEXT_SIZES,
   useTheme,
 } from '../theme/index.js';
@@ -26,19 +25,12 @@ export function TextField({
   icon,
   trailing,
   style,
-  inputStyle,
-  onFocus,
   onBlur,
   ...inputProps
 }) {
   const styles = useStyles();
   const {colors, isDark} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -63,12 +55,8 @@ export function TextField({
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multilineInput,
-            inputStyle,
-          ]}
-          onFocus={handleFocus}
+          style={styles.input}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           {...inputProps}
         />
@@ -90,5 +78,4 @@ const useStyles = createStyles(colors => ({
     fontSize: TEXT_SIZES.large.fontSize,
     includeFontPadding: false,
   },
-  multilineInput: {paddingVertical: SPACING.md, textAlignVertical: 'top'},
 }));

@@ -10,7 +10,7 @@ import {Notice} from './Notice.js';
 const DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
-/** Shows a Notice at the top for a few seconds: longer for a failure or when it has an `action`. */
+/** Shows a Notice below the header for a few seconds: longer for a failure or when it has an `action`. */
 export function showToast({tone = 'info', title, message, action}) {
   Toast.show({
     type: 'notice',
@@ -30,7 +30,7 @@ function ToastCard({action, ...noticeProps}) {
     action.onPress();
   }
 
-  // A toast without an action lets taps through to the header beneath it.
+  // A toast without an action lets taps through to the screen beneath it.
   return (
     <View style={[styles.card, !action && styles.transparentToTouch]}>
       <Notice
@@ -63,7 +63,7 @@ export function ToastHost() {
       type="notice"
       config={TOAST_CONFIG}
       swipeable={false}
-      topOffset={insets.top + SPACING.xs}
+      topOffset={insets.top + SIZES.row}
     />
   );
 }

@@ -4,7 +4,7 @@ export const DialogContext = createContext(null);
 
 /**
  * Returns two functions:
- * - `confirm({title, message, confirmTitle, cancelTitle, isDestructive})` resolves to a boolean.
+ * - `confirm(options)` takes the props of ConfirmationDialog and resolves to a boolean.
  * - `showMenu({title, subtitle, actions})` lists `{icon, title, subtitle, isDestructive, isDisabled, onPress}`
  *   and skips falsy entries.
  */

@@ -1,4 +1,3 @@
-import {AppError} from '@sokuten/core';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 

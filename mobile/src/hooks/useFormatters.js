@@ -5,14 +5,21 @@ import {useTranslation} from 'react-i18next';
 const BYTES_PER_UNIT = 1000;
 const BYTE_UNITS = ['KB', 'MB', 'GB'];
 
+function roundToTenth(number) {
+  return Number(number.toFixed(1));
+}
+
 function formatByteCount(byteCount) {
   let size = byteCount / BYTES_PER_UNIT;
   let unitIndex = 0;
-  while (size >= BYTES_PER_UNIT && unitIndex < BYTE_UNITS.length - 1) {
+  while (
+    roundToTenth(size) >= BYTES_PER_UNIT &&
+    unitIndex < BYTE_UNITS.length - 1
+  ) {
     size /= BYTES_PER_UNIT;
     unitIndex += 1;
   }
-  return `${Number(size.toFixed(1))} ${BYTE_UNITS[unitIndex]}`;
+  return `${roundToTenth(size)} ${BYTE_UNITS[unitIndex]}`;
 }
 
 /** Formatters for dates, in the app's language and the phone's time zone, and for file sizes. */

@@ -1,8 +1,8 @@
-import {useWindowDimensions} from 'react-native';
+import {useSafeAreaHeight} from './useSafeAreaHeight.js';
 
 // Below this height, a keypad or a tall footer leaves a list fewer than three rows.
 const MIN_REGULAR_HEIGHT = 640;
 
 export function useIsShortScreen() {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  return useSafeAreaHeight() < MIN_REGULAR_HEIGHT;
 }

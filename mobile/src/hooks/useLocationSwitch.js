@@ -12,8 +12,9 @@ import {useTask} from './useTask.js';
 /**
  * Returns `{isOn, onChange}` for the location setting. The switch is on while
  * the permission prompt shows, and reverts with a message after a refusal.
+ * With `hasUnavailableNotice` the caller itself says when location services are off.
  */
-export function useLocationSwitch() {
+export function useLocationSwitch({hasUnavailableNotice = false} = {}) {
   const {t} = useTranslation('camera');
   const dispatch = useDispatch();
   const {device, location} = useServices();
@@ -35,7 +36,7 @@ export function useLocationSwitch() {
           onPress: () => device.openSettings(),
         },
       });
-    } else if (!(await location.isServiceEnabled())) {
+    } else if (!hasUnavailableNotice && !(await location.isServiceEnabled())) {
       showToast({
         tone: 'warning',
         title: t('location.unavailable.title'),

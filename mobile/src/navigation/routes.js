@@ -13,18 +13,18 @@ import {sketchRoutes} from '../features/sketches/routes.js';
 import {renderWithFocusedStore} from './FocusedStoreProvider.js';
 import {ProjectTabs} from './ProjectTabs.js';
 
+function withFocusedStore(route) {
+  return {...route, layout: renderWithFocusedStore};
+}
+
 /** The root stack's screens, each as `{name, component, options}`. */
 export const ROUTES = [
-  {
-    name: 'ProjectList',
-    component: ProjectListScreen,
-    layout: renderWithFocusedStore,
-  },
+  withFocusedStore({name: 'ProjectList', component: ProjectListScreen}),
   {name: 'Project', component: ProjectTabs},
   ...accountRoutes,
   ...blackboardRoutes,
   ...cameraRoutes,
-  ...deliveryRoutes,
+  ...deliveryRoutes.map(withFocusedStore),
   ...exportRoutes,
   ...ledgerRoutes,
   ...measurementRoutes,

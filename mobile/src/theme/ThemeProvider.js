@@ -1,17 +1,28 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {THEMES} from './themes.js';
 
 const ThemeContext = createContext(THEMES.navy);
+const FontScaleContext = createContext(1);
 
 /** `name` is 'navy' or 'daylight'. Nest one to fix a screen's theme. */
 export function ThemeProvider({name, children}) {
-  return <ThemeContext value={THEMES[name]}>{children}</ThemeContext>;
+  const {fontScale} = useWindowDimensions();
+  return (
+    <ThemeContext value={THEMES[name]}>
+      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+    </ThemeContext>
+  );
 }
 
 export function useTheme() {
   return useContext(ThemeContext);
+}
+
+/** The system's text size, without a Dimensions listener for each text. */
+export function useFontScale() {
+  return useContext(FontScaleContext);
 }
 
 /** Returns a hook for the style sheet that `buildStyles(colors)` describes. Each theme's is built once. */

@@ -1,3 +1,8 @@
-export {createStyles, ThemeProvider, useTheme} from './ThemeProvider.js';
+export {
+  createStyles,
+  ThemeProvider,
+  useFontScale,
+  useTheme,
+} from './ThemeProvider.js';
 export {THEMES, TONES} from './themes.js';
 export * from './tokens.js';

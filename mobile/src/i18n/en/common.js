@@ -42,7 +42,7 @@ export default {
   },
   errors: {
     unexpected:
-      'That did not work. Check the free space on the phone and try again.',
+      'Something went wrong. Try again, and check the phone’s free space.',
     storageWriteFailed:
       'Could not save. Free some space on the phone and try again.',
     pointLimitExceeded:
