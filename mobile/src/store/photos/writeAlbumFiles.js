@@ -73,9 +73,6 @@ function printVolumes({
     const totalCount = allEntries.length;
     const fileCount = countAlbumFiles(totalCount);
     await assertFreeSpace(fileSystem, totalCount * ESTIMATED_BYTES_PER_PHOTO);
-    const sketchGraphics = await dispatch(
-      loadPrintableSketches(selectItems(getState(), workType.id)),
-    );
 
     async function loadEntries(startIndex) {
       const entries = [];
@@ -94,6 +91,9 @@ function printVolumes({
     for (let fileIndex = 0; fileIndex < fileCount; fileIndex += 1) {
       const startIndex = fileIndex * PHOTOS_PER_ALBUM_FILE;
       const entries = await loadEntries(startIndex);
+      const sketchGraphics = await dispatch(
+        loadPrintableSketches(entries.map(entry => entry.item)),
+      );
       const volume =
         fileCount > 1 ? {number: fileIndex + 1, count: fileCount} : null;
       const html = renderPhotoAlbum({

@@ -72,6 +72,16 @@ test('deletes the photos and the recovery file of a project', async () => {
   expect([...fileSystem.files.keys()]).toEqual([]);
 });
 
+test('keeps a photo without a record when its project is deleted', async () => {
+  const {fileSystem, project, store} = await createPhotographedStation();
+  const uri = fileSystem.getDocumentUri(`projects/${project.id}/late.jpg`);
+  await fileSystem.writeFile(uri, new Uint8Array(1));
+
+  await store.dispatch(deleteProject(project.id));
+
+  expect([...fileSystem.files.keys()]).toEqual([uri]);
+});
+
 test('keeps the photo file when the deletion cannot be stored', async () => {
   const {fileSystem, photoUri, project, services, store} =
     await createPhotographedStation();
