@@ -9,7 +9,7 @@ const FONT_MODULE =
 
 let font = null;
 
-export function readBlackboardFontBytes() {
+function readBlackboardFontBytes() {
   const {resolve} = createRequire(path.resolve('package.json'));
   return readFileSync(resolve(FONT_MODULE));
 }
