@@ -1,19 +1,7 @@
-import {decodeUtf8, encodeUtf8} from '@sokuten/core';
+import {concatenateBytes, decodeUtf8, encodeUtf8} from '@sokuten/core';
 import {fromByteArray} from 'base64-js';
 
 const DEFAULT_FREE_BYTE_COUNT = 64e9;
-
-function concatenateChunks(chunks) {
-  const bytes = new Uint8Array(
-    chunks.reduce((length, chunk) => length + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 function joinUri(directoryUri, path) {
   return [directoryUri, ...path.split('/').map(encodeURIComponent)].join('/');
@@ -110,7 +98,7 @@ export function createMemoryFileSystem({
         async writeBytes(bytes) {
           chunks.push(new Uint8Array(bytes));
         },
-        close: () => writeFile(uri, concatenateChunks(chunks)),
+        close: () => writeFile(uri, concatenateBytes(chunks)),
       };
     },
   };

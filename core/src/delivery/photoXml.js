@@ -1,6 +1,6 @@
 // PHOTO.XML and its DTD, after MLIT's デジタル写真管理情報基準 of March 2023.
 import {escapeXml} from '../common/xml.js';
-import {concatenateBytes} from '../photo/jpegSegments.js';
+import {concatenateBytes} from '../common/concatenateBytes.js';
 import {DELIVERY_PATHS} from './deliveryPlan.js';
 import {encodeShiftJis} from './shiftJis.js';
 

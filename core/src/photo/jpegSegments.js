@@ -1,4 +1,5 @@
 import {AppError} from '../common/AppError.js';
+import {concatenateBytes} from '../common/concatenateBytes.js';
 
 export const MARKERS = {
   startOfImage: 0xd8,
@@ -20,17 +21,6 @@ export function createInvalidJpegError(reason) {
 
 export function createDataView(bytes) {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
-
-export function concatenateBytes(chunks) {
-  const byteCount = chunks.reduce((total, chunk) => total + chunk.length, 0);
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 function readSegment(bytes, offset) {

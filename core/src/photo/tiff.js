@@ -1,7 +1,8 @@
 // The TIFF structure inside an Exif segment: a header, then image file
 // directories (IFDs) of 12-byte entries. Offsets count from the header.
+import {concatenateBytes} from '../common/concatenateBytes.js';
 import {encodeUtf8} from '../common/utf8.js';
-import {concatenateBytes, createDataView} from './jpegSegments.js';
+import {createDataView} from './jpegSegments.js';
 
 const TYPES = {byte: 1, ascii: 2, short: 3, long: 4, rational: 5, undefined: 7};
 const LITTLE_ENDIAN_MARK = 0x4949;

@@ -1,10 +1,6 @@
+import {concatenateBytes} from '../common/concatenateBytes.js';
 import {buildExifSegment} from './exif.js';
-import {
-  concatenateBytes,
-  MARKER_BYTE_COUNT,
-  MARKERS,
-  readJpegSegments,
-} from './jpegSegments.js';
+import {MARKER_BYTE_COUNT, MARKERS, readJpegSegments} from './jpegSegments.js';
 import {BLANK_HASH, fillHashField} from './tamperHash.js';
 import {buildXmpSegment} from './xmp.js';
 

@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 
 import {formatLocalTimestamp} from '../../common/index.js';
-import {concatenateBytes} from '../../photo/jpegSegments.js';
+import {concatenateBytes} from '../../common/concatenateBytes.js';
 import {createCancellationCheck} from '../cancellation.js';
 
 const LOCAL_DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
