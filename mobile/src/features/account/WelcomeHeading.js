@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Logo} from '../../components/Logo.js';
 import {Text} from '../../components/Text.js';
+import {useSafeAreaHeight} from '../../hooks/useSafeAreaHeight.js';
 import {createStyles, RADII, SPACING} from '../../theme/index.js';
 
-// Below this window height the heading shrinks, so that "Skip" stays in view.
+// Below this height the heading shrinks, so that "Skip" stays in view.
 const COMPACT_HEIGHT = 700;
 const LOGO_SIZE = 76;
 const COMPACT_LOGO_SIZE = 32;
@@ -14,7 +15,7 @@ const RULE_WIDTH = 64;
 export function WelcomeHeading() {
   const {t} = useTranslation('account');
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useSafeAreaHeight() < COMPACT_HEIGHT;
 
   return (
     <View style={[styles.heading, isCompact && styles.compactHeading]}>

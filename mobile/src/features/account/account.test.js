@@ -38,10 +38,15 @@ describe('on a fresh install', () => {
     app = await renderApp({settings: {hasSeenWelcome: false}});
   });
 
-  test('"Skip" leaves the welcome screen for good', async () => {
+  test('"Skip" opens the project list', async () => {
     await pressButtons('Skip');
 
     expect(getRouteName()).toBe('ProjectList');
+  });
+
+  test('"Skip" is stored for the next launch', async () => {
+    await pressButtons('Skip');
+
     expect(app.store.getState().settings.hasSeenWelcome).toBe(true);
   });
 

@@ -97,8 +97,15 @@ test('delivers a photo once its forbidden character is replaced', async () => {
 
   await user.press(await findButton('Save'));
 
-  expect(await findButton('髙 is written as 高')).toBeOnTheScreen();
   expect(await findButton('Export 3 photos')).toBeEnabled();
+});
+
+test('lists a replacement that is in use', async () => {
+  const {user} = await openReplacementSheet();
+
+  await user.press(await findButton('Save'));
+
+  expect(await findButton('髙 is written as 高')).toBeOnTheScreen();
 });
 
 test('refuses a replacement that is forbidden too', async () => {

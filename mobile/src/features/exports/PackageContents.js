@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {listPhotos} from '@sokuten/core';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,9 +20,14 @@ const BYTES_PER_POINT = 50;
 function usePackageByteCount(projectData) {
   const services = useServices();
   const {reportError} = useErrorHandler();
+  const isFocused = useIsFocused();
   const [byteCount, setByteCount] = useState(null);
 
   useEffect(() => {
+    // Reading thousands of sizes under another screen would slow its keypad.
+    if (!isFocused) {
+      return undefined;
+    }
     const controller = new AbortController();
     const recordByteCount =
       BASE_BYTE_COUNT + countPoints(projectData) * BYTES_PER_POINT;
@@ -31,7 +37,7 @@ function usePackageByteCount(projectData) {
       )
       .then(setByteCount, reportError);
     return () => controller.abort();
-  }, [services, projectData, reportError]);
+  }, [isFocused, projectData, reportError, services]);
 
   return byteCount;
 }

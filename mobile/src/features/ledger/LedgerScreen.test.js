@@ -29,12 +29,14 @@ function getTileLabels() {
     .map(tile => tile.props.accessibilityLabel);
 }
 
-test('says how photos get here when there are none', async () => {
-  await renderLedger({
+test('leads to the Measure tab when there are no photos', async () => {
+  const {navigationRef, user} = await renderLedger({
     projectData: buildProjectData({project: {id: projectId}}),
   });
 
-  expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+  await user.press(getButton('Start measuring'));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Measure');
 });
 
 test('lists the photos in point order with their results', async () => {

@@ -11,13 +11,20 @@ export function useDeletion() {
   const {confirm} = useDialogs();
   const task = useTask();
 
-  async function confirmDeletion({name, photoCount, message, createThunk}) {
+  async function confirmDeletion({
+    name,
+    photoCount,
+    message,
+    notice,
+    createThunk,
+  }) {
     const isConfirmed = await confirm({
       title:
         photoCount > 0
           ? t('deletion.titleWithPhotos', {name, count: photoCount})
           : t('deletion.title', {name}),
       message,
+      notice,
       confirmTitle: t('delete'),
       isDestructive: true,
     });

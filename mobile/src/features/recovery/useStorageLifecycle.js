@@ -7,6 +7,9 @@ import {useServices} from '../../hooks/useServices.js';
 import {flushStore} from '../../store/persistence/flushStore.js';
 import {updateRecoveryFiles} from '../../store/recovery/recoveryThunks.js';
 
+// Android mounts the app again, with the same store, when it recreates the activity.
+const launchedStores = new WeakSet();
+
 /** Deletes the last run's temporary files at launch, and stores everything when the app leaves the foreground. */
 export function useStorageLifecycle() {
   const store = useStore();
@@ -15,10 +18,14 @@ export function useStorageLifecycle() {
 
   // Not deleted after sharing, because the receiving app may still be reading them.
   useEffect(() => {
+    if (launchedStores.has(store)) {
+      return;
+    }
+    launchedStores.add(store);
     fileSystem
       .deleteTemporaryFiles()
       .catch(error => crashReporter.recordError(error));
-  }, [crashReporter, fileSystem]);
+  }, [crashReporter, fileSystem, store]);
 
   useAppStateChange(async appState => {
     if (appState === 'active') {

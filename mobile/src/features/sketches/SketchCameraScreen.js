@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {planPhotoGeometry} from '@sokuten/core';
+import {NavigationBar} from 'expo-navigation-bar';
 import {StatusBar} from 'expo-status-bar';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -74,6 +75,7 @@ export function SketchCameraScreen(props) {
   return (
     <ThemeProvider name="navy">
       {isFocused && <StatusBar style="light" />}
+      {isFocused && <NavigationBar style="light" />}
       <SketchCamera {...props} />
     </ThemeProvider>
   );

@@ -25,6 +25,7 @@ export default {
     keyHint:
       'Ask your office for the key. Spaces, hyphens and letter case do not matter.',
     newKeyHint: 'Your current key stays until the new one is accepted.',
+    signIn: 'Sign in to use your account’s key',
     replaceKey: 'Enter another key',
     paste: 'Paste',
     activate: 'Activate',

@@ -113,6 +113,7 @@ export default {
     },
     create: 'Create backup',
     confirm: 'I saved the backup',
+    fileNameSuffix: 'backup',
     confirmed: 'Project backed up',
   },
   restore: {
@@ -132,6 +133,7 @@ export default {
       'Part {{partNumbers}} of {{partCount}} is still to be restored',
     missingParts_other:
       'Parts {{partNumbers}} of {{partCount}} are still to be restored',
+    partSeparator: ', ',
     missingPartsMessage:
       'Each part holds its own photos. Restore them in any order, and skip any that you restored earlier.',
     alteredMessage: 'The photo ledger shows which, under “Needs attention”.',

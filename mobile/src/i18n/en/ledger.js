@@ -64,7 +64,7 @@ export default {
     again: 'Check again',
     checking: 'Checking…',
     checkedAt: 'Checked {{time}}',
-    readFailed: 'The file could not be read',
+    incomplete: 'The check did not finish',
     progress: 'Checking photos…',
     photoPassed: 'This photo is unaltered',
     passed_one: 'The photo is unaltered',

@@ -49,7 +49,7 @@ export default {
   },
   menu: {
     sketch: 'Choose a sketch',
-    blackboard: 'Blackboard',
+    blackboard: 'Change blackboard',
     importPoints: 'Import design values',
     generatePoints: 'Generate points',
     deleteProject: 'Delete project',
@@ -95,6 +95,7 @@ export default {
     name: 'Project name',
     namePlaceholder: 'e.g. Route 18 Road Repair',
     nameHint: 'Shown on every blackboard, so write it as in the contract.',
+    namePreview: 'On the blackboard: {{name}}',
     optionalFields: 'Optional',
     contractNo: 'Contract number',
     contractor: 'Contractor',
@@ -145,6 +146,8 @@ export default {
       maximum: 'At most',
       none: 'None',
     },
+    photoHint:
+      'Photos already taken keep the old standard on their blackboard.',
     differenceUnit: 'Unit of the standard and the difference',
     tolerance: 'Tolerance',
     minimum: 'Minimum',

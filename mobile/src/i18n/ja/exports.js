@@ -109,6 +109,7 @@ export default {
     },
     create: 'バックアップを作成',
     confirm: '保存を確認しました',
+    fileNameSuffix: 'バックアップ',
     confirmed: 'バックアップを記録しました',
   },
   restore: {
@@ -125,6 +126,7 @@ export default {
     added: 'この端末に追加',
     addedItems: '測定項目',
     missingParts: '全{{partCount}}個のうち{{partNumbers}}個目が残っています',
+    partSeparator: '、',
     missingPartsMessage:
       '写真は各ファイルに分かれています。順番は自由です。以前に復元したものは不要です。',
     alteredMessage: '写真台帳の「要確認」で確かめられます。',

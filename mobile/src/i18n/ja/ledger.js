@@ -61,7 +61,7 @@ export default {
     again: '再チェック',
     checking: '確認中…',
     checkedAt: '{{time}} に確認',
-    readFailed: 'ファイルを読み込めません',
+    incomplete: '確認を完了できません',
     progress: '写真を確認中…',
     photoPassed: 'この写真に改ざんはありません',
     passed: '写真{{count}}枚に改ざんはありません',

@@ -18,7 +18,7 @@ export default {
   },
   signOut: {
     action: 'ログアウト',
-    title: '{{email}}から\nログアウトしますか？',
+    title: 'ログアウトしますか？',
     message:
       '再ログインするまで略図集はロックされます。ログインには通信が必要です。工事と写真は残ります。',
     messageWithKey:

@@ -1,20 +1,23 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {
   evaluatePoint,
+  getPointPhotoStatus,
   groupPhotosByItem,
   indexById,
-  isPhotoOutdated,
+  listOutdatedRows,
 } from '@sokuten/core';
 
 import {
+  getPhotosByPointId,
   selectProjectItems,
   selectProjectSections,
 } from '../projects/projectSelectors.js';
 
 export const LEDGER_FILTERS = {
   all: () => true,
-  failed: entry => entry.judgement === 'fail',
-  attention: entry => entry.warning !== null,
+  failed: entry => entry.judgement === 'fail' && !entry.isSuperseded,
+  attention: ({warning, needsRetake}) =>
+    warning === 'outdated' ? needsRetake : warning !== null,
 };
 
 /** The photo's most serious warning: 'fileMissing', 'altered', 'outdated' or null. */
@@ -28,14 +31,34 @@ function getWarning(photo, isOutdated) {
   return isOutdated ? 'outdated' : null;
 }
 
-/** The result shown is that of the photo's own board, in the row of `point`. */
-function createEntry({item, point, photo}, pointsById) {
+/**
+ * The result shown is that of the photo's own board, in the row of `point`.
+ * `needsRetake`: an outdated row's point has no current photo.
+ * `isSuperseded`: this row is outdated, and its point has a current photo.
+ */
+function createEntry({item, point, photo}, pointsById, photosByPointId) {
   const {rows} = photo.blackboardSnapshot;
   const row = rows.find(({pointId}) => pointId === point?.id) ?? rows[0];
   const {difference, judgement} = evaluatePoint(row, row);
-  const isOutdated = isPhotoOutdated(photo, pointsById);
-  const warning = getWarning(photo, isOutdated);
-  return {item, point, photo, row, difference, judgement, isOutdated, warning};
+  const outdatedRows = listOutdatedRows(photo, pointsById);
+  const isOutdated = outdatedRows.length > 0;
+  const hasCurrentPhoto = ({pointId}) =>
+    getPointPhotoStatus(
+      pointsById.get(pointId),
+      photosByPointId.get(pointId),
+    ) === 'current';
+  return {
+    item,
+    point,
+    photo,
+    row,
+    difference,
+    judgement,
+    isOutdated,
+    needsRetake: !outdatedRows.every(hasCurrentPhoto),
+    isSuperseded: outdatedRows.includes(row) && hasCurrentPhoto(row),
+    warning: getWarning(photo, isOutdated),
+  };
 }
 
 /** The first entry of each photo that `isIncluded`. A photo of several points has one entry per item. */
@@ -62,11 +85,12 @@ function mapFilters(getValue) {
 // keeps the cost of one change independent of the project's photo count.
 const createSection = weakMapMemoize((workType, items) => {
   const pointsById = indexById(items.flatMap(item => item.points));
+  const photosByPointId = getPhotosByPointId(items);
   const groups = groupPhotosByItem({workTypes: [workType], items}).map(
     ({item, entries}) => ({
       item,
       entries: entries.map(({point, photo}) =>
-        createEntry({item, point, photo}, pointsById),
+        createEntry({item, point, photo}, pointsById, photosByPointId),
       ),
     }),
   );

@@ -55,6 +55,28 @@ test('counts a station photo once', async () => {
   });
 });
 
+test('counts an outdated photo as needing attention', async () => {
+  const {projectData} = buildStationProject();
+  projectData.items[1].points[0].actualValue = '498';
+
+  const state = await loadState(projectData);
+
+  expect(selectLedgerCounts(state, projectId).attention).toBe(1);
+});
+
+test.each(['attention', 'failed'])(
+  'omits an outdated photo from the %s filter once it is retaken',
+  async filter => {
+    const {projectData} = buildStationProject();
+    projectData.items[1].points[0].actualValue = '498';
+    addPointPhotoRecords(projectData);
+
+    const state = await loadState(projectData);
+
+    expect(selectLedgerCounts(state, projectId)[filter]).toBe(0);
+  },
+);
+
 test('reuses the sections of other work types after a photo changes', async () => {
   const projectData = buildLargeProjectData({
     pointCount: 200,

@@ -44,7 +44,12 @@ export function BackupScreen({navigation, route}) {
     task.run(async options => {
       setArchives(
         await dispatch(
-          createBackup({...options, projectId, language: i18n.language}),
+          createBackup({
+            ...options,
+            projectId,
+            nameSuffix: t('backup.fileNameSuffix'),
+            language: i18n.language,
+          }),
         ),
       );
     });

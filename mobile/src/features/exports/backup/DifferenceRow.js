@@ -6,7 +6,7 @@ import {ListRow} from '../../../components/ListRow.js';
 import {Text} from '../../../components/Text.js';
 
 function formatMeasurement(value, unit) {
-  return value === null ? '—' : appendUnit(formatValue(value), unit);
+  return value === null ? '–' : appendUnit(formatValue(value), unit);
 }
 
 /** One entry of `listValueDifferences`, with the phone's value above the backup's. */

@@ -56,7 +56,7 @@ export function RestoreSummary({summary}) {
           tone="warning"
           title={t('restore.missingParts', {
             count: missingPartNumbers.length,
-            partNumbers: missingPartNumbers.join(', '),
+            partNumbers: missingPartNumbers.join(t('restore.partSeparator')),
             partCount,
           })}
           message={t('restore.missingPartsMessage')}

@@ -45,11 +45,19 @@ describe('Back up project', () => {
     );
   });
 
-  test('sets the backup date only when the user confirms', async () => {
+  async function shareBackup() {
     app = await renderProject(project, {route: ['Backup', {projectId}]});
-    await pressButtons('Create backup');
-    await pressButtons('Share');
+    await pressButtons('Create backup', 'Share');
+  }
+
+  test('does not set the backup date on sharing', async () => {
+    await shareBackup();
+
     expect(getLastBackedUpAt()).toBeNull();
+  });
+
+  test('sets the backup date when the user confirms', async () => {
+    await shareBackup();
 
     await pressButtons('I saved the backup');
 
@@ -71,17 +79,19 @@ describe('Back up project', () => {
     ).toBeOnTheScreen();
   });
 
-  test('keeps the shared zip until the next launch', async () => {
-    app = await renderProject(project, {route: ['Backup', {projectId}]});
-    const {services} = app;
-    await pressButtons('Create backup');
-    await pressButtons('Share');
-    expect(listFileUris(services.fileSystem, /\.zip$/)).toHaveLength(1);
+  test('keeps the zip after sharing it', async () => {
+    await shareBackup();
+
+    expect(listFileUris(app.services.fileSystem, /\.zip$/)).toHaveLength(1);
+  });
+
+  test('deletes the shared zip at the next launch', async () => {
+    await shareBackup();
 
     screen.unmount();
-    await renderApp({services});
+    await renderApp({services: app.services});
 
-    expect(listFileUris(services.fileSystem, /\.zip$/)).toEqual([]);
+    expect(listFileUris(app.services.fileSystem, /\.zip$/)).toEqual([]);
   });
 
   test('says how much space to free on a full phone', async () => {

@@ -44,7 +44,7 @@ export function CsvFooter({fileName, rowCount, isBusy, onExport}) {
           <Text
             size="small"
             color="textMuted"
-            numberOfLines={1}
+            numberOfLines={rowCount > 0 ? 1 : undefined}
             ellipsizeMode="middle">
             {rowCount > 0 ? fileName : t('csv.nothingSelected')}
           </Text>

@@ -19,7 +19,7 @@ export function ItemChecklist({sections, header, isSelected, onChange}) {
       label: t(areAllSelected ? 'csv.clearOf' : 'csv.selectAllOf', {name}),
       onPress: () => onChange(items, !areAllSelected),
     };
-    return <SectionLabel title={name} actions={[action]} />;
+    return <SectionLabel isCaseKept title={name} actions={[action]} />;
   }
 
   function renderItem({item, index, section}) {

@@ -28,7 +28,7 @@ function TamperRow({photo, tamperCheck}) {
     return (
       <ListRow
         {...rowProps}
-        subtitle={t('check.readFailed')}
+        subtitle={t('check.incomplete')}
         trailing={renderBadge('unknown')}
       />
     );

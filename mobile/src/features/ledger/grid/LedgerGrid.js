@@ -78,6 +78,7 @@ export function LedgerGrid({
     if (row.type === 'workType') {
       return (
         <SectionLabel
+          isCaseKept
           title={row.workType.name}
           actions={index === 0 ? headingActions : []}
           style={[styles.workTypeHeading, {height}]}

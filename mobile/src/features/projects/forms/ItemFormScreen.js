@@ -14,6 +14,7 @@ import {itemUpdated} from '../../../store/projects/itemsSlice.js';
 import {
   selectItem,
   selectItems,
+  selectPhotosByPointId,
   selectWorkType,
 } from '../../../store/projects/projectSelectors.js';
 import {
@@ -47,6 +48,9 @@ export function ItemFormScreen({navigation, route}) {
   const workType = useSelector(state => selectWorkType(state, workTypeId));
   const items = useSelector(state => selectItems(state, workTypeId));
   const item = useSelector(state => selectItem(state, itemId));
+  const photosByPointId = useSelector(state =>
+    selectPhotosByPointId(state, workTypeId),
+  );
   const mode = getFormMode(item, isCopy);
   const isInSequence = sequenceItemIds.length > 0;
   const itemNumber = sequenceItemIds.indexOf(itemId) + 1;
@@ -129,7 +133,14 @@ export function ItemFormScreen({navigation, route}) {
         placeholder={t('itemForm.namePlaceholder')}
         autoFocus={mode !== 'edit'}
       />
-      <StandardFields form={form} isUnitLocked={item?.points.some(hasValue)} />
+      <StandardFields
+        form={form}
+        isUnitLocked={item?.points.some(hasValue)}
+        hasPhotos={
+          mode === 'edit' &&
+          item.points.some(point => photosByPointId.has(point.id))
+        }
+      />
       <SketchField
         sketchId={sketchId}
         label={t('menu.sketch')}

@@ -1,3 +1,4 @@
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {z} from 'zod';
@@ -42,6 +43,11 @@ export function ProjectFormScreen({navigation, route}) {
       measurerName: project?.measurerName ?? '',
     },
   });
+  const typedName = useWatch({control: form.control, name: 'name'});
+  // The one-line field shows only part of a long name, so the hint repeats it in full.
+  const nameHint = typedName
+    ? t('projectForm.namePreview', {name: typedName})
+    : t('projectForm.nameHint');
 
   function saveProject(values) {
     if (project) {
@@ -73,7 +79,7 @@ export function ProjectFormScreen({navigation, route}) {
         {...getFieldProps('name')}
         autoFocus={!project}
         placeholder={t('projectForm.namePlaceholder')}
-        hint={t('projectForm.nameHint')}
+        hint={nameHint}
       />
       <SectionLabel title={t('projectForm.optionalFields')} />
       <FormTextField

@@ -2,6 +2,7 @@ import {
   convertFromDifferenceUnit,
   convertToDifferenceUnit,
   formatUnit,
+  listDifferenceUnits,
   UNITS,
 } from '@sokuten/core';
 import {useFormState, useWatch} from 'react-hook-form';
@@ -13,7 +14,6 @@ import {SPACING} from '../../../theme/index.js';
 import {
   BOUND_NAMES_BY_KIND,
   getInitialDifferenceUnit,
-  listDifferenceUnits,
 } from './itemFormValues.js';
 import {SegmentedField} from './SegmentedField.js';
 import {StandardSummary} from './StandardSummary.js';
@@ -23,7 +23,7 @@ const BOUND_NAMES = ['tolerance', 'minimum', 'maximum'];
 const createUnitOption = unit => ({value: unit, title: formatUnit(unit)});
 
 /** The item form's unit and standard. */
-export function StandardFields({form, isUnitLocked}) {
+export function StandardFields({form, isUnitLocked, hasPhotos}) {
   const {t} = useTranslation('projects');
   const values = useWatch({control: form.control});
   const {errors, isSubmitted} = useFormState({control: form.control});
@@ -80,6 +80,7 @@ export function StandardFields({form, isUnitLocked}) {
       />
       <SegmentedField
         label={t('standard.title')}
+        hint={hasPhotos ? t('standard.photoHint') : null}
         options={Object.keys(BOUND_NAMES_BY_KIND).map(kind => ({
           value: kind,
           title: t(`standard.kinds.${kind}`),

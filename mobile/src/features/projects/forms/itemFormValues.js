@@ -3,6 +3,7 @@ import {
   convertFromDifferenceUnit,
   convertToDifferenceUnit,
   getDifferenceUnit,
+  listDifferenceUnits,
   negateDecimal,
 } from '@sokuten/core';
 import {z} from 'zod';
@@ -19,10 +20,6 @@ export const BOUND_NAMES_BY_KIND = {
   maximum: ['maximum'],
   none: [],
 };
-
-export function listDifferenceUnits(unit) {
-  return unit === 'm' || unit === 'cm' ? ['mm', unit] : [unit];
-}
 
 /** Null where the user has to choose: ±40 read as metres would pass any value. */
 export function getInitialDifferenceUnit(unit) {

@@ -20,7 +20,8 @@ export function useProjectMenu(project, confirmDeletion) {
     return confirmDeletion({
       name: project.name,
       photoCount,
-      message: `${t('deletion.projectMessage')}\n\n${backupStatus.summary}`,
+      message: t('deletion.projectMessage'),
+      notice: {tone: backupStatus.notice.tone, title: backupStatus.summary},
       createThunk: onProgress => deleteProject(project.id, onProgress),
     });
   }
