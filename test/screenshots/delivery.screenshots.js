@@ -68,11 +68,13 @@ defineScreenshots(
       page,
       photosDeleted([{itemId: 'elevation', id: 'photo-elevation-5'}]),
     );
-    const pendingRead = await suspendNextCall(page, 'fileSystem', 'readBytes');
+    const pendingHash = await suspendNextCall(page, 'crypto', 'computeSha256');
 
     await navigateTo(page, ...DELIVERY_ROUTE);
     await saveScreenshot('delivery-verifying');
-    await pendingRead.evaluate(({reject}) => reject(new Error('EIO')));
+    await pendingHash.evaluate(({reject}) =>
+      reject(new Error('SHA-256 failed')),
+    );
     await saveScreenshot('delivery-verification-failed');
     await tapButton(page, t('retry'));
     await waitForText(page, t('delivery:passed.title'));
