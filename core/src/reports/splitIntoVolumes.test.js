@@ -15,3 +15,13 @@ test.each([
     expect(volumes.map(volume => volume.length)).toEqual(expected);
   },
 );
+
+test('starts the next file at the 31st distinct sketch', () => {
+  const entries = Array.from({length: 31}, (_, index) => ({
+    item: buildItem({sketchId: `sketch-${index}`}),
+  }));
+
+  const volumes = splitIntoVolumes(entries);
+
+  expect(volumes.map(volume => volume.length)).toEqual([30, 1]);
+});
