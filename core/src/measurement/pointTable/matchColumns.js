@@ -2,7 +2,7 @@ import {normalizeLabel} from '../labels.js';
 import {canConvertUnit} from '../units.js';
 
 const UNIT_SUFFIX = /[([](mm|cm|m|m2|m3|%)[)\]]$/;
-const IGNORED_NAME_PARTS = /[([].*?[)\]]|設計値?|design( value)?/g;
+const IGNORED_NAME_PARTS = /[([][^()[\]]*[)\]]|設計値?|design( value)?/g;
 // Sketches name a dimension with a symbol: `幅 w`, `Height h1`, `基準高▽`.
 const SYMBOL_SUFFIX = /(▽|\b[a-z]\d?)$/;
 
