@@ -46,7 +46,7 @@ export const ja = {
     formatAlteredCount: count => `改ざんあり ${count}枚`,
     formatMissingFileCount: count => `ファイルなし ${count}枚`,
     formatMissingParts: (numbers, count) =>
-      `全${count}個のうち${numbers.join('、')}個目が未受信`,
+      `全${count}個中 ${numbers.join('、')}個目が未受信`,
     missingPartsAdvice:
       '一部の写真がまだ届いていません。送信者に再送を依頼するか、不足しているファイルを取り込んでください。',
     emptyTitle: '受信した工事はまだありません',
