@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -10,7 +10,7 @@ import {Notice} from './Notice.js';
 const DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
-/** Shows a Notice below the header for a few seconds: longer for a failure or when it has an `action`. */
+/** Shows a Notice for a few seconds: longer for a failure or when it has an `action`. */
 export function showToast({tone = 'info', title, message, action}) {
   Toast.show({
     type: 'notice',
@@ -21,9 +21,18 @@ export function showToast({tone = 'info', title, message, action}) {
   AccessibilityInfo.announceForAccessibility(title ?? message);
 }
 
+/** A toast stays clear of controls: below the header, or between the side columns of the landscape camera. */
+function useToastLayout() {
+  const {width, height} = useWindowDimensions();
+  return width > height
+    ? {top: SPACING.xs, width: '50%'}
+    : {top: SIZES.row, width: '92%'};
+}
+
 function ToastCard({action, ...noticeProps}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {width} = useToastLayout();
 
   function runAction() {
     Toast.hide();
@@ -32,7 +41,7 @@ function ToastCard({action, ...noticeProps}) {
 
   // A toast without an action lets taps through to the screen beneath it.
   return (
-    <View style={[styles.card, !action && styles.transparentToTouch]}>
+    <View style={[styles.card, {width}, !action && styles.transparentToTouch]}>
       <Notice
         {...noticeProps}
         action={action && {...action, onPress: runAction}}
@@ -58,19 +67,19 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const {top} = useToastLayout();
   return (
     <Toast
       type="notice"
       config={TOAST_CONFIG}
       swipeable={false}
-      topOffset={insets.top + SIZES.row}
+      topOffset={insets.top + top}
     />
   );
 }
 
 const useStyles = createStyles(colors => ({
   card: {
-    width: '92%',
     maxWidth: SIZES.maxDialogWidth,
     borderRadius: RADII.control,
     borderWidth: SIZES.border,
