@@ -32,12 +32,15 @@ test('is locked after the license expires', async () => {
   expect(await findButton('Enter key')).toBeOnTheScreen();
 });
 
-test('says so when there is nothing to deliver', async () => {
-  await renderDelivery(await buildProjectWithFiles({items: []}));
+test('leads to the Measure tab when there is nothing to deliver', async () => {
+  const {navigationRef, user} = await renderDelivery(
+    await buildProjectWithFiles({items: []}),
+  );
 
-  expect(screen.getByText('No photos to deliver')).toBeOnTheScreen();
+  await user.press(await findButton('Start measuring'));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Measure');
 });
-
 test('passes a project of unaltered CALS photos', async () => {
   await renderDelivery(await buildProjectWithFiles());
 

@@ -39,7 +39,7 @@ export default {
       message: '基準で認められていない文字です。置き換えると納品できます。',
     },
     standardSize: {
-      title: '標準サイズの写真',
+      title: '高画質サイズの写真',
       message:
         '納品は100万～300万画素です。可能ならCALSサイズで撮り直してください。',
     },
