@@ -2,8 +2,6 @@ import {applyBlackboardEdits, pickColorEdits} from './edits.js';
 import {findBuiltInTemplate, listStationTemplates} from './templates/index.js';
 import {findTableVariant} from './templates/tableTemplates.js';
 
-const DEFAULT_ITEM_TEMPLATE_ID = 'sketch-left';
-
 /** Returns the number of rows that the template's table is drawn for, or 0 without a table. */
 export function getTableRowCount(template) {
   return Math.max(0, ...template.fields.map(field => field.rowCount ?? 0));
@@ -13,9 +11,10 @@ export function hasTable(template) {
   return getTableRowCount(template) > 0;
 }
 
-function findUsableTemplate(template, stationRowCount) {
+function findUsableTemplate(template, {hasSketch, stationRowCount}) {
   if (stationRowCount === null) {
-    return template ?? findBuiltInTemplate(DEFAULT_ITEM_TEMPLATE_ID);
+    const defaultId = hasSketch ? 'sketch-left' : 'values-only';
+    return template ?? findBuiltInTemplate(defaultId);
   }
   if (!template || !hasTable(template)) {
     return listStationTemplates(stationRowCount)[0];
@@ -45,7 +44,7 @@ export function resolveTemplate({
     customTemplate ?? findBuiltInTemplate(blackboardTemplateId);
   const template = findUsableTemplate(
     isCustomTemplateLocked ? null : chosenTemplate,
-    stationRowCount,
+    {hasSketch: Boolean(owner.sketchId), stationRowCount},
   );
   const edits =
     template.id === blackboardTemplateId

@@ -14,10 +14,10 @@ const EDITS = {
 
 function resolveTemplateId(
   blackboardTemplateId,
-  {blackboardEdits = null, ...options} = {},
+  {blackboardEdits = null, sketchId = null, ...options} = {},
 ) {
   return resolveTemplate({
-    owner: {blackboardTemplateId, blackboardEdits},
+    owner: {blackboardTemplateId, blackboardEdits, sketchId},
     isLicenseActive: false,
     stationRowCount: null,
     ...options,
@@ -30,6 +30,15 @@ test('applies the owner’s edits without a license', () => {
   expect(findElement(template, 'actualValue')).toMatchObject(
     EDITS.fields.actualValue,
   );
+});
+
+test.each([
+  [null, 'values-only'],
+  ['trench', 'sketch-left'],
+])('a new item with the sketch %s gets %s', (sketchId, expectedId) => {
+  const {template} = resolveTemplateId('automatic', {sketchId});
+
+  expect(template.id).toBe(expectedId);
 });
 
 test('uses a custom board while the license is active', () => {
@@ -48,14 +57,14 @@ test('replaces a custom board without a license and reports the lock', () => {
   const result = resolveTemplateId(customTemplate.id, {customTemplate});
 
   expect(result).toMatchObject({
-    template: {id: 'sketch-left'},
+    template: {id: 'values-only'},
     isCustomTemplateLocked: true,
   });
 });
 
 test('replaces a deleted board without reporting a lock', () => {
   expect(resolveTemplateId('deleted')).toMatchObject({
-    template: {id: 'sketch-left'},
+    template: {id: 'values-only'},
     isCustomTemplateLocked: false,
   });
 });

@@ -30,7 +30,8 @@ export function createItem(fields) {
     standardMin: null,
     standardMax: null,
     sketchId: null,
-    blackboardTemplateId: 'sketch-left',
+    // No template has this id, so `resolveTemplate` chooses one by `sketchId`.
+    blackboardTemplateId: 'automatic',
     blackboardEdits: null,
     blackboardTexts: {},
     lastEntry: null,

@@ -23,6 +23,9 @@ const BLACK_BOARD_EDITS = {
   fields: {},
 };
 
+const SKETCH_LEFT_ITEM = {blackboardTemplateId: 'sketch-left'};
+const EDITED_ITEM = {...SKETCH_LEFT_ITEM, blackboardEdits: BLACK_BOARD_EDITS};
+
 const getItem = ({store}) => store.getState().items.width;
 
 describe('templates', () => {
@@ -36,7 +39,7 @@ describe('templates', () => {
   });
 
   test('asks before another template replaces saved edits', async () => {
-    await openItemBlackboard({item: {blackboardEdits: BLACK_BOARD_EDITS}});
+    await openItemBlackboard({item: EDITED_ITEM});
 
     await pressControls('radio', 'Whiteboard');
     await pressButtons('Use this blackboard');
@@ -48,7 +51,7 @@ describe('templates', () => {
 
   test('keeps the edits while another template is tried', async () => {
     const app = await openItemBlackboard({
-      item: {blackboardEdits: BLACK_BOARD_EDITS},
+      item: EDITED_ITEM,
     });
 
     await pressControls('radio', 'Whiteboard', 'Sketch left');
@@ -77,13 +80,15 @@ describe('templates', () => {
 
     await pressButtons('Retry');
 
-    expect(screen.getByRole('radio', {name: 'Sketch left'})).toBeChecked();
+    expect(screen.getByRole('radio', {name: 'Values only'})).toBeChecked();
   });
 });
 
 describe('editor', () => {
   async function openEditor(item) {
-    const app = await openItemBlackboard({item});
+    const app = await openItemBlackboard({
+      item: {...SKETCH_LEFT_ITEM, ...item},
+    });
     await pressControls('tab', 'Edit layout');
     return app;
   }
@@ -131,7 +136,7 @@ describe('editor', () => {
   });
 
   test('resets saved edits', async () => {
-    const app = await openEditor({blackboardEdits: BLACK_BOARD_EDITS});
+    const app = await openEditor(EDITED_ITEM);
 
     await pressButtons('Reset');
 

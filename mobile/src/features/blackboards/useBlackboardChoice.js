@@ -22,7 +22,7 @@ function createChoice(blackboardTemplateId, blackboardEdits) {
 }
 
 /** Returns the `template` that `choice` draws, which is `originalTemplate` with `edits`. */
-function useResolvedChoice(choice, stationRowCount) {
+function useResolvedChoice(choice, {owner: {sketchId}, stationRowCount}) {
   const isLicenseActive = useSelector(selectIsLicenseActive);
   const customTemplate = useSelector(state =>
     selectCustomBlackboard(state, choice.blackboardTemplateId),
@@ -30,7 +30,7 @@ function useResolvedChoice(choice, stationRowCount) {
 
   return useMemo(() => {
     const resolved = resolveTemplate({
-      owner: choice,
+      owner: {...choice, sketchId},
       customTemplate,
       isLicenseActive,
       stationRowCount,
@@ -39,7 +39,7 @@ function useResolvedChoice(choice, stationRowCount) {
       findBuiltInTemplate(resolved.template.id) ?? customTemplate;
     const edits = extractBlackboardEdits(originalTemplate, resolved.template);
     return {...resolved, originalTemplate, edits};
-  }, [choice, customTemplate, isLicenseActive, stationRowCount]);
+  }, [choice, customTemplate, isLicenseActive, sketchId, stationRowCount]);
 }
 
 /** The unsaved choice of a template and its edits for the owner of `preview`. */
@@ -48,7 +48,7 @@ export function useBlackboardChoice(preview) {
   const navigation = useNavigation();
   const {confirm} = useDialogs();
   const {showError} = useErrorHandler();
-  const {owner, stationRowCount} = preview;
+  const {owner} = preview;
   const storedChoice = createChoice(
     owner.blackboardTemplateId,
     owner.blackboardEdits,
@@ -57,7 +57,7 @@ export function useBlackboardChoice(preview) {
   // Trying another template keeps the edits of the one before.
   const [editsByTemplateId, setEditsByTemplateId] = useState({});
   const {template, originalTemplate, edits, isCustomTemplateLocked} =
-    useResolvedChoice(history.value, stationRowCount);
+    useResolvedChoice(history.value, preview);
   const allowLeaving = useDiscardGuard(
     !areEqualAsJson(history.value, storedChoice),
   );

@@ -151,7 +151,7 @@ describe('a stored custom blackboard', () => {
   test('is replaced by a built-in board once deleted', async () => {
     await pressButtons('Delete', 'Delete');
 
-    expect(screen.getByRole('radio', {name: 'Sketch left'})).toBeChecked();
+    expect(screen.getByRole('radio', {name: 'Values only'})).toBeChecked();
   });
 });
 

@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
 import {Blackboard} from '../../../components/Blackboard.js';
+import {useSafeAreaHeight} from '../../../hooks/useSafeAreaHeight.js';
 import {SIZES, SPACING, ThemeProvider} from '../../../theme/index.js';
 import {ElementLayer} from './ElementLayer.js';
 import {NO_GUIDES, SnapGuides} from './SnapGuides.js';
@@ -11,7 +12,8 @@ import {NO_GUIDES, SnapGuides} from './SnapGuides.js';
 const SCREEN_BARS_HEIGHT = 220;
 
 function useBoardWidth(template) {
-  const {width, height} = useWindowDimensions();
+  const {width} = useWindowDimensions();
+  const height = useSafeAreaHeight();
   const bounds = {
     x: 0,
     y: 0,

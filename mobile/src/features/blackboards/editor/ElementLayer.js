@@ -89,7 +89,7 @@ export function ElementLayer({editor, element, scale, guides}) {
 const useStyles = createStyles(colors => ({
   layer: {position: 'absolute'},
   selectedLayer: {zIndex: 1},
-  cover: {position: 'absolute', width: '100%', height: '100%'},
+  cover: {position: 'absolute', inset: 0},
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',

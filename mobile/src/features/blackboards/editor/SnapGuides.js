@@ -36,8 +36,7 @@ export function SnapGuides({guides, scale}) {
 const useStyles = createStyles(colors => ({
   layer: {
     position: 'absolute',
-    width: '100%',
-    height: '100%',
+    inset: 0,
     pointerEvents: 'none',
   },
   guide: {position: 'absolute', backgroundColor: colors.accent},
