@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {NavigationBar} from 'expo-navigation-bar';
 import {StatusBar} from 'expo-status-bar';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -34,7 +35,13 @@ export function CameraScreen({route: {params}}) {
   return (
     <ThemeProvider name="navy">
       {isFocused && (
-        <StatusBar style="light" hidden={camera.orientation === 'landscape'} />
+        <>
+          <StatusBar
+            style="light"
+            hidden={camera.orientation === 'landscape'}
+          />
+          <NavigationBar style="light" />
+        </>
       )}
       <CameraContent camera={camera} isReviewOnly={params.isReviewOnly} />
     </ThemeProvider>

@@ -61,7 +61,7 @@ function ItemSheet({entries, currentItemId, onSelect, onClose}) {
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.list}
         renderSectionHeader={({section}) => (
-          <SectionLabel title={section.title} />
+          <SectionLabel isCaseKept title={section.title} />
         )}
         renderItem={({item: entry}) => (
           <ItemRow

@@ -4,7 +4,6 @@ import {useDispatch} from 'react-redux';
 
 import {showToast} from '../../components/ToastHost.js';
 import {useDialogs} from '../../hooks/useDialogs.js';
-import {useErrorHandler} from '../../hooks/useErrorHandler.js';
 import {useServices} from '../../hooks/useServices.js';
 import {useTask} from '../../hooks/useTask.js';
 import {
@@ -24,7 +23,6 @@ export function useReportOutput({project, scopes}) {
   const dispatch = useDispatch();
   const {printer, sharing} = useServices();
   const {showMenu} = useDialogs();
-  const {getErrorText} = useErrorHandler();
   const writeTask = useTask({hasInlineError: true});
   // Separate from `writeTask`, so that the progress dialog closes before the system's sheet opens.
   const systemSheetTask = useTask();
@@ -42,7 +40,6 @@ export function useReportOutput({project, scopes}) {
           showToast({
             tone: 'danger',
             title: t('writeFailed'),
-            message: getErrorText(error),
             action: {title: t('retry'), onPress: onRetry},
           });
         }

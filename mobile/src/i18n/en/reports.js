@@ -40,7 +40,7 @@ export default {
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
   writing: 'Creating the report form…',
-  writeFailed: 'Could not create the report form',
+  writeFailed: 'Could not create the report form. Check the free space.',
   severalFiles: '{{fileCount}} files are ready',
   severalFilesHint: 'A long report is split. Share each file.',
 };

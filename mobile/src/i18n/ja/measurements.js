@@ -22,7 +22,7 @@ export default {
     next: '次へ',
     photograph: '測点を撮影',
     fillDown: '下へコピー',
-    passedByRounding: '四捨五入する前の差は規格値を外れています。',
+    passedByRounding: '四捨五入前は規格値外です。',
     hide: 'テンキーを閉じる',
     show: '値を入力',
     difference: '差 ({{unit}})',

@@ -35,7 +35,7 @@ export default {
   scopes: {item: 'この測定項目', workType: 'この工種', project: '工事全体'},
   itemCount: '{{count}}項目',
   writing: '出来形管理図表を作成中…',
-  writeFailed: '管理図表を作成できませんでした',
+  writeFailed: '作成できません。空き容量を確認してください。',
   severalFiles: '{{fileCount}}ファイルを作成しました',
   severalFilesHint: 'ページ数が多いため分割しています。',
 };

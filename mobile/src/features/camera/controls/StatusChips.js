@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Chip} from '../../../components/Chip.js';
+import {getFontScale} from '../../../components/fitTextSize.js';
 import {formatResolution} from '../../../components/ResolutionSheet.js';
 
 // A narrower window, at the default text size, has no room for the full chips.
@@ -15,15 +16,19 @@ const LOCATION_ICONS = {
   fixed: {icon: 'location', iconColor: 'success'},
 };
 
-function ResolutionChip({resolutionId, isCompact, onPress}) {
+function ResolutionChip({resolutionId, isCompact, isLandscape, onPress}) {
   const {t} = useTranslation('camera');
   const {mode, nominalMegapixels} = getResolution(resolutionId);
   const name = formatResolution(t, resolutionId);
   const isCals = mode === 'cals';
+  // With enlarged text, the side panel is too narrow for the whole name.
+  const hasFullName = isCals && !(isLandscape && getFontScale() > 1);
   return (
     <Chip
       isSelected
-      title={isCals ? name : t('resolution.megapixels', {nominalMegapixels})}
+      title={
+        hasFullName ? name : t('resolution.megapixels', {nominalMegapixels})
+      }
       label={t('resolution.label', {name})}
       icon={!isCals && 'warning'}
       iconColor="warning"
@@ -62,6 +67,7 @@ export function StatusChips({camera}) {
       <ResolutionChip
         resolutionId={camera.options.resolutionId}
         isCompact={isCompact}
+        isLandscape={camera.orientation === 'landscape'}
         onPress={() => camera.openPanel('resolution')}
       />
       <LocationChip

@@ -67,12 +67,6 @@ export function DraftDetails({camera}) {
           {[workTypeName, ...rows.map(row => row.itemName)].join(' · ')}
         </Text>
       </View>
-      <DetailRow
-        icon="image-outline"
-        text={`${widthPx} × ${heightPx} · ${formatResolution(t, draft.resolutionId)}`}
-      />
-      <DetailRow icon="location-outline" {...describeLocation(camera, t)} />
-      <DetailRow icon="time-outline" text={formatDateTime(draft.takenAt)} />
       {getResolution(draft.resolutionId).mode === 'standard' && (
         <DetailRow
           icon="warning-outline"
@@ -80,6 +74,12 @@ export function DraftDetails({camera}) {
           text={t('resolution.unsuitable')}
         />
       )}
+      <DetailRow
+        icon="image-outline"
+        text={`${widthPx} × ${heightPx} · ${formatResolution(t, draft.resolutionId)}`}
+      />
+      <DetailRow icon="location-outline" {...describeLocation(camera, t)} />
+      <DetailRow icon="time-outline" text={formatDateTime(draft.takenAt)} />
     </View>
   );
 }

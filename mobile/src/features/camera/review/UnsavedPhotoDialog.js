@@ -29,15 +29,17 @@ function DraftDialog({draft, message, onClose, children}) {
     <Dialog
       title={t('unsaved.title', {subject: getSubjectName(draft.snapshot)})}
       message={message}
+      footer={
+        <>
+          {children}
+          <Button variant="link" title={t('unsaved.later')} onPress={onClose} />
+        </>
+      }
       onClose={onClose}>
       <View style={{height: height * PHOTO_HEIGHT_FRACTION}}>
         <PhotoFrame orientation={draft.orientation}>
           {frame => <DraftImage draft={draft} frame={frame} />}
         </PhotoFrame>
-      </View>
-      <View>
-        {children}
-        <Button variant="link" title={t('unsaved.later')} onPress={onClose} />
       </View>
     </Dialog>
   );

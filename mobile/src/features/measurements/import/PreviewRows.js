@@ -60,7 +60,7 @@ export function ItemNameRow({columns}) {
           color="textMuted"
           align="right"
           numberOfLines={2}
-          style={[styles.value, styles.itemName]}>
+          style={styles.value}>
           {item.name}
         </Text>
       ))}
@@ -68,18 +68,20 @@ export function ItemNameRow({columns}) {
   );
 }
 
+/** An empty cell stays blank, because a dash would read as the next value's minus sign. */
 function ValueCell({value, previousValue, unit}) {
   return (
     <View style={styles.value}>
-      <Text
-        isBold={Boolean(previousValue)}
-        color={previousValue ? 'warning' : 'textSecondary'}
-        align="right">
-        {formatValue(value) || '–'}
-        {value !== null && (
+      {value !== null && (
+        <Text
+          isBold={Boolean(previousValue)}
+          size="small"
+          color={previousValue ? 'warning' : 'textSecondary'}
+          align="right">
+          {formatValue(value)}
           <Text size="caption" color="textMuted">{` ${formatUnit(unit)}`}</Text>
-        )}
-      </Text>
+        </Text>
+      )}
       {Boolean(previousValue) && (
         <Text
           size="caption"
@@ -122,7 +124,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
-  value: {minWidth: '33%', paddingLeft: SPACING.xs},
-  itemName: {maxWidth: '33%'},
+  value: {width: '33%', paddingLeft: SPACING.sm},
   previousValue: {textDecorationLine: 'line-through'},
 });

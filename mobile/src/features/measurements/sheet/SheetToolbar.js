@@ -6,6 +6,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../../components/Chip.js';
 import {
   estimateTextWidth,
+  fitTextSize,
   getFontScale,
 } from '../../../components/fitTextSize.js';
 import {IconButton} from '../../../components/IconButton.js';
@@ -17,6 +18,10 @@ import {scaleSize, SIZES, SPACING} from '../../../theme/index.js';
 const SKETCH_WIDTH = scaleSize(54);
 // The gutters, the gaps and two chips with their titles.
 const CONTROLS_WIDTH = 232;
+// The gutters, the gaps and two icon buttons.
+const COMPACT_CONTROLS_WIDTH =
+  2 * SPACING.lg + 3 * SPACING.sm + 2 * SIZES.touchTarget;
+const STANDARD_SIZES = ['body', 'small', 'caption'];
 
 function ToolbarButton({isCompact, title, ...buttonProps}) {
   return isCompact ? (
@@ -38,6 +43,11 @@ export function SheetToolbar({item, onOpenPointsMenu, commitAndRun}) {
       estimateTextWidth(standardText, 'body') +
       CONTROLS_WIDTH * getFontScale() >
     width;
+  const standardSize = fitTextSize(
+    standardText,
+    width - SKETCH_WIDTH - COMPACT_CONTROLS_WIDTH,
+    STANDARD_SIZES,
+  );
 
   function openScreen(name, params) {
     commitAndRun(() => navigation.navigate(name, {itemId: item.id, ...params}));
@@ -59,7 +69,7 @@ export function SheetToolbar({item, onOpenPointsMenu, commitAndRun}) {
         <Text size="small" color="textMuted">
           {t('sheet.standard')}
         </Text>
-        <Text isBold color={standard ? 'text' : 'warning'}>
+        <Text isBold size={standardSize} color={standard ? 'text' : 'warning'}>
           {standardText}
         </Text>
       </Touchable>

@@ -1,4 +1,4 @@
-import {getTableRowCount, getTemplateName} from '@sokuten/core';
+import {getTemplateName} from '@sokuten/core';
 import {useContext, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';

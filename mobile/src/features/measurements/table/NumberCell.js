@@ -6,21 +6,23 @@ import {
 } from '../../../components/fitTextSize.js';
 import {Text} from '../../../components/Text.js';
 import {Touchable} from '../../../components/Touchable.js';
-import {createStyles, RADII, SIZES} from '../../../theme/index.js';
+import {createStyles, RADII, SIZES, SPACING} from '../../../theme/index.js';
 import {CELL_INSET, CELL_PADDINGS} from './columnLayout.js';
 
 const OUTLINE_HEIGHT = 40;
+const MAX_WIDTH_FACTOR = 1.5;
 
-/** The text shrinks to fit `column`. At the smallest size, a longer value wraps and a longer difference widens its cell. */
+/** A text too wide for `column` first shrinks, then widens its cell, and at last wraps. */
 function layoutCell({widths, numberSizes}, column, text) {
-  const width = widths[column];
-  if (column !== 'difference') {
-    return {size: fitTextSize(text, width - CELL_INSET, numberSizes), width};
-  }
-  const padding = CELL_PADDINGS.difference;
-  const size = fitTextSize(text, width - padding, numberSizes);
-  const contentWidth = Math.ceil(estimateTextWidth(text, size)) + padding;
-  return {size, width: Math.max(width, contentWidth)};
+  const columnWidth = widths[column];
+  const inset = column === 'difference' ? SPACING.sm : CELL_INSET;
+  const size = fitTextSize(text, columnWidth - inset, numberSizes);
+  const contentWidth = Math.ceil(estimateTextWidth(text, size)) + inset;
+  const width = Math.min(
+    Math.max(columnWidth, contentWidth),
+    columnWidth * MAX_WIDTH_FACTOR,
+  );
+  return {size, width};
 }
 
 /** A right-aligned number. With `onPress` it is a button. */

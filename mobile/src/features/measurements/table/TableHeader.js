@@ -2,6 +2,7 @@ import {formatUnit, getDifferenceUnit} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {estimateTextWidth} from '../../../components/fitTextSize.js';
 import {Text} from '../../../components/Text.js';
 import {createStyles, SIZES, SPACING} from '../../../theme/index.js';
 import {CELL_PADDINGS} from './columnLayout.js';
@@ -17,6 +18,9 @@ export function TableHeader({layout, item}) {
         difference: getDifferenceUnit(item),
       }
     : {};
+  const title = t(item ? 'columns.point' : 'columns.item');
+  const canFitTitle =
+    estimateTextWidth(title, 'caption') <= layout.widths.title;
 
   return (
     <View aria-hidden style={[styles.header, {paddingLeft: layout.gutter}]}>
@@ -26,7 +30,7 @@ export function TableHeader({layout, item}) {
         color="textMuted"
         numberOfLines={1}
         style={styles.title}>
-        {t(item ? 'columns.point' : 'columns.item')}
+        {canFitTitle && title}
       </Text>
       {Object.entries(CELL_PADDINGS).map(([column, paddingRight]) => (
         <View

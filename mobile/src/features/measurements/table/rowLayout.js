@@ -21,16 +21,20 @@ export function getExtraLineHeight() {
   return Math.ceil(TEXT_SIZES.small.lineHeight * getFontScale()) + SPACING.xs;
 }
 
-/** The item's standard, with the unit of its values where that differs. Without room in `width`, that unit alone. */
+/** The item's standard with the unit of its values, in the longest form that fits `width`. */
 function describeItem(item, language, width) {
   const unit = formatUnit(item.unit);
   const standard = formatStandard(item, language);
   if (standard === null) {
     return unit;
   }
-  const text =
-    getDifferenceUnit(item) === item.unit ? standard : `${unit} · ${standard}`;
-  return estimateTextWidth(text, 'caption') <= width ? text : unit;
+  const texts =
+    getDifferenceUnit(item) === item.unit
+      ? [standard, formatStandard(item, language, {hasUnit: false})]
+      : [`${unit} · ${standard}`, standard];
+  return (
+    texts.find(text => estimateTextWidth(text, 'caption') <= width) ?? unit
+  );
 }
 
 /** A title too wide for its column moves to a heading above the values. Only a station's rows have a subtitle. */
