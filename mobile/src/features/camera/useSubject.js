@@ -28,7 +28,9 @@ function listStationSteps(items) {
 
 function findStepIndex(steps, {pointId = null, stationLabel}) {
   if (stationLabel === undefined) {
-    return steps.findIndex(step => step.params.pointId === pointId);
+    const index = steps.findIndex(step => step.params.pointId === pointId);
+    // A deleted point falls back to the overview, as its board does.
+    return Math.max(index, 0);
   }
   const normalizedLabel = normalizeLabel(stationLabel);
   return steps.findIndex(

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {useDispatch, useStore} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {Button} from '../../../components/Button.js';
 import {ButtonRow} from '../../../components/ButtonRow.js';
@@ -76,27 +76,29 @@ function OrphanedDraftDialog({draft, onDiscard, onClose}) {
 /** Offers, once at launch, the oldest photo that an earlier process left unsaved. */
 export function UnsavedPhotoDialog() {
   const {t} = useTranslation('camera');
-  const store = useStore();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const {crashReporter} = useServices();
   const [drafts, setDrafts] = useState([]);
+  const [draft, ...laterDrafts] = drafts;
+  const target = useSelector(
+    state => draft && selectDraftTarget(state, draft),
+    shallowEqual,
+  );
 
   useEffect(() => {
-    store
-      .dispatch(listUnsavedDrafts())
+    dispatch(listUnsavedDrafts())
       .then(setDrafts)
       .catch(error => crashReporter.recordError(error));
-  }, [crashReporter, store]);
+  }, [crashReporter, dispatch]);
 
-  if (drafts.length === 0) {
+  if (!draft) {
     return null;
   }
-  const [draft, ...laterDrafts] = drafts;
-  const target = selectDraftTarget(store.getState(), draft);
   const closeDialog = () => setDrafts([]);
 
   function discardDraft() {
-    store.dispatch(deleteDraft(draft.id));
+    dispatch(deleteDraft(draft.id));
     setDrafts(laterDrafts);
   }
 
