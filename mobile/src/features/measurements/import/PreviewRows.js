@@ -38,6 +38,10 @@ export function ErrorRow({error, columnName}) {
   );
 }
 
+function getCellStyle(columns) {
+  return [styles.value, columns.length <= 2 && styles.wideValue];
+}
+
 function TableLine({label, children}) {
   return (
     <View accessible style={styles.row}>
@@ -60,7 +64,7 @@ export function ItemNameRow({columns}) {
           color="textMuted"
           align="right"
           numberOfLines={2}
-          style={styles.value}>
+          style={getCellStyle(columns)}>
           {item.name}
         </Text>
       ))}
@@ -69,9 +73,9 @@ export function ItemNameRow({columns}) {
 }
 
 /** An empty cell stays blank, because a dash would read as the next value's minus sign. */
-function ValueCell({value, previousValue, unit}) {
+function ValueCell({value, previousValue, unit, style}) {
   return (
-    <View style={styles.value}>
+    <View style={style}>
       {value !== null && (
         <Text
           isBold={Boolean(previousValue)}
@@ -105,6 +109,7 @@ export function ValueRow({row, columns, previousValueMaps}) {
           value={row.designValues[column.index]}
           previousValue={previousValueMaps[index].get(row.label)}
           unit={column.item.unit}
+          style={getCellStyle(columns)}
         />
       ))}
     </TableLine>
@@ -114,7 +119,6 @@ export function ValueRow({row, columns, previousValueMaps}) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'baseline',
     paddingVertical: SPACING.sm,
   },
   label: {width: '22%'},
@@ -125,5 +129,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   value: {width: '33%', paddingLeft: SPACING.sm},
+  wideValue: {width: '50%'},
   previousValue: {textDecorationLine: 'line-through'},
 });
