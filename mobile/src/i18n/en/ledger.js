@@ -93,6 +93,7 @@ export default {
     actual: 'Actual ({{unit}})',
     difference: 'Difference ({{unit}})',
     current: 'Now {{value}}',
+    currentStandard: 'Standard now {{standard}}',
   },
   location: {gnss: 'GPS', network: 'Network', none: 'No location recorded'},
   representative: {

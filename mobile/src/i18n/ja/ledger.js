@@ -88,6 +88,7 @@ export default {
     actual: '実測値 ({{unit}})',
     difference: '差 ({{unit}})',
     current: '現在 {{value}}',
+    currentStandard: '現在の規格値 {{standard}}',
   },
   location: {gnss: 'GPS', network: 'ネットワーク', none: '位置情報なし'},
   representative: {

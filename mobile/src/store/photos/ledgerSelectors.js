@@ -32,14 +32,18 @@ function getWarning(photo, isOutdated) {
 }
 
 /**
- * The result shown is that of the photo's own board, in the row of `point`.
+ * The values are those of the photo's own board, in the row of `point`. They are
+ * judged by the item's current standard, so that the ledger agrees with the sheet.
  * `needsRetake`: an outdated row's point has no current photo.
  * `isSuperseded`: this row is outdated, and its point has a current photo.
  */
 function createEntry({item, point, photo}, pointsById, photosByPointId) {
   const {rows} = photo.blackboardSnapshot;
   const row = rows.find(({pointId}) => pointId === point?.id) ?? rows[0];
-  const {difference, judgement} = evaluatePoint(row, row);
+  const {difference, judgement} = evaluatePoint(
+    item.unit === row.unit ? item : row,
+    row,
+  );
   const outdatedRows = listOutdatedRows(photo, pointsById);
   const isOutdated = outdatedRows.length > 0;
   const hasCurrentPhoto = ({pointId}) =>

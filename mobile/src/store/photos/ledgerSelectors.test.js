@@ -45,6 +45,16 @@ test("lists a station photo under each item with that item's result", async () =
   ]);
 });
 
+test('judges a photo by a standard that was changed after it', async () => {
+  const {projectData} = buildStationProject();
+  projectData.items[0].standardMin = '-3';
+  const state = await loadState(projectData);
+
+  const [{groups}] = selectLedgerSections(state, projectId);
+
+  expect(groups[0].entries[0].judgement).toBe('fail');
+});
+
 test('counts a station photo once', async () => {
   const state = await loadState(buildStationProject().projectData);
 

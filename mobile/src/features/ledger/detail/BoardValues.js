@@ -21,11 +21,12 @@ import {SPACING, TONES} from '../../../theme/index.js';
 
 const EMPTY_VALUE = '–';
 
-/** One `row` of a blackboard snapshot, compared with `currentPoint` when given. */
-function RowValues({row, currentPoint = row}) {
+/** One `row` of a blackboard snapshot, compared with its item and point while they exist. */
+function RowValues({row, currentItem = row, currentPoint = row}) {
   const {t, i18n} = useTranslation('ledger');
-  const {difference, judgement} = evaluatePoint(row, row);
+  const {difference, judgement} = evaluatePoint(currentItem, row);
   const standard = formatStandard(row, i18n.language);
+  const currentStandard = formatStandard(currentItem, i18n.language);
   const createTile = (name, value, unit) => ({
     title: t(`values.${name}`, {unit: formatUnit(unit)}),
     value: value || EMPTY_VALUE,
@@ -52,8 +53,15 @@ function RowValues({row, currentPoint = row}) {
               {t('values.standard', {standard})}
             </Text>
           )}
+          {currentStandard !== standard && (
+            <Text isBold size="small" color="link">
+              {t('values.currentStandard', {
+                standard: currentStandard ?? EMPTY_VALUE,
+              })}
+            </Text>
+          )}
         </View>
-        <JudgementBadge item={row} point={row} />
+        <JudgementBadge item={currentItem} point={row} />
       </View>
       <StatTiles
         tiles={[
@@ -73,17 +81,23 @@ function RowValues({row, currentPoint = row}) {
   );
 }
 
-/** The values on the blackboard of a ledger entry's photo, with the current value under each outdated one. */
-export function BoardValues({entry: {item, photo, isOutdated}}) {
+/** The values on the blackboard of a ledger entry's photo, with the current figure beside each outdated one. */
+export function BoardValues({entry: {item, photo}}) {
   const items = useSelector(state => selectItems(state, item.workTypeId));
-  const currentPoints = isOutdated ? items.flatMap(({points}) => points) : [];
-  return photo.blackboardSnapshot.rows.map(row => (
-    <RowValues
-      key={row.pointId}
-      row={row}
-      currentPoint={currentPoints.find(({id}) => id === row.pointId)}
-    />
-  ));
+  return photo.blackboardSnapshot.rows.map(row => {
+    const isRowPoint = point => point.id === row.pointId;
+    const currentItem = items.find(
+      ({unit, points}) => unit === row.unit && points.some(isRowPoint),
+    );
+    return (
+      <RowValues
+        key={row.pointId}
+        row={row}
+        currentItem={currentItem}
+        currentPoint={currentItem?.points.find(isRowPoint)}
+      />
+    );
+  });
 }
 
 const styles = StyleSheet.create({
