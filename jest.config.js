@@ -1,3 +1,5 @@
+import {availableParallelism} from 'node:os';
+
 // Dates in tests are those of a phone in Japan, wherever the tests run.
 process.env.TZ = 'Asia/Tokyo';
 
@@ -40,9 +42,8 @@ function createPlatformProject(platform) {
 }
 
 export default {
-  maxWorkers: '100%',
-  // Each screen test file loads the whole app, and a worker keeps that memory.
-  workerIdleMemoryLimit: '1.5GB',
+  // A worker holds over 1 GB, since each screen test file loads the whole app.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     {

@@ -1,5 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {once} from 'node:events';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
 import express from 'express';
@@ -19,6 +20,8 @@ export default async function servePreview() {
       '--platform',
       'web',
       '--no-minify',
+      '--max-workers',
+      String(availableParallelism()),
       '--output-dir',
       OUTPUT_DIRECTORY,
     ],
