@@ -16,9 +16,17 @@ export const LOGINS = {
   engineer: {
     email: 'engineer@example.com',
     password,
-    licenseKey: 'TEST-ACTIVE',
+    licenseKey: LICENSES.active.key,
   },
-  clerk: {email: 'clerk@example.com', password, licenseKey: 'TEST-ACTIVE'},
+  clerk: {
+    email: 'clerk@example.com',
+    password,
+    licenseKey: LICENSES.active.key,
+  },
   unlicensed: {email: 'free@example.com', password, licenseKey: null},
-  expired: {email: 'expired@example.com', password, licenseKey: 'TEST-EXPIRED'},
+  expired: {
+    email: 'expired@example.com',
+    password,
+    licenseKey: LICENSES.expired.key,
+  },
 };

@@ -18,17 +18,17 @@ import {loadSketchGraphic} from '../../mobile/src/store/sketches/loadSketchGraph
 import {drawWorkSite, encodeCanvas} from '../workSite/drawWorkSite.js';
 
 const ORIENTATION = 'landscape';
-const SIZE = getFrameSize(getResolution('cals-1'), ORIENTATION);
+const PHOTO_SIZE = getFrameSize(getResolution('cals-1'), ORIENTATION);
 const VIEWPOINTS = [
   {cameraX: -0.6},
   {cameraX: 1.2},
   {cameraX: -1.6, zoomRatio: 1.3},
 ];
-const FIX = {latitude: 35.68124, longitude: 139.76713, accuracy: 4};
+const LOCATION_FIX = {latitude: 35.68124, longitude: 139.76713, accuracy: 4};
 const MINUTES_BETWEEN_PHOTOS = 7;
 
-// A shot of several items is a station photo, and one without `pointIndex` an overview.
-const SHOTS = [
+// A subject with several `itemIds` is a station photo, and one without `pointIndex` an overview.
+const SUBJECTS = [
   {itemIds: ['width']},
   {itemIds: ['elevation', 'width', 'thickness'], pointIndex: 0},
   ...[1, 2, 3, 4].map(pointIndex => ({itemIds: ['elevation'], pointIndex})),
@@ -44,7 +44,7 @@ const SHOTS = [
 ];
 
 /** Draws on a browser canvas, because loading and running CanvasKit would add seconds to each page load. */
-function drawPhoto(scene, displayList) {
+function drawPhoto(background, displayList) {
   const {minimumWidthPx} = displayList;
   const limits = getPlacementLimits({
     displayList,
@@ -53,12 +53,15 @@ function drawPhoto(scene, displayList) {
   });
   const placement = getDefaultPlacement(ORIENTATION, limits);
   const boardMatrix = new DOMMatrix()
-    .translate(placement.x * SIZE.widthPx, placement.y * SIZE.heightPx)
-    .scale((placement.width * SIZE.widthPx) / displayList.width);
+    .translate(
+      placement.x * PHOTO_SIZE.widthPx,
+      placement.y * PHOTO_SIZE.heightPx,
+    )
+    .scale((placement.width * PHOTO_SIZE.widthPx) / displayList.width);
 
-  const canvas = new OffscreenCanvas(SIZE.widthPx, SIZE.heightPx);
+  const canvas = new OffscreenCanvas(PHOTO_SIZE.widthPx, PHOTO_SIZE.heightPx);
   const context = canvas.getContext('2d', {willReadFrequently: true});
-  context.drawImage(scene, 0, 0);
+  context.drawImage(background, 0, 0);
   Object.assign(context, {lineCap: 'round', lineJoin: 'round'});
   for (const node of displayList.nodes.filter(({type}) => type === 'path')) {
     const {x = 0, y = 0, scale = 1} = node.transform ?? {};
@@ -79,13 +82,16 @@ function drawPhoto(scene, displayList) {
   return canvas;
 }
 
-async function writePhoto({language, services, store}, {shot, scene, time}) {
+async function writePhoto(
+  {language, services, store},
+  {subject, background, captureTime},
+) {
   const {blackboardFont, camera, crypto, fileSystem} = services;
   const state = store.getState();
-  const entries = shot.itemIds.map(itemId => {
+  const entries = subject.itemIds.map(itemId => {
     const item = state.items[itemId];
-    const point = item.points[shot.pointIndex];
-    return {item, point: point ? {...point, ...shot.outdatedValues} : null};
+    const point = item.points[subject.pointIndex];
+    return {item, point: point ? {...point, ...subject.outdatedValues} : null};
   });
   const [{item, point}] = entries;
   const workType = state.workTypes[item.workTypeId];
@@ -108,7 +114,7 @@ async function writePhoto({language, services, store}, {shot, scene, time}) {
     font: await blackboardFont.loadFont(),
     template,
     snapshot,
-    date: formatLocalDate(time),
+    date: formatLocalDate(captureTime),
     language,
     sketchGraphic: await loadSketchGraphic(
       services,
@@ -121,13 +127,13 @@ async function writePhoto({language, services, store}, {shot, scene, time}) {
     workType,
     itemId: item.id,
     snapshot,
-    size: SIZE,
+    size: PHOTO_SIZE,
     mode: 'cals',
-    takenAt: formatLocalTimestamp(time),
-    fix: FIX,
+    takenAt: formatLocalTimestamp(captureTime),
+    fix: LOCATION_FIX,
     isLicenseActive: false,
   });
-  const jpegBytes = await encodeCanvas(drawPhoto(scene, displayList));
+  const jpegBytes = await encodeCanvas(drawPhoto(background, displayList));
   const {bytes, hash} = await writePhotoMetadata(
     {jpegBytes, photo, device: camera.deviceInfo},
     crypto.computeSha256,
@@ -138,16 +144,16 @@ async function writePhoto({language, services, store}, {shot, scene, time}) {
 
 /** Adds 14 verifiable photos to the project `road`, with the ids `photo-<id of the first point or the item>`. */
 export async function addSamplePhotos(context) {
-  const scenes = VIEWPOINTS.map(viewpoint =>
-    drawWorkSite({...SIZE, ...viewpoint}),
+  const backgrounds = VIEWPOINTS.map(viewpoint =>
+    drawWorkSite({...PHOTO_SIZE, ...viewpoint}),
   );
   const photos = await Promise.all(
-    SHOTS.map((shot, index) =>
+    SUBJECTS.map((subject, index) =>
       writePhoto(context, {
-        shot,
-        scene: scenes[index % scenes.length],
-        time: dayjs().subtract(
-          (SHOTS.length - index) * MINUTES_BETWEEN_PHOTOS,
+        subject,
+        background: backgrounds[index % backgrounds.length],
+        captureTime: dayjs().subtract(
+          (SUBJECTS.length - index) * MINUTES_BETWEEN_PHOTOS,
           'minute',
         ),
       }),

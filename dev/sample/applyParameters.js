@@ -17,7 +17,7 @@ async function addSampleProjects(context) {
   }
 }
 
-/** Prepares the store as the URL's parameters ask. docs/development.md lists them. */
+/** Applies the URL's `parameters` to `store`. docs/development.md lists them. */
 export async function applyParameters({parameters, services, store}) {
   const language = services.device.getLanguageCode() === 'ja' ? 'ja' : 'en';
   const context = {language, parameters, services, store};

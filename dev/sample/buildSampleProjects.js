@@ -4,7 +4,7 @@ import {buildProjectData} from '../../test/helpers/builders.js';
 import {SAMPLE_TEXTS} from './sampleTexts.js';
 
 const STATION_COUNT = 21;
-const MILLIMETRES_PER_METRE = 1000;
+const MILLIMETERS_PER_METER = 1000;
 const PASSING_DIFFERENCES_MM = [
   3, 0, -6, -4, 8, 5, -2, 11, -9, 4, 1, -12, 7, 2, -3, 9, -7, 0, 6, -5, 4,
 ];
@@ -13,7 +13,7 @@ const PASSING_DIFFERENCES_MM = [
 function buildItemFields({designMm, gradientMm = 0, differencesMm, ...item}) {
   const formatMm = value =>
     item.unit === 'm'
-      ? (value / MILLIMETRES_PER_METRE).toFixed(3)
+      ? (value / MILLIMETERS_PER_METER).toFixed(3)
       : String(value);
   const points = Array.from({length: STATION_COUNT}, (_, index) => {
     const pointDesignMm = designMm + gradientMm * index;

@@ -1,10 +1,10 @@
+// Fails when the output of `expo export --source-maps` holds a test login, a test key or a stand-in.
+// Usage: node dev/scripts/checkPhoneBundles.js exportDirectory
 import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {LICENSES, LOGINS} from '../logins.js';
-
-// Fails when the output of `expo export --source-maps` holds a test login, a test key or a stand-in.
 
 const FORBIDDEN_SOURCE_PATH = /^\/(dev|test|server)\//;
 const FORBIDDEN_TEXTS = [

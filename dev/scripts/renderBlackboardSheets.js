@@ -35,7 +35,7 @@ function createGrayImage({widthPx, heightPx}) {
   }).jpeg({quality: 95});
 }
 
-async function photographBoard(displayList, frameSize, width) {
+async function compositeBoard(displayList, frameSize, width) {
   const {bytes} = compositePhoto(Skia, {
     captureBytes: new Uint8Array(await createGrayImage(frameSize).toBuffer()),
     quarterTurns: 0,
@@ -61,7 +61,7 @@ async function renderCell(displayList, index) {
     1,
     displayList.width / displayList.height / (widthPx / heightPx),
   );
-  const bytes = await photographBoard(
+  const bytes = await compositeBoard(
     displayList,
     CELL_SIZE,
     maxWidth * (1 - 2 * CELL_MARGIN),
@@ -78,16 +78,20 @@ async function writeSheets(sampleName, sample) {
   const displayLists = BLACKBOARD_TEMPLATES.map(template =>
     layoutBlackboard(buildBlackboardContext({template, sample, sketchGraphic})),
   );
-  for (let start = 0; start < displayLists.length; start += BOARDS_PER_SHEET) {
+  for (
+    let offset = 0;
+    offset < displayLists.length;
+    offset += BOARDS_PER_SHEET
+  ) {
     const cells = await Promise.all(
-      displayLists.slice(start, start + BOARDS_PER_SHEET).map(renderCell),
+      displayLists.slice(offset, offset + BOARDS_PER_SHEET).map(renderCell),
     );
     const sheet = createGrayImage({
       widthPx: COLUMN_COUNT * CELL_SIZE.widthPx,
       heightPx: (BOARDS_PER_SHEET / COLUMN_COUNT) * CELL_SIZE.heightPx,
     });
     await writeImage(
-      `${sampleName}-${start / BOARDS_PER_SHEET + 1}.jpg`,
+      `${sampleName}-${offset / BOARDS_PER_SHEET + 1}.jpg`,
       await sheet.composite(cells).toBuffer(),
     );
   }
@@ -106,7 +110,7 @@ async function writeDenseSketchPhoto() {
   const width = displayList.minimumWidthPx / frameSize.widthPx;
   await writeImage(
     'denseSketch.jpg',
-    await photographBoard(displayList, frameSize, width),
+    await compositeBoard(displayList, frameSize, width),
   );
 }
 

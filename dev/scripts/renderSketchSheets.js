@@ -2,7 +2,9 @@
 // Usage: node dev/scripts/renderSketchSheets.js [categoryId...]
 import {mkdir} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
+
 import sharp from 'sharp';
+
 import {buildCategorySketches} from '../../server/src/sketches/buildCategorySketches.js';
 import {CATEGORIES} from '../../server/src/sketches/catalog/index.js';
 import {findDefects} from '../../server/src/sketches/drawing/findDefects.js';
@@ -62,10 +64,10 @@ async function renderCategory(category) {
       process.exitCode = 1;
     }
   }
-  for (let start = 0; start < sketches.length; start += SKETCHES_PER_SHEET) {
-    const sheetNumber = start / SKETCHES_PER_SHEET + 1;
+  for (let offset = 0; offset < sketches.length; offset += SKETCHES_PER_SHEET) {
+    const sheetNumber = offset / SKETCHES_PER_SHEET + 1;
     await writeSheet(
-      sketches.slice(start, start + SKETCHES_PER_SHEET),
+      sketches.slice(offset, offset + SKETCHES_PER_SHEET),
       `${category.id}-${sheetNumber}.png`,
     );
   }

@@ -16,11 +16,11 @@ const PREVIEW_PORT = process.env.PREVIEW_PORT ?? 8082;
 const LABEL_WIDTH = 22;
 
 function findNetworkAddress() {
-  const addresses = Object.values(networkInterfaces()).flat();
-  const external = addresses.find(
+  const interfaces = Object.values(networkInterfaces()).flat();
+  const externalInterface = interfaces.find(
     ({family, internal}) => family === 'IPv4' && !internal,
   );
-  return external?.address ?? 'localhost';
+  return externalInterface?.address ?? 'localhost';
 }
 
 function printRows(rows) {

@@ -1,3 +1,5 @@
+// Generates packSummary.js: the categories and samples that the app shows before it has the pack.
+// Run it after changing the catalog or a sample's drawing.
 import {writeFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 
@@ -5,8 +7,6 @@ import {format, resolveConfig} from 'prettier';
 
 import {listCategories} from '../../mobile/src/features/sketches/sketchSearch.js';
 import {buildSketchPack} from '../../server/src/sketches/buildSketchPack.js';
-
-// Writes what the app shows before it has the pack. Run it after changing the catalog or a sample's drawing.
 
 const SAMPLE_IDS = [
   'subbase-course',

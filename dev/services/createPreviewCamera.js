@@ -8,7 +8,7 @@ const SENSOR_SIDES_PX = [4032, 3024];
 const LIVE_IMAGE_SIDES_PX = [1280, 960];
 const ZOOM_RATIOS = [1, 2, 4];
 
-export const PREVIEW_DEVICE_INFO = {
+const DEVICE_INFO = {
   make: 'Sokuten',
   model: 'Browser preview',
   software: 'Sokuten preview',
@@ -24,7 +24,7 @@ function drawFrame([longSidePx, shortSidePx], {isLandscape, zoomLevel}) {
 
 /** Shows and captures a drawing. `?camera=denied` refuses permission, and `?camera=broken` fails to start. */
 export function createPreviewCamera({fileSystem, parameters}) {
-  const state = parameters.get('camera');
+  const cameraState = parameters.get('camera');
   preventBoardClicks();
 
   function Viewfinder({ref, zoomLevel, onReady, onError}) {
@@ -32,7 +32,9 @@ export function createPreviewCamera({fileSystem, parameters}) {
     const isLandscape = width > height;
     const canvasRef = useRef(null);
     const reportStart = useEffectEvent(() =>
-      state === 'broken' ? onError(new Error('Camera is in use')) : onReady(),
+      cameraState === 'broken'
+        ? onError(new Error('Camera is in use'))
+        : onReady(),
     );
 
     useEffect(() => {
@@ -64,8 +66,8 @@ export function createPreviewCamera({fileSystem, parameters}) {
 
   return {
     Viewfinder,
-    deviceInfo: PREVIEW_DEVICE_INFO,
-    hasPermission: async () => state !== 'denied',
-    requestPermission: async () => state !== 'denied',
+    deviceInfo: DEVICE_INFO,
+    hasPermission: async () => cameraState !== 'denied',
+    requestPermission: async () => cameraState !== 'denied',
   };
 }

@@ -1,6 +1,6 @@
 import {delMany, get, keys, set} from 'idb-keyval';
 
-/** IndexedDB. `?storage=unreadable` fails each read, and `isFull` each write. */
+/** IndexedDB. `?storage=unreadable` fails `getAllKeys`, and `isFull` fails `setItem`. */
 export function createPreviewKeyValueStorage({parameters}) {
   const storage = {
     isFull: false,

@@ -7,13 +7,13 @@ const FIX_INTERVAL_MS = 1000;
  * system), `none` (no fix) or coordinates such as `-33.44889,-70.66927`.
  */
 export function createPreviewLocation({parameters}) {
-  const state = parameters.get('location') ?? '';
+  const locationParameter = parameters.get('location') ?? '';
   const location = createFakeLocation();
-  location.isPermissionGranted = state !== 'denied';
-  location.isEnabledInSystem = state !== 'disabled';
+  location.isPermissionGranted = locationParameter !== 'denied';
+  location.isEnabledInSystem = locationParameter !== 'disabled';
 
-  if (state !== 'none') {
-    const [latitude, longitude] = state.split(',').map(Number);
+  if (locationParameter !== 'none') {
+    const [latitude, longitude] = locationParameter.split(',').map(Number);
     const coordinates = longitude === undefined ? {} : {latitude, longitude};
     setInterval(() => location.emitFix(coordinates), FIX_INTERVAL_MS);
   }

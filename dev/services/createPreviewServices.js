@@ -25,10 +25,10 @@ export async function createPreviewServices(parameters) {
   const dependencies = {fileSystem, parameters};
   return {
     api: createPreviewApi(dependencies),
-    blackboardFont: createPreviewBlackboardFont(dependencies),
+    blackboardFont: createPreviewBlackboardFont(),
     camera: createPreviewCamera(dependencies),
     clipboard: createClipboard(),
-    crashReporter: createPreviewCrashReporter(dependencies),
+    crashReporter: createPreviewCrashReporter(),
     crypto: createCrypto(),
     device: createPreviewDevice(dependencies),
     documentPicker: createPreviewDocumentPicker(dependencies),
@@ -40,9 +40,9 @@ export async function createPreviewServices(parameters) {
     keyValueStorage: createPreviewKeyValueStorage(dependencies),
     location: createPreviewLocation(dependencies),
     orientation: createFakeOrientation(),
-    photoCompositor: createPreviewPhotoCompositor(dependencies),
+    photoCompositor: createPreviewPhotoCompositor(),
     printer: createPreviewPrinter(dependencies),
     sharing: createPreviewSharing(dependencies),
-    tokenStore: createPreviewTokenStore(dependencies),
+    tokenStore: createPreviewTokenStore(),
   };
 }

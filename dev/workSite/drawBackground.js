@@ -67,7 +67,7 @@ export function drawBackground(scene) {
   RIDGES.forEach(ridge => drawRidge(scene, ridge));
 }
 
-/** Draws a wood along the horizon, from its top row down. */
+/** Draws trees along the horizon, from the top row down. */
 export function drawTreeLine(scene) {
   for (let index = 0; index < TREE_COUNT; index += 1) {
     const center = [

@@ -1,6 +1,6 @@
+import {createScene, LONG_SIDE} from './createScene.js';
 import {drawBackground, drawTreeLine} from './drawBackground.js';
 import {drawGround} from './drawGround.js';
-import {createSceneTools, LONG_SIDE} from './sceneTools.js';
 import {CONE, EXCAVATOR, ROAD_ROLLER, STAKE, UTILITY_POLE} from './sprites.js';
 
 const JPEG_QUALITY = 0.9;
@@ -32,7 +32,7 @@ export function drawWorkSite({
     (heightPx * (1 - zoomRatio)) / 2,
   );
   context.scale(scale * zoomRatio, scale * zoomRatio);
-  const scene = createSceneTools(context, {
+  const scene = createScene(context, {
     width: widthPx / scale,
     height: heightPx / scale,
     cameraX,

@@ -1,4 +1,4 @@
-// Each sprite is a list of [pathData, fill], in centimetres from its foot.
+// Each sprite is a list of [pathData, fill], in centimetres from an origin on the ground.
 
 const SHADOW = '#10140F4D';
 

@@ -8,8 +8,8 @@ import {
   test,
 } from '../helpers/preview.js';
 
-/** Fails each request to the server. The preview's own files stay reachable, as an installed app's do. */
-function enableAirplaneMode(page) {
+/** Simulates airplane mode. The preview's own files stay reachable, as an installed app's do. */
+function blockApiRequests(page) {
   return page
     .context()
     .route(`${process.env.PREVIEW_API_URL}/**`, route =>
@@ -26,7 +26,7 @@ async function enterLicenseKey(page, key) {
 test('acceptance check 12: values and photos work in airplane mode', async ({
   page,
 }) => {
-  await enableAirplaneMode(page);
+  await blockApiRequests(page);
   await openApp(page, {sample: '', route: ['Sheet', {itemId: 'ditch-height'}]});
 
   for (const name of [
@@ -47,7 +47,7 @@ test('acceptance check 12: values and photos work in airplane mode', async ({
 test('acceptance check 12: license entry shows the offline error in airplane mode', async ({
   page,
 }) => {
-  await enableAirplaneMode(page);
+  await blockApiRequests(page);
   await openApp(page, {skipWelcome: '', route: ['Settings']});
 
   await enterLicenseKey(page, LICENSES.active.key);
@@ -65,7 +65,7 @@ test('a key in lower case unlocks a signed-out phone', async ({page}) => {
   ).toBeVisible();
 });
 
-test('the account’s key and sketches outlast an offline restart', async ({
+test('the account’s key and sketches persist across an offline restart', async ({
   page,
 }) => {
   const sketchCountText = page.getByText('436 sketches on this phone');
@@ -79,7 +79,7 @@ test('the account’s key and sketches outlast an offline restart', async ({
   await tapButton(page, 'Settings');
   await sketchCountText.waitFor();
 
-  await enableAirplaneMode(page);
+  await blockApiRequests(page);
   await openApp(page, {route: ['Settings']});
 
   await expect(sketchCountText).toBeVisible();

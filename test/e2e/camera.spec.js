@@ -17,7 +17,7 @@ import {
 } from '../helpers/preview.js';
 import {dragFingers, moveFingers} from '../helpers/touchGestures.js';
 
-const POINT = {itemId: 'width', pointId: 'width-3'};
+const CAMERA_PARAMS = {itemId: 'width', pointId: 'width-3'};
 const MAX_DEVIATION = 0.005;
 const VIEWPORTS = {
   portrait: {width: 390, height: 844},
@@ -29,7 +29,11 @@ function getBoard(page) {
 }
 
 async function openCamera(page, parameters) {
-  await openApp(page, {sample: '', route: ['Camera', POINT], ...parameters});
+  await openApp(page, {
+    sample: '',
+    route: ['Camera', CAMERA_PARAMS],
+    ...parameters,
+  });
   await expect(page.getByRole('button', {name: 'Take photo'})).toBeEnabled();
   await getBoard(page).tap({trial: true});
 }
@@ -72,7 +76,7 @@ async function turnOnLocation(page) {
 
 async function readLastPhoto(page) {
   const {items} = await getStoreState(page);
-  const photo = items[POINT.itemId].photos.at(-1);
+  const photo = items[CAMERA_PARAMS.itemId].photos.at(-1);
   return {photo, bytes: await readDocumentFile(page, photo.fileUri)};
 }
 
@@ -222,6 +226,6 @@ test('a photo left unsaved by a restart is offered at launch and saved', async (
   await tapButton(page, 'Open photo');
   const {photo, bytes} = await savePhoto(page);
 
-  expect(photo.pointId).toBe(POINT.pointId);
+  expect(photo.pointId).toBe(CAMERA_PARAMS.pointId);
   expect(await findColorBounds(bytes, BOARD_GREEN)).not.toBeNull();
 });

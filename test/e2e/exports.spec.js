@@ -23,7 +23,7 @@ function tapTab(page, name) {
   return page.getByRole('tab', {name, exact: true}).tap();
 }
 
-/** The sample project's records, and the digest of each of its files. */
+/** Resolves to the sample project's records and the digest of each of its files. */
 async function readSampleProject(page) {
   const projectData = selectProjectData(await getStoreState(page), projectId);
   const fileUris = [
@@ -79,7 +79,7 @@ test('acceptance check 11: a project with 3 points exports a CSV with a header a
   ]);
 });
 
-test('back up, wipe, restore gives an equal project with identical files', async ({
+test('a backup restored after a reinstall gives an equal project with identical files', async ({
   page,
 }) => {
   await openApp(page, {sample: '', photos: '', route: EXPORT_ROUTE});

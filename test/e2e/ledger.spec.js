@@ -106,7 +106,7 @@ test('the viewer handles swipe, pinch and drag gestures', async ({page}) => {
     await expect(page.getByRole('button', {name: 'Zoom out'})).toBeEnabled();
   });
 
-  await test.step('a drag on the zoomed photo does not turn to the next', async () => {
+  await test.step('a drag on the zoomed photo does not show the next photo', async () => {
     await dragAcrossPhoto(page, [[300, 100]]);
     await expect(page.getByRole('heading', {name: 'No.2'})).toBeVisible();
   });
@@ -170,10 +170,12 @@ test('electronic delivery exports the PHOTO directory', async ({page}) => {
     const photos = Object.values(items)
       .flatMap(item => item.photos)
       .sort((left, right) => left.takenAt.localeCompare(right.takenAt));
-    const names = Object.keys(files).filter(name => name.includes('/PIC/P'));
+    const photoEntryNames = Object.keys(files).filter(name =>
+      name.includes('/PIC/P'),
+    );
     for (const [index, photo] of photos.entries()) {
       const storedBytes = await readDocumentFile(page, photo.fileUri);
-      expect(storedBytes.equals(files[names[index]])).toBe(true);
+      expect(storedBytes.equals(files[photoEntryNames[index]])).toBe(true);
     }
   });
 

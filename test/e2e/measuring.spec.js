@@ -53,14 +53,14 @@ function getRow(page, label) {
   return page.getByRole('row', {name: label, exact: true});
 }
 
-/** Resolves to the number of touches that the page receives during `interact`. */
-async function countTouches(page, interact) {
+/** Resolves to the number of touches that the page receives during `runInteraction`. */
+async function countTouches(page, runInteraction) {
   const counter = await page.evaluateHandle(() => {
     const touches = {count: 0};
     window.addEventListener('touchstart', () => (touches.count += 1), true);
     return touches;
   });
-  await interact();
+  await runInteraction();
   return counter.evaluate(touches => touches.count);
 }
 

@@ -77,7 +77,7 @@ async function importPackage(page, buffer) {
   });
 }
 
-/** The mean difference of two images' colour values, from 0 to 255, at a small common size. */
+/** Resolves to the mean difference of two images' colour values, from 0 to 255, at a small common size. */
 async function measureImageDifference(leftBytes, rightBytes) {
   const readPixels = bytes =>
     sharp(bytes).resize(COMPARISON_SIZE).raw().toBuffer();

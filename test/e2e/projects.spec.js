@@ -14,8 +14,9 @@ async function createProject(page, name) {
   await tapButton(page, 'Back');
 }
 
-const getProjectCard = (page, name) =>
-  page.getByRole('button', {name, exact: true});
+function getProjectCard(page, name) {
+  return page.getByRole('button', {name, exact: true});
+}
 
 test('acceptance check 1: a new project replaces the empty state', async ({
   page,
@@ -29,7 +30,7 @@ test('acceptance check 1: a new project replaces the empty state', async ({
   await expect(getProjectCard(page, 'Road Repair')).toBeVisible();
 });
 
-test('lists a project after a restart', async ({page}) => {
+test('a project is still listed after a restart', async ({page}) => {
   await openApp(page, {skipWelcome: ''});
   await createProject(page, 'Road Repair');
 

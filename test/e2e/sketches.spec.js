@@ -77,7 +77,7 @@ test('acceptance check 5: an image from the library becomes the item’s sketch'
     width: 800,
     height: 600,
   });
-  // The lines stay black, and the transparent ground turns white.
+  // The lines stay black, and the transparent background turns white.
   const [{min, mean}] = (await image.stats()).channels;
   expect(min).toBeLessThan(30);
   expect(mean).toBeGreaterThan(230);

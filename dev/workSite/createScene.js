@@ -1,5 +1,5 @@
 // Drawing units are 1/1000 of the picture's long side. World coordinates are
-// metres: x to the right, z away from the camera, and height above the ground.
+// metres: x to the right and z away from the camera, on the ground plane.
 
 export const LONG_SIDE = 1000;
 
@@ -7,7 +7,7 @@ const FOCAL_LENGTH = 700;
 const CAMERA_HEIGHT = 2;
 const HORIZON_RATIO = 0.36;
 
-/** The Park–Miller generator, so that each drawing is the same. */
+/** The Park–Miller generator, with a fixed seed so that the drawing is deterministic. */
 function createRandom() {
   const modulus = 2_147_483_647;
   const multiplier = 48_271;
@@ -19,17 +19,17 @@ function createRandom() {
 }
 
 /** Wraps a 2D canvas context in a perspective camera at `cameraX`. */
-export function createSceneTools(context, {width, height, cameraX}) {
+export function createScene(context, {width, height, cameraX}) {
   const horizonY = height * HORIZON_RATIO;
 
   function getScale(z) {
     return FOCAL_LENGTH / z;
   }
 
-  function projectPoint([x, z, elevation = 0]) {
+  function projectPoint([x, z]) {
     return [
       width / 2 + (x - cameraX) * getScale(z),
-      horizonY + (CAMERA_HEIGHT - elevation) * getScale(z),
+      horizonY + CAMERA_HEIGHT * getScale(z),
     ];
   }
 
@@ -68,7 +68,7 @@ export function createSceneTools(context, {width, height, cameraX}) {
     return gradient;
   }
 
-  /** Stands `layers`, a list of `[pathData, fill]` in centimetres, on the ground at `[x, z]`. */
+  /** Draws `layers`, a list of `[pathData, fill]` in centimetres, on the ground at `[x, z]`. */
   function drawSprite([x, z], layers) {
     const centimeterScale = getScale(z) / 100;
     context.save();
