@@ -157,7 +157,12 @@ const useStyles = createStyles(colors => ({
     paddingRight: CELL_PADDINGS.result,
   },
   badge: {maxWidth: '100%'},
-  note: {flexDirection: 'row', gap: SPACING.xs},
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
   noteTitle: {flexShrink: 1},
   noteText: {flexShrink: 0},
 }));

@@ -21,37 +21,44 @@ export function getExtraLineHeight() {
   return Math.ceil(TEXT_SIZES.small.lineHeight * getFontScale()) + SPACING.xs;
 }
 
-/** The item's standard with the unit of its values, in the longest form that fits `width`. */
-function describeItem(item, language, width) {
+/** The forms of the item's standard with the unit of its values, longest first. */
+function listSubtitles(item, language) {
   const unit = formatUnit(item.unit);
   const standard = formatStandard(item, language);
   if (standard === null) {
-    return unit;
+    return [unit];
   }
-  const texts =
-    getDifferenceUnit(item) === item.unit
-      ? [standard, formatStandard(item, language, {hasUnit: false})]
-      : [`${unit} · ${standard}`, standard];
-  return (
-    texts.find(text => estimateTextWidth(text, 'caption') <= width) ?? unit
-  );
+  return getDifferenceUnit(item) === item.unit
+    ? [standard, formatStandard(item, language, {hasUnit: false})]
+    : [`${unit} · ${standard}`, standard];
 }
 
-/** A title too wide for its column moves to a heading above the values. Only a station's rows have a subtitle. */
+/** A title or subtitle too wide for its column moves both to a heading above the values. Only a station's rows have a subtitle. */
 function layoutTitle({item, point, photoStatus}, {layout, mode, language}) {
   const hasSubtitle = mode === 'station';
   const markWidth = photoStatus === 'current' ? PHOTO_MARK_WIDTH : 0;
   const widthBesideMark = layout.widths.title - markWidth;
   const title = getRowTitle(mode, {item, point});
   const titleWidth = hasSubtitle ? layout.widths.title : widthBesideMark;
-  const hasHeading = estimateTextWidth(title, 'caption') > titleWidth;
-  const subtitleWidth = hasHeading ? Infinity : widthBesideMark;
+  const subtitles = hasSubtitle ? listSubtitles(item, language) : [];
+  const fittingSubtitle = subtitles.find(
+    text => estimateTextWidth(text, 'caption') <= widthBesideMark,
+  );
+  const hasHeading =
+    estimateTextWidth(title, 'caption') > titleWidth ||
+    (hasSubtitle && fittingSubtitle === undefined);
+  if (hasHeading) {
+    return {
+      title,
+      titleSize: 'small',
+      subtitle: subtitles[0] ?? null,
+      hasHeading,
+    };
+  }
   return {
     title,
-    titleSize: hasHeading
-      ? 'small'
-      : fitTextSize(title, titleWidth, TITLE_SIZES),
-    subtitle: hasSubtitle ? describeItem(item, language, subtitleWidth) : null,
+    titleSize: fitTextSize(title, titleWidth, TITLE_SIZES),
+    subtitle: fittingSubtitle ?? null,
     hasHeading,
   };
 }

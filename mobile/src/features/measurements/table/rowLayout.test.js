@@ -18,3 +18,23 @@ test('only a label too wide for its column moves to a heading', () => {
 
   expect(rows.map(row => row.hasHeading)).toEqual([false, true]);
 });
+
+test('a standard too wide for its column moves to a heading', () => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1.3);
+  const item = buildItem({
+    name: 'w',
+    standardMin: '-50',
+    standardMax: null,
+    points: [{label: 'No.1'}],
+  });
+
+  const [row] = layoutRows({
+    entries: [{item, point: item.points[0]}],
+    photosByPointId: new Map(),
+    layout: {widths: {title: 50}},
+    mode: 'station',
+    language: 'ja',
+  });
+
+  expect(row).toMatchObject({hasHeading: true, subtitle: '−50 mm 以上'});
+});
