@@ -12,6 +12,7 @@ export function Notice({
   title,
   message,
   action,
+  isActionBelow = false,
   trailing,
   style,
 }) {
@@ -24,19 +25,26 @@ export function Notice({
         style,
       ]}>
       {icon && <Icon name={icon} color={TONES[tone].color} />}
-      <View accessible role="alert" style={styles.texts}>
-        {Boolean(title) && (
-          <Text isBold size="small">
-            {title}
-          </Text>
-        )}
-        {Boolean(message) && (
-          <Text size="small" color="textSecondary">
-            {message}
-          </Text>
+      <View style={styles.content}>
+        <View accessible role="alert">
+          {Boolean(title) && (
+            <Text isBold size="small">
+              {title}
+            </Text>
+          )}
+          {Boolean(message) && (
+            <Text size="small" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && isActionBelow && (
+          <Button variant="link" style={styles.actionBelow} {...action} />
         )}
       </View>
-      {action && <Button variant="link" style={styles.action} {...action} />}
+      {action && !isActionBelow && (
+        <Button variant="link" style={styles.action} {...action} />
+      )}
       {trailing}
     </View>
   );
@@ -51,6 +59,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.control,
   },
-  texts: {flex: 1, paddingVertical: SPACING.md},
+  content: {flex: 1, paddingVertical: SPACING.md},
   action: {maxWidth: '40%', paddingHorizontal: SPACING.xs},
+  actionBelow: {
+    alignSelf: 'flex-start',
+    marginBottom: -SPACING.md,
+    paddingHorizontal: 0,
+  },
 });

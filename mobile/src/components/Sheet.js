@@ -28,9 +28,10 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
+  const topMargin = isShortScreen ? 0 : SPACING.sm;
   return (
     <Overlay
-      style={[styles.overlay, {paddingTop: insets.top + SPACING.sm}]}
+      style={[styles.overlay, {paddingTop: insets.top + topMargin}]}
       onClose={onClose}>
       <View
         role="dialog"

@@ -45,6 +45,7 @@ function ToastCard({action, ...noticeProps}) {
       <Notice
         {...noticeProps}
         action={action && {...action, onPress: runAction}}
+        isActionBelow={Boolean(noticeProps.message)}
         trailing={
           action && (
             <IconButton

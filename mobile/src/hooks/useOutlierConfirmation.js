@@ -11,6 +11,12 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from './useDialogs.js';
 import {useServices} from './useServices.js';
 
+const NO_BREAK_SPACE = '\u00A0';
+
+function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 /**
  * Questions the `field` of a point for which `isOutlier` holds: `confirmKeep` before
  * the value is stored, and `confirmDiscard` after. Dismissing resolves to false.
@@ -22,6 +28,10 @@ export function useOutlierConfirmation() {
 
   function confirmOutlier({item, point, field}, buttonOptions) {
     const {difference} = evaluatePoint(item, point);
+    const differenceText = appendUnit(
+      formatDifference(item, difference),
+      getDifferenceUnit(item),
+    );
     haptics.playWarning();
     return confirm({
       title: t('outlier.title', {
@@ -29,11 +39,8 @@ export function useOutlierConfirmation() {
       }),
       message: t('outlier.message', {
         label: point.label,
-        difference: appendUnit(
-          formatDifference(item, difference),
-          getDifferenceUnit(item),
-        ),
-        standard: formatStandard(item, i18n.language),
+        difference: preventLineBreaks(differenceText),
+        standard: preventLineBreaks(formatStandard(item, i18n.language)),
       }),
       ...buttonOptions,
     });

@@ -91,7 +91,7 @@ export default {
     standard: 'Standard {{standard}}',
     design: 'Design ({{unit}})',
     actual: 'Actual ({{unit}})',
-    difference: 'Difference ({{unit}})',
+    difference: 'Diff. ({{unit}})',
     current: 'Now {{value}}',
     currentStandard: 'Standard now {{standard}}',
   },

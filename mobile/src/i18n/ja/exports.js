@@ -88,7 +88,7 @@ export default {
   },
   backup: {
     title: '工事をバックアップ',
-    never: 'まだバックアップしていません',
+    never: 'バックアップ未実施',
     last: '最終バックアップ {{date}}',
     neverMessage:
       '端末をなくしたり壊したりすると、この工事の写真と測定値も失われます。',

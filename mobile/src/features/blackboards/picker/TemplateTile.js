@@ -113,16 +113,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: SPACING.xs,
   },
-  captionWithMenu: {
-    minHeight: SIZES.touchTarget - SPACING.sm,
-    paddingRight: SPACING.xl,
-  },
+  captionWithMenu: {paddingRight: SPACING.xl},
   texts: {flex: 1},
   menuButton: {
     position: 'absolute',
     right: 0,
     bottom: 0,
     alignItems: 'flex-end',
+    paddingTop: SPACING.sm,
     paddingRight: SPACING.xs,
   },
 });
