@@ -47,18 +47,22 @@ a {
 
 .neutral {
   --tone: var(--textSecondary);
+  --tint: var(--textSecondary);
 }
 
 .success {
   --tone: var(--success);
+  --tint: var(--successTint);
 }
 
 .warning {
   --tone: var(--warning);
+  --tint: var(--warningTint);
 }
 
 .danger {
   --tone: var(--danger);
+  --tint: var(--dangerTint);
 }
 
 .neutral,
@@ -82,7 +86,7 @@ a {
   max-width: min(280px, 100%);
   padding: 2px 10px;
   border-radius: 12px;
-  background: color-mix(in srgb, var(--tone) 12%, transparent);
+  background: color-mix(in srgb, var(--tint) 12%, transparent);
   font-size: 13px;
   font-weight: 700;
 }

@@ -7,7 +7,7 @@
   padding: 12px 16px;
   border: 1px solid color-mix(in srgb, var(--tone) 40%, transparent);
   border-radius: 12px;
-  background: color-mix(in srgb, var(--tone) 10%, var(--background));
+  background: color-mix(in srgb, var(--tint) 12%, var(--toolbar));
 }
 
 .notice p {

@@ -12,8 +12,15 @@ const FONT_DIRECTORY = dirname(
 );
 const PUBLIC_DIRECTORY = join(import.meta.dirname, '../public');
 
+// Daylight's own status colours are dark, and would give grey tints.
+const TINT_COLORS = {
+  successTint: COLOR_TOKENS.navy.success,
+  warningTint: COLOR_TOKENS.navy.warning,
+  dangerTint: COLOR_TOKENS.navy.danger,
+};
+
 function formatThemeRule([theme, colors]) {
-  const properties = Object.entries(colors).map(
+  const properties = Object.entries({...colors, ...TINT_COLORS}).map(
     ([name, color]) => `--${name}: ${color};`,
   );
   return `[data-theme='${theme}'] { ${properties.join(' ')} }`;
