@@ -1,4 +1,5 @@
 import {LICENSES, LOGINS} from '../../dev/logins.js';
+import {sessionExpired} from '../../mobile/src/store/account/accountSlice.js';
 import {dispatchAction, navigateTo, tapButton} from '../helpers/preview.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
 import {fillField, tapTab, waitForText} from './screenActions.js';
@@ -84,6 +85,21 @@ defineScreenshots('settings', async ({page, t, openApp, saveScreenshot}) => {
   await waitForText(page, t('account:errors.licenseKeyExpired'));
   await saveScreenshot('license-expired');
 });
+
+defineScreenshots(
+  'expired session',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({sample: '', account: 'engineer', route: ['Settings']});
+    await dispatchAction(page, sessionExpired());
+    await waitForText(page, t('account:sessionExpired.title'));
+    await saveScreenshot('settings-session-expired');
+    await navigateTo(page, 'Welcome');
+    await page
+      .getByText(t('account:sessionExpired.title'))
+      .waitFor({state: 'hidden'});
+    await saveScreenshot('welcome-session-expired');
+  },
+);
 
 defineScreenshots(
   'license offline',

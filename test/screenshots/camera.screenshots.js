@@ -11,7 +11,7 @@ import {
 } from '../helpers/preview.js';
 import {defineScreenshots} from '../helpers/screenshots.js';
 import {setFreeByteCount} from '../helpers/setFreeByteCount.js';
-import {takePhoto, waitForText} from './screenActions.js';
+import {suspendNextCall, takePhoto, waitForText} from './screenActions.js';
 
 const POINT_ROUTE = ['Camera', {itemId: 'width', pointId: 'width-3'}];
 const STATION_ROUTE = ['Camera', {workTypeId: 'subbase', stationLabel: 'No.2'}];
@@ -134,6 +134,20 @@ defineScreenshots('camera problems', async ({openApp, saveScreenshot}) => {
     await saveScreenshot(`camera-${camera}`);
   }
 });
+
+defineScreenshots(
+  'failed capture',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({sample: '', route: POINT_ROUTE});
+    const captureWrite = await suspendNextCall(page, 'fileSystem', 'writeFile');
+    await tapButton(page, t('camera:takePhoto'));
+    await saveScreenshot('camera-capturing');
+    await captureWrite.evaluate(({reject}) =>
+      reject(new Error('Capture failed')),
+    );
+    await saveScreenshot('camera-capture-failed');
+  },
+);
 
 defineScreenshots(
   'camera without location permission',

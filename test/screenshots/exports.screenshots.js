@@ -202,6 +202,24 @@ defineScreenshots(
 );
 
 defineScreenshots(
+  'restore progress',
+  async ({page, t, openApp, saveScreenshot}) => {
+    await openApp({skipWelcome: '', route: ['Restore']});
+    const parts = await buildTransferParts({
+      ...(await buildPhotographedProject()),
+      maxPartByteCount: ONE_PHOTO_PER_PART,
+    });
+    await suspendNextCall(page, 'fileSystem', 'moveFile');
+    await chooseFiles(page, t('exports:restore.choose'), {
+      '1.zip': parts[0],
+      '2.zip': parts[1],
+    });
+    await waitForText(page, t('exports:progress.restoring'));
+    await saveScreenshot('restore-progress');
+  },
+);
+
+defineScreenshots(
   'backup in parts',
   async ({page, t, openApp, saveScreenshot}) => {
     await openApp({

@@ -1,4 +1,10 @@
-import {navigateTo, readDocumentFile, tapButton} from '../helpers/preview.js';
+import {itemUpdated} from '../../mobile/src/store/projects/itemsSlice.js';
+import {
+  dispatchAction,
+  navigateTo,
+  readDocumentFile,
+  tapButton,
+} from '../helpers/preview.js';
 import {
   editSamplePhoto,
   getSamplePhotoPath,
@@ -74,6 +80,19 @@ defineScreenshots('ledger', async ({page, t, openApp, saveScreenshot}) => {
   await tapButton(page, t('ledger:viewer.zoomIn'));
   await saveScreenshot('photo-zoomed');
 });
+
+defineScreenshots(
+  'photo with a changed standard',
+  async ({page, openApp, saveScreenshot}) => {
+    await openApp({sample: '', photos: '', license: 'active'});
+    await dispatchAction(
+      page,
+      itemUpdated({id: 'width', changes: {standardMin: '-3'}}),
+    );
+    await openPhoto(page, 'width-1');
+    await saveScreenshot('photo-standard-changed');
+  },
+);
 
 defineScreenshots(
   'ledger with long names',

@@ -38,12 +38,12 @@ defineScreenshots(
     await saveScreenshot('measurements-import-error');
     const header =
       language === 'ja'
-        ? '測点,基準高(m),幅(m),備考'
-        : 'Point,Elevation (m),Width (m),Notes';
+        ? '測点,基準高(m),幅(m),厚さ(mm),備考'
+        : 'Point,Elevation (m),Width (m),Thickness (mm),Notes';
     await pasteTable(
       page,
       t,
-      `${header}\nNo.20,13.030,7.000,\nNo.21,13.O65,7.000,BC\nNo.22,13.105,6.500,`,
+      `${header}\nNo.20,13.030,7.000,200,\nNo.21,13.O65,7.000,200,BC\nNo.22,13.105,6.500,200,`,
     );
     await saveScreenshot('measurements-import-preview');
     await scrollToText(page, 'No.22');

@@ -1,3 +1,7 @@
+import {
+  ROOT_KEY,
+  STORE_VERSION,
+} from '../../mobile/src/store/persistence/storedValues.js';
 import {projectAdded} from '../../mobile/src/store/projects/projectsSlice.js';
 import {buildProject} from '../helpers/builders.js';
 import {
@@ -152,3 +156,19 @@ defineScreenshots('recovery', async ({page, t, openApp, saveScreenshot}) => {
   await openApp({storage: 'unreadable'});
   await saveScreenshot('recovery-screen');
 });
+
+defineScreenshots(
+  'unsupported store version',
+  async ({page, t, openApp, saveScreenshot}) => {
+    // After a failed read the app writes nothing, so it cannot overwrite ROOT_KEY.
+    await openApp({storage: 'unreadable'});
+    await page.evaluate(
+      ({key, value}) =>
+        window.preview.services.keyValueStorage.setItem(key, value),
+      {key: ROOT_KEY, value: JSON.stringify({version: STORE_VERSION + 1})},
+    );
+    await openApp();
+    await waitForText(page, t('recovery:updateTitle'));
+    await saveScreenshot('recovery-update-required');
+  },
+);
