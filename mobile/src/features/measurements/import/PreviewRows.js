@@ -1,4 +1,4 @@
-import {appendUnit, formatUnit, formatValue} from '@sokuten/core';
+import {formatUnit, formatValue} from '@sokuten/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -57,23 +57,26 @@ export function ItemNameRow({columns}) {
   return (
     <TableLine>
       {columns.map(({item}) => (
-        <Text
-          key={item.id}
-          isBold
-          size="caption"
-          color="textMuted"
-          align="right"
-          numberOfLines={2}
-          style={getCellStyle(columns)}>
-          {item.name}
-        </Text>
+        <View key={item.id} style={[getCellStyle(columns), styles.headerCell]}>
+          <Text
+            isBold
+            size="caption"
+            color="textMuted"
+            align="right"
+            numberOfLines={2}>
+            {item.name}
+          </Text>
+          <Text size="caption" color="textMuted" align="right">
+            {formatUnit(item.unit)}
+          </Text>
+        </View>
       ))}
     </TableLine>
   );
 }
 
 /** An empty cell stays blank, because a dash would read as the next value's minus sign. */
-function ValueCell({value, previousValue, unit, style}) {
+function ValueCell({value, previousValue, style}) {
   return (
     <View style={style}>
       {value !== null && (
@@ -83,7 +86,6 @@ function ValueCell({value, previousValue, unit, style}) {
           color={previousValue ? 'warning' : 'textSecondary'}
           align="right">
           {formatValue(value)}
-          <Text size="caption" color="textMuted">{` ${formatUnit(unit)}`}</Text>
         </Text>
       )}
       {Boolean(previousValue) && (
@@ -92,7 +94,7 @@ function ValueCell({value, previousValue, unit, style}) {
           color="textMuted"
           align="right"
           style={styles.previousValue}>
-          {appendUnit(formatValue(previousValue), unit)}
+          {formatValue(previousValue)}
         </Text>
       )}
     </View>
@@ -108,7 +110,6 @@ export function ValueRow({row, columns, previousValueMaps}) {
           key={column.index}
           value={row.designValues[column.index]}
           previousValue={previousValueMaps[index].get(row.label)}
-          unit={column.item.unit}
           style={getCellStyle(columns)}
         />
       ))}
@@ -128,7 +129,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
-  value: {width: '33%', paddingLeft: SPACING.sm},
+  value: {width: '33%', paddingLeft: SPACING.xs},
   wideValue: {width: '50%'},
+  headerCell: {justifyContent: 'flex-end'},
   previousValue: {textDecorationLine: 'line-through'},
 });
