@@ -5,7 +5,7 @@ import {Icon} from './Icon.js';
 import {ListCard} from './ListCard.js';
 import {ListRow} from './ListRow.js';
 
-const MAX_NAME_LENGTH = 50;
+const MAX_NAME_LENGTH = 60;
 const NAME_PREFIX_LENGTH = 12;
 const NAME_SUFFIX_LENGTH = ' backup 2027-01-08 (1-3).zip'.length;
 

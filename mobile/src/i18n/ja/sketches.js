@@ -50,7 +50,7 @@ export default {
   },
   crop: {
     title: '切り抜き・回転',
-    hint: '角をドラッグ、またはボタンで調整',
+    hint: 'ドラッグかボタンで調整',
     rotate: '回転',
     reset: 'リセット',
     edges: {left: '左', top: '上', bottom: '下', right: '右'},
