@@ -106,6 +106,8 @@ defineScreenshots(
       sample: '',
       route: ['Sheet', {itemId: 'width', pointId: 'width-3'}],
     });
+    // A short screen shows the sketch button only while the keypad is hidden.
+    await tapButton(page, t('measurements:keypad.hide'));
     await tapButton(page, t('measurements:sheet.sketch'));
     await chooseFiles(page, t('sketches:fromLibrary'), {
       'wall.png': await buildSketchImage().png().toBuffer(),
@@ -113,13 +115,14 @@ defineScreenshots(
     await tapButton(page, t('sketches:use'));
     await saveScreenshot('sketches-on-sheet');
 
+    await tapButton(page, t('measurements:keypad.show'));
     await tapButton(page, t('measurements:keypad.photograph'));
     await saveScreenshot('sketches-on-blackboard');
     await takePhoto(page, t);
     await saveScreenshot('sketches-on-photo');
     await tapButton(page, t('save'));
     await page
-      .getByRole('button', {name: t('measurements:sheet.sketch')})
+      .getByRole('button', {name: t('measurements:keypad.hide')})
       .waitFor();
 
     await navigateTo(page, 'Project', {projectId: 'road'});
