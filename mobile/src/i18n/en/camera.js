@@ -52,8 +52,7 @@ export default {
   location: {
     title: 'Location',
     switchTitle: 'Record location',
-    switchSubtitle:
-      'Writes latitude and longitude into each photo, as expressway photo rules require.',
+    switchSubtitle: 'Writes latitude and longitude into each photo.',
     states: {
       off: 'GPS off',
       searching: 'Searching',

@@ -53,8 +53,7 @@ export default {
   location: {
     title: '位置情報',
     switchTitle: '位置情報を記録',
-    switchSubtitle:
-      '高速道路の工事写真で求められる緯度・経度を写真に書き込みます。',
+    switchSubtitle: '緯度・経度を写真に書き込みます。',
     states: {
       off: 'GPS オフ',
       searching: '測位中',
