@@ -3,6 +3,9 @@ import {availableParallelism} from 'node:os';
 // Dates in tests are those of a phone in Japan, wherever the tests run.
 process.env.TZ = 'Asia/Tokyo';
 
+// The store imports nothing from React Native, so its tests need no platform preset.
+const STORE_DIRECTORY = '<rootDir>/mobile/src/store';
+
 const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@?react-native',
   '@?expo',
@@ -21,6 +24,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/mobile'],
     testMatch: ['**/*.test.js'],
+    testPathIgnorePatterns: ['/node_modules/', STORE_DIRECTORY],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpScreenTests.js'],
@@ -29,7 +33,7 @@ function createPlatformProject(platform) {
         'babel-jest',
         {
           presets: ['babel-preset-expo'],
-          caller: {name: 'metro', bundler: 'metro', platform},
+          caller: {name: 'metro', bundler: 'metro', engine: 'hermes', platform},
         },
       ],
     },
@@ -42,13 +46,14 @@ function createPlatformProject(platform) {
 }
 
 export default {
-  // A worker holds over 1 GB, since each screen test file loads the whole app.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // Each screen test file loads the whole app, and a large heap slows a worker down.
+  workerIdleMemoryLimit: '1.5GB',
   testTimeout: 120_000,
   projects: [
     {
       displayName: 'core',
-      roots: ['<rootDir>/core'],
+      roots: ['<rootDir>/core', STORE_DIRECTORY],
       testMatch: ['**/*.test.js'],
       transform: {
         '\\.js$': [
