@@ -16,6 +16,7 @@ const STATUS_BY_ERROR_CODE = {
   packageTooLarge: 413,
   requestTooLarge: 413,
   storageQuotaExceeded: 413,
+  invalidJpeg: 422,
   packageDamaged: 422,
   packageForeign: 422,
   packageVersionUnsupported: 422,
