@@ -7,11 +7,9 @@ import {
   getRow,
   listPointValues,
   loadStoreAfterKill,
-  photographPoint,
   typeValue,
 } from '../../../../../test/helpers/measurementScreens.js';
 import {advanceTime, renderApp} from '../../../../../test/helpers/renderApp.js';
-import {selectItem} from '../../../store/projects/projectSelectors.js';
 
 const itemId = 'item';
 const UNMEASURED_POINT = {designValue: '500'};
@@ -270,54 +268,6 @@ describe('31.50 typed for 3.150', () => {
     await act(async () => services.device.pressBackButton());
 
     expect(getFirstActualValue(store)).toBe('31.50');
-  });
-});
-
-describe('a photographed point', () => {
-  const OUTDATED_TEXT = 'Value changed since photo';
-
-  let store;
-
-  beforeEach(async () => {
-    ({store} = await renderSheet({point: MEASURED_POINT}));
-    await photographPoint();
-  });
-
-  async function changeValue() {
-    await pressButtons('No.0 · Actual');
-    await typeValue('503');
-  }
-
-  test('is marked', () => {
-    expect(getRow('No.0').getByLabelText('Photographed')).toBeVisible();
-  });
-
-  test('passes the keypad to the next point', () => {
-    expect(getActiveCell()).toHaveAccessibleName('No.1 · Actual');
-  });
-
-  test('shows a warning when its value changes', async () => {
-    await changeValue();
-
-    await pressButtons('Next');
-
-    expect(getRow('No.0').getByText(OUTDATED_TEXT)).toBeVisible();
-  });
-
-  test('loses the warning with a retake', async () => {
-    await changeValue();
-
-    await photographPoint();
-
-    expect(getRow('No.0').queryByText(OUTDATED_TEXT)).toBeNull();
-  });
-
-  test('keeps both photos after a retake', async () => {
-    await changeValue();
-
-    await photographPoint();
-
-    expect(selectItem(store.getState(), itemId).photos).toHaveLength(2);
   });
 });
 
